@@ -1,0 +1,20 @@
+const XML_ENTITIES = { "&": "&amp;", "<": "&lt;", ">": "&gt;", '"': "&quot;", "'": "&#39;" };
+const CHARACTERS_FORBIDDEN_IN_XML = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\ufffe\uffff]/g;
+const CHARACTERS_FORBIDDEN_IN_FILE_NAMES = /[\u0000-\u001f\\/:*?"<>|#%]+/g;
+
+/** Keeps a name of 4-byte characters, with its suffix, under the 255-byte limit of mobile file systems. */
+const MAX_TITLE_CHARACTERS = 50;
+
+/** Escapes `text` for XML or HTML content and attribute values, and drops the control characters that XML forbids. */
+export function escapeXml(text) {
+  return String(text)
+    .replace(CHARACTERS_FORBIDDEN_IN_XML, "")
+    .replace(/[&<>"']/g, (character) => XML_ENTITIES[character]);
+}
+
+/** Returns a file name that is valid on Android, iOS and Windows. `suffix` includes the extension. */
+export function buildFileName(title, suffix) {
+  const safeTitle = title.replace(CHARACTERS_FORBIDDEN_IN_FILE_NAMES, "_").replace(/^[.\s]+/, "");
+  const baseName = Array.from(safeTitle).slice(0, MAX_TITLE_CHARACTERS).join("").trim();
+  return `${baseName || "Swathline"}${suffix}`;
+}
