@@ -1,7 +1,7 @@
 const { transformIgnorePatterns } = require("jest-expo/jest-preset");
 
 /** Packages that publish only ES modules and so need Babel, in addition to the preset's list. */
-const ES_MODULE_PACKAGES = ["clipper2-ts", "@formatjs", "@gorhom", "nativewind", "victory"];
+const ES_MODULE_PACKAGES = ["clipper2-ts", "nativewind", "victory"];
 
 const sharedConfig = {
   resolver: "react-native-worklets/jest/resolver",

@@ -1,0 +1,27 @@
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView } from "react-native";
+import { Modal, Portal } from "react-native-paper";
+import { DialogCard } from "./DialogCard.js";
+
+const CONTAINER_STYLE = { flex: 1, padding: 16, boxShadow: "none" };
+
+/** A centred modal DialogCard. A tap outside or Android's Back calls `onDismiss`; without it they do nothing. */
+export function Dialog({ visible, onDismiss, ...cardProps }) {
+  const { t } = useTranslation();
+  if (!visible) return null;
+  return (
+    <Portal>
+      <Modal
+        visible
+        dismissable={Boolean(onDismiss)}
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={t("common.dismissDialog")}
+        contentContainerStyle={CONTAINER_STYLE}
+      >
+        <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="flex-1 justify-center">
+          <DialogCard {...cardProps} />
+        </KeyboardAvoidingView>
+      </Modal>
+    </Portal>
+  );
+}

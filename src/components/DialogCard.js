@@ -1,0 +1,50 @@
+import { ScrollView, View } from "react-native";
+import { Button } from "./Button.js";
+import { IconTile } from "./IconTile.js";
+import { joinClassNames } from "./joinClassNames.js";
+import { Text } from "./Text.js";
+import { shadows } from "./theme.js";
+import { useLayout } from "./useLayout.js";
+
+/**
+ * The surface of a dialog: icon, title, message, scrolling `children`, and pinned `actions`, each the props of a
+ * Button, the main one first. Falsy actions are skipped.
+ */
+export function DialogCard({ icon, tone = "info", title, message, actions = [], isWide = false, testID, children }) {
+  const { isShort, isNarrow } = useLayout();
+  const shownActions = actions.filter(Boolean);
+  const hasActionRow = isShort || (isWide && !isNarrow);
+  return (
+    <View
+      testID={testID}
+      role="dialog"
+      aria-label={title}
+      className={joinClassNames(
+        "w-full shrink self-center rounded-panel bg-canvas",
+        isWide || isShort ? "max-w-[560px]" : "max-w-[400px]",
+      )}
+      style={shadows.floating}
+    >
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        className="grow-0"
+        contentContainerClassName="gap-3 p-5 pb-3"
+      >
+        <View className="items-center gap-2 pb-1">
+          {icon && !isShort && <IconTile icon={icon} tone={tone} size={60} isRound />}
+          <Text variant="heading" role="heading" className="text-center">
+            {title}
+          </Text>
+          {message ? <Text className="text-center text-muted">{message}</Text> : null}
+        </View>
+        {children}
+      </ScrollView>
+      <View className={joinClassNames("gap-2 px-5 pb-5 pt-1", hasActionRow && "flex-row-reverse")}>
+        {shownActions.map((action) => (
+          <Button key={action.label} className={hasActionRow ? "flex-1" : undefined} {...action} />
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,18 @@
+import { View } from "react-native";
+import { Button } from "./Button.js";
+import { IconTile } from "./IconTile.js";
+import { Text } from "./Text.js";
+
+/** A centred explanation of why there is nothing to show. `action` is the props of a Button. */
+export function EmptyState({ icon, tone, illustration, title, message, action }) {
+  return (
+    <View className="grow items-center justify-center gap-2 p-6">
+      {illustration ?? <IconTile icon={icon} tone={tone} size={72} isRound />}
+      <Text variant="heading" role="heading" className="mt-2 max-w-md text-center">
+        {title}
+      </Text>
+      {message ? <Text className="max-w-sm text-center text-muted">{message}</Text> : null}
+      {action && <Button className="mt-3" {...action} />}
+    </View>
+  );
+}

@@ -1,0 +1,161 @@
+import { useMemo, useState } from "react";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { BottomSheet, SHEET_HANDLE_HEIGHT } from "./BottomSheet.js";
+import { FrostedPanel } from "./FrostedPanel.js";
+import { IconButton } from "./IconButton.js";
+import { MapInsetsContext } from "./MapInsetsContext.js";
+import { MapTitle } from "./MapTitle.js";
+import { useLayout } from "./useLayout.js";
+
+const TOOLBAR_WIDTH = 50;
+const TOP_BAR_HEIGHT = 50;
+
+function useMeasuredHeight(initialHeight = 0) {
+  const [height, setHeight] = useState(initialHeight);
+  return [height, (event) => setHeight(Math.round(event.nativeEvent.layout.height))];
+}
+
+/**
+ * The layout of every map screen: `map` fills the window and the rest floats over it.
+ * The panel, at the side or as a bottom sheet, has a pinned `header`, scrolling `children` and a pinned `footer`.
+ * Over the visible map are the title (or `topBar`), `badge`, `notice`, `tools` (IconButton props) and `legend`.
+ * `overlay` covers everything except the footer. `sheetFraction` is the sheet's default share of the height.
+ */
+export function MapScreen({
+  title,
+  subtitle,
+  onBack,
+  topBar,
+  badge,
+  notice,
+  tools = [],
+  legend,
+  map,
+  header,
+  footer,
+  overlay,
+  sheetFraction = 0.5,
+  children,
+}) {
+  const { width, height: windowHeight, hasSidePanel, isShort, isNarrow } = useLayout();
+  const safeArea = useSafeAreaInsets();
+  const [height, handleContainerLayout] = useMeasuredHeight(windowHeight);
+  const [headerHeight, handleHeaderLayout] = useMeasuredHeight();
+  const [footerHeight, handleFooterLayout] = useMeasuredHeight();
+  const [legendHeight, handleLegendLayout] = useMeasuredHeight();
+  const [snapIndex, setSnapIndex] = useState(1);
+
+  const gap = isShort || isNarrow ? 12 : 16;
+  const panelWidth = isShort ? 340 : Math.min(420, Math.max(384, width * 0.3));
+  const expandedHeight = height - safeArea.top - TOP_BAR_HEIGHT - 2 * gap;
+  const collapsedHeight = Math.min(expandedHeight, SHEET_HANDLE_HEIGHT + headerHeight + footerHeight);
+  const defaultHeight = Math.min(expandedHeight, Math.max(collapsedHeight, height * sheetFraction));
+  const snapHeights = [collapsedHeight, defaultHeight, expandedHeight];
+
+  const shownTools = tools.filter(Boolean);
+  const top = safeArea.top + gap;
+  const left = safeArea.left + gap;
+  const right = safeArea.right + gap + (hasSidePanel ? panelWidth + gap : 0);
+  // An expanded sheet hides the map, so the map keeps the framing of the default height.
+  const bottom = gap + (hasSidePanel ? safeArea.bottom : snapHeights[Math.min(snapIndex, 1)]);
+  const leftInset = left + (shownTools.length > 0 ? TOOLBAR_WIDTH : 0);
+  const bottomInset = bottom + (legend ? legendHeight : 0);
+  const mapInsets = useMemo(
+    () => ({ top: top + TOP_BAR_HEIGHT, right, bottom: bottomInset, left: leftInset }),
+    [top, right, bottomInset, leftInset],
+  );
+
+  const panelContent = (
+    <>
+      <View onLayout={handleHeaderLayout} className={header ? "gap-3 px-4 pb-3" : undefined}>
+        {header}
+      </View>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        className="flex-1"
+        contentContainerClassName="grow gap-3 px-4 pb-3"
+      >
+        {children}
+      </ScrollView>
+      <View
+        onLayout={handleFooterLayout}
+        className={footer ? "gap-2 px-4 pt-2" : undefined}
+        style={{ paddingBottom: hasSidePanel ? gap : Math.max(gap, safeArea.bottom) }}
+      >
+        {footer}
+      </View>
+    </>
+  );
+
+  return (
+    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-map-blank">
+      <View onLayout={handleContainerLayout} className="flex-1 overflow-hidden">
+        <MapInsetsContext value={mapInsets}>
+          <View className="absolute inset-0">{map}</View>
+        </MapInsetsContext>
+
+        <View pointerEvents="box-none" className="absolute gap-2" style={{ top, right, bottom, left }}>
+          <View pointerEvents="box-none" className="flex-row items-center justify-between gap-2">
+            {topBar ?? <MapTitle title={title} subtitle={subtitle} onBack={onBack} />}
+            {!isNarrow && badge}
+          </View>
+          <View pointerEvents="box-none" className="flex-1 flex-row items-start gap-2">
+            {shownTools.length > 0 && (
+              <FrostedPanel className="max-h-full rounded-2xl">
+                <ScrollView>
+                  {shownTools.map((tool) => (
+                    <IconButton key={tool.label} {...tool} />
+                  ))}
+                </ScrollView>
+              </FrostedPanel>
+            )}
+            <View pointerEvents="box-none" className="flex-1 items-center gap-1">
+              {isNarrow && badge && <View className="max-w-full self-end">{badge}</View>}
+              {notice && (
+                <View pointerEvents="box-none" className="max-w-full gap-2">
+                  {notice}
+                </View>
+              )}
+            </View>
+          </View>
+          {legend && (
+            <View pointerEvents="box-none" onLayout={handleLegendLayout} className="items-start gap-2">
+              {legend}
+            </View>
+          )}
+        </View>
+
+        {hasSidePanel ? (
+          <FrostedPanel
+            className="absolute"
+            style={{ top, bottom, right: safeArea.right + gap, width: panelWidth, paddingTop: gap }}
+          >
+            {panelContent}
+          </FrostedPanel>
+        ) : (
+          <View className="absolute inset-x-0 bottom-0">
+            <BottomSheet snapHeights={snapHeights} snapIndex={snapIndex} onSnapIndexChange={setSnapIndex}>
+              {panelContent}
+            </BottomSheet>
+          </View>
+        )}
+
+        {overlay && (
+          <View
+            className="absolute left-0 top-0 justify-center bg-scrim"
+            style={{
+              right: hasSidePanel ? right - gap / 2 : 0,
+              bottom: hasSidePanel ? 0 : footerHeight,
+              padding: gap,
+              paddingTop: top,
+            }}
+          >
+            {overlay}
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

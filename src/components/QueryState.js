@@ -1,0 +1,40 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { EmptyState } from "./EmptyState.js";
+import { LoadingState } from "./LoadingState.js";
+
+/**
+ * Renders `children(...data)` once every react-query result in `queries` has data, and otherwise the loading, error
+ * or not-found state. A query whose data is null counts as not found.
+ */
+export function QueryState({ queries, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const failedQuery = queries.find((query) => query.isError && query.data === undefined);
+  if (failedQuery) {
+    const retryAction = { label: t("common.retry"), icon: "refresh", onPress: () => failedQuery.refetch() };
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="error"
+        title={t("common.loadFailed")}
+        message={t("common.loadFailedHelp")}
+        action={retryAction}
+      />
+    );
+  }
+  if (queries.some((query) => query.data === null)) {
+    const projectsAction = { label: t("common.backToProjects"), onPress: () => navigation.popTo("Projects") };
+    return (
+      <EmptyState
+        icon="search-outline"
+        tone="neutral"
+        title={t("common.notFound")}
+        message={t("common.notFoundHelp")}
+        action={projectsAction}
+      />
+    );
+  }
+  if (queries.some((query) => query.data === undefined)) return <LoadingState />;
+  return children(...queries.map((query) => query.data));
+}

@@ -1,0 +1,42 @@
+import Slider from "@react-native-community/slider";
+import { useFormatter } from "../state/useFormatter.js";
+import { playTapHaptic } from "./haptics.js";
+import { NumberField } from "./NumberField.js";
+import { colors } from "./theme.js";
+
+/**
+ * A NumberField with a slider from `min` to `max`. `step` is in the displayed unit. `onSlideStart` is called when
+ * the thumb is grabbed and `onCommit` when it is released.
+ */
+export function SliderField({ step = 1, onSlideStart, ...fieldProps }) {
+  const { label, quantity, value, min, max, onChange, onCommit, disabled = false } = fieldProps;
+  const { siPerUnit } = useFormatter().getInputUnit(quantity);
+  const clampValue = (siValue) => Math.min(max, Math.max(min, siValue));
+  const snapValue = (siValue) => Number((Math.round(siValue / siPerUnit / step) * step * siPerUnit).toFixed(6));
+  const color = disabled ? colors.outline : colors.primary;
+  return (
+    <NumberField {...fieldProps}>
+      <Slider
+        accessibilityLabel={label}
+        value={Number.isFinite(value) ? clampValue(value) : min}
+        minimumValue={min}
+        maximumValue={max}
+        disabled={disabled}
+        onSlidingStart={() => {
+          playTapHaptic();
+          onSlideStart?.();
+        }}
+        onValueChange={(siValue) =>
+          onChange(siValue <= min || siValue >= max ? clampValue(siValue) : clampValue(snapValue(siValue)))
+        }
+        onSlidingComplete={() => onCommit?.()}
+        minimumTrackTintColor={color}
+        maximumTrackTintColor={colors.line}
+        thumbTintColor={color}
+        thumbSize={24}
+        tapToSeek
+        style={{ height: 48, marginTop: -8, marginBottom: -8 }}
+      />
+    </NumberField>
+  );
+}
