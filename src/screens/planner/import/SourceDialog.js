@@ -1,0 +1,53 @@
+import { useTranslation } from "react-i18next";
+import { Dialog } from "../../../components/Dialog.js";
+import { InlineAlert } from "../../../components/InlineAlert.js";
+import { OptionRow } from "../../../components/OptionRow.js";
+import { TextField } from "../../../components/TextField.js";
+
+const EXAMPLE_COORDINATES = "51.45430, -0.97810\n51.45441, -0.97521\n51.45220, -0.97501";
+
+/** The first step of an import: pick a file or paste coordinates. `error.source` says which of them failed. */
+export function SourceDialog({ text, error, fileName, busySource, onChangeText, onPickFile, onSubmitText, onDismiss }) {
+  const { t } = useTranslation();
+  const errorMessage = error && t(`import.errors.${error.code}`, error.params);
+  const hasText = text.trim() !== "";
+  return (
+    <Dialog
+      visible
+      isWide
+      icon="download-outline"
+      title={t("import.title")}
+      onDismiss={onDismiss}
+      actions={[
+        hasText && { label: t("import.useCoordinates"), isLoading: busySource === "text", onPress: onSubmitText },
+        { label: t("common.cancel"), variant: "secondary", onPress: onDismiss },
+      ]}
+    >
+      {error?.source === "file" && (
+        <InlineAlert
+          tone="error"
+          title={fileName ? t("import.fileFailed", { fileName }) : undefined}
+          message={errorMessage}
+        />
+      )}
+      <OptionRow
+        icon="folder-open-outline"
+        title={t(busySource === "file" ? "import.reading" : "import.chooseFile")}
+        description={t("import.formats")}
+        isLoading={busySource === "file"}
+        onPress={onPickFile}
+      />
+      <TextField
+        multiline
+        label={t("import.coordinates")}
+        value={text}
+        onChangeText={onChangeText}
+        placeholder={EXAMPLE_COORDINATES}
+        autoCapitalize="none"
+        autoCorrect={false}
+        hint={t("import.coordinatesHint")}
+        error={error?.source === "text" ? errorMessage : undefined}
+      />
+    </Dialog>
+  );
+}
