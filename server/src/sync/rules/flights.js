@@ -1,0 +1,25 @@
+import { recordMissionEdit } from "./edits.js";
+import { resolveFlownMission } from "./missions.js";
+import { rejectMissingParent } from "./results.js";
+
+/** Stores a flight under the mission that holds the route that it flew. */
+export async function applyFlight(store, change) {
+  const { flightId, planVersion, data } = change;
+  const plan = await store.get("plans", planVersion);
+  if (!plan) return rejectMissingParent("planVersion", planVersion);
+
+  const { missionId, conflict } = await resolveFlownMission(store, plan);
+  const { projectId } = await store.get("missions", missionId);
+  store.publish("flights", { id: flightId, projectId, missionId, planVersion, data });
+  const result = await recordMissionEdit(store, missionId, change);
+  return conflict ?? result;
+}
+
+export async function applyPhotos(store, change) {
+  const flight = await store.get("flights", change.flightId);
+  if (!flight) return rejectMissingParent("flightId", change.flightId);
+
+  const photosByIndex = new Map(change.photos.map((photo) => [photo.index, photo]));
+  await store.publishPhotos(flight.id, [...photosByIndex.values()]);
+  return recordMissionEdit(store, flight.missionId, change);
+}

@@ -1,0 +1,28 @@
+import {
+  flights,
+  missionProgress,
+  missions,
+  photos,
+  plans,
+  projects,
+  receipts,
+  routes,
+  safetyProfiles,
+  settings,
+} from "../database/schema.js";
+
+/** The tables keyed by `(userId, id)`, each after the tables that it references. */
+export const KEYED_TABLES = {
+  settings,
+  projects,
+  routes,
+  missions,
+  plans,
+  missionProgress,
+  safetyProfiles,
+  flights,
+  receipts,
+};
+
+/** The tables that devices pull. */
+export const VERSIONED_TABLES = { settings, projects, missions, missionProgress, safetyProfiles, flights, photos };
