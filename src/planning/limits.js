@@ -17,7 +17,11 @@ export const LIMITS = {
 
 export const DEFAULT_GIMBAL_PITCH_DEG = { grid: LIMITS.gimbalPitchDeg.default, doubleGrid: -60, orbit: -45 };
 export const DEFAULT_LOW_BATTERY_PCT = 30;
+/** Charge, in percentage points, that is kept beyond what the flight home needs. */
+export const RETURN_RESERVE_PCT = 10;
 export const EXCLUSION_CLEARANCE_M = 10;
+/** Least height of the flight above the highest ground or an obstacle. */
+export const MIN_OBSTACLE_CLEARANCE_M = 10;
 
 export const MIN_VERTEX_COUNT = 3;
 export const MAX_VERTEX_COUNT = 2000;

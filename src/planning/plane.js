@@ -1,5 +1,7 @@
 /** Geometry on `{ x, y }` points in metres. A ring is an array of points without a closing duplicate. */
 
+import { normalizeBearing, toDegrees, toRadians } from "./geodesy.js";
+
 export function getLength(from, to) {
   const deltaX = to.x - from.x;
   const deltaY = to.y - from.y;
@@ -36,4 +38,52 @@ export function getBounds(points) {
     if (y > bounds.maxY) bounds.maxY = y;
   }
   return bounds;
+}
+
+/** Returns the point of the segment from `from` to `to` that is nearest to `point`. */
+export function getNearestPointOnSegment(from, to, point) {
+  const deltaX = to.x - from.x;
+  const deltaY = to.y - from.y;
+  const fraction = ((point.x - from.x) * deltaX + (point.y - from.y) * deltaY) / (deltaX * deltaX + deltaY * deltaY);
+  return interpolate(from, to, Math.min(1, Math.max(0, fraction)));
+}
+
+/** Returns the edges of `ring` as `{ from, to }`, the closing edge last. */
+export function getEdges(ring) {
+  return ring.map((from, index) => ({ from, to: ring[(index + 1) % ring.length] }));
+}
+
+/** Returns whether `point` is inside `rings` by the even-odd rule. */
+export function isInsideRings(point, rings) {
+  let isInside = false;
+  for (const ring of rings) {
+    let from = ring[ring.length - 1];
+    for (const to of ring) {
+      const spansPoint = from.y > point.y !== to.y > point.y;
+      if (spansPoint && getSide(from, to, point) > 0 === to.y > from.y) isInside = !isInside;
+      from = to;
+    }
+  }
+  return isInside;
+}
+
+/** Returns conversions to and from a frame whose x axis points along `bearingDeg`. */
+export function createRotation(bearingDeg) {
+  const east = Math.sin(toRadians(bearingDeg));
+  const north = Math.cos(toRadians(bearingDeg));
+  return {
+    rotate: ({ x, y }) => ({ x: x * east + y * north, y: y * east - x * north }),
+    unrotate: ({ x, y }) => ({ x: x * east - y * north, y: x * north + y * east }),
+  };
+}
+
+/** Returns the bearing in degrees clockwise from the y axis. */
+export function getPlaneBearingDeg(from, to) {
+  return normalizeBearing(toDegrees(Math.atan2(to.x - from.x, to.y - from.y)));
+}
+
+export function getPolylineLength(points) {
+  let length = 0;
+  for (let index = 1; index < points.length; index++) length += getLength(points[index - 1], points[index]);
+  return length;
 }

@@ -1,0 +1,95 @@
+import { createLocalProjection, getCenter, getPathLengthM } from "./geodesy.js";
+import { getAltitudeLimits, LIMITS, MAX_AREA_M2, MAX_VERTEX_COUNT, MIN_VERTEX_COUNT } from "./limits.js";
+import { getOrbitRings } from "./orbit.js";
+import { getOrbitCenter, getPolygonAreaM2, getRingPoints } from "./polygons.js";
+import { findSelfIntersection } from "./selfIntersection.js";
+
+/** The maps end here, and the local projection is undefined at the poles. */
+const MAX_LATITUDE = 85;
+/** A boundary that is narrower than this on average is a line. */
+const MIN_MEAN_WIDTH_M = 0.1;
+
+const REQUIRED_FIELDS = ["altitudeM", "frontOverlapPct", "sideOverlapPct", "speedMs"];
+const GRID_FIELDS = { required: REQUIRED_FIELDS, optional: ["gimbalPitchDeg", "marginM", "lineDirectionDeg"] };
+const ORBIT_FIELDS = {
+  required: [...REQUIRED_FIELDS, "radiusM"],
+  optional: ["gimbalPitchDeg", "objectHeightM", "orbitRingCount"],
+};
+
+/** Returns the errors in a mission's parameters and geometry, as `{ code, field, params, position? }`. */
+export function findInputErrors(mission, droneModel, altitudeLimitM) {
+  const isOrbit = mission.mode === "orbit";
+  const errors = [
+    droneModel ? null : createIssue("unknownDroneModel", "droneModelId"),
+    ...findRangeErrors(mission, isOrbit ? ORBIT_FIELDS : GRID_FIELDS, altitudeLimitM),
+    isOrbit ? findCenterError(mission) : findBoundaryError(mission.polygon),
+    ...(mission.exclusionZones ?? []).map(findZoneError),
+  ].filter(Boolean);
+  return isOrbit && errors.length === 0 ? findRingErrors(mission, droneModel, altitudeLimitM) : errors;
+}
+
+export function createIssue(code, field, params = {}) {
+  return { code, field, params };
+}
+
+function findRangeErrors(mission, { required, optional }, altitudeLimitM) {
+  const answeredFields = [...optional, "highestGroundM"].filter((field) => (mission[field] ?? null) !== null);
+  return [...required, ...answeredFields].map((field) => {
+    const { min, max, unit } = field === "altitudeM" ? getAltitudeLimits(altitudeLimitM) : LIMITS[field];
+    const value = mission[field];
+    const isInRange = Number.isFinite(value) && value >= min && value <= max;
+    return isInRange ? null : createIssue("outOfRange", field, { min, max, unit });
+  });
+}
+
+function findRingErrors(mission, droneModel, maxAltitudeM) {
+  const topAltitudeM = getOrbitRings(mission, droneModel).at(-1).altM;
+  if (topAltitudeM <= maxAltitudeM) return [];
+  return [createIssue("ringAboveLimit", "altitudeM", { topAltitudeM, maxAltitudeM })];
+}
+
+function isValidPoint({ lat, lon }) {
+  return Number.isFinite(lat) && Number.isFinite(lon) && Math.abs(lat) <= MAX_LATITUDE && Math.abs(lon) <= 360;
+}
+
+function findCenterError(mission) {
+  const center = getOrbitCenter(mission);
+  if (!center) return createIssue("missingCenter", "center");
+  return isValidPoint(center) ? null : createIssue("invalidCoordinates", "center");
+}
+
+function findBoundaryError(polygon) {
+  const rings = (polygon?.coordinates ?? []).map(getRingPoints);
+  const error = findShapeError(rings, "polygon");
+  if (error) return error;
+  const areaM2 = getPolygonAreaM2(polygon);
+  if (areaM2 > MAX_AREA_M2) return createIssue("areaTooLarge", "polygon", { areaM2, maxAreaM2: MAX_AREA_M2 });
+  return isLine(rings[0], areaM2) ? createIssue("zeroArea", "polygon") : null;
+}
+
+function isLine(points, areaM2) {
+  return areaM2 < (MIN_MEAN_WIDTH_M * getPathLengthM([...points, points[0]])) / 2;
+}
+
+function findZoneError(zone, zoneIndex) {
+  const field = "exclusionZones";
+  const points = getRingPoints(zone.coordinates[0] ?? []);
+  const error = findShapeError([points], field);
+  if (error?.code === "selfIntersection") return { ...error, code: "zoneSelfIntersection", params: { zoneIndex } };
+  // A zone without area would vanish from the region that the route avoids.
+  const isDegenerate = error ? error.code === "tooFewVertices" : isLine(points, getPolygonAreaM2(zone));
+  return isDegenerate ? createIssue("zoneTooFewVertices", field, { zoneIndex }) : error;
+}
+
+function findShapeError(rings, field) {
+  const points = rings.flat();
+  if (rings.length === 0 || rings.some((ring) => ring.length < MIN_VERTEX_COUNT)) {
+    return createIssue("tooFewVertices", field, { min: MIN_VERTEX_COUNT });
+  }
+  if (points.length > MAX_VERTEX_COUNT) return createIssue("tooManyVertices", field, { max: MAX_VERTEX_COUNT });
+  if (!points.every(isValidPoint)) return createIssue("invalidCoordinates", field);
+
+  const { toLocal, toGeographic } = createLocalProjection(getCenter(points));
+  const intersection = rings.map((ring) => findSelfIntersection(ring.map(toLocal))).find(Boolean);
+  return intersection ? { ...createIssue("selfIntersection", field), position: toGeographic(intersection) } : null;
+}
