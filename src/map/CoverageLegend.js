@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Text } from "../components/Text.js";
+
+const SWATCH_CLASS_NAMES = { high: "bg-coverage-good", medium: "bg-coverage-low", low: "bg-coverage-none" };
+
+/** The key to the coverage layer's colours. */
+export function CoverageLegend() {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      testID="coverage-legend"
+      className="max-w-full flex-row flex-wrap items-center gap-x-4 gap-y-1 rounded-2xl bg-overlay px-4 py-3"
+    >
+      <Text variant="caption" className="font-bold text-white">
+        {t("map.coverage.title")}
+      </Text>
+      <View className="shrink flex-row flex-wrap gap-x-4">
+        {Object.entries(SWATCH_CLASS_NAMES).map(([bandId, swatchClassName]) => (
+          <View key={bandId} className="flex-row items-center gap-1.5">
+            <View className={`h-3 w-3 rounded ${swatchClassName}`} />
+            <Text variant="caption" className="text-white">
+              {t(`map.coverage.${bandId}`)}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}

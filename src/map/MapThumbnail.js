@@ -1,0 +1,40 @@
+import { memo, useMemo, useState } from "react";
+import { View } from "react-native";
+import { joinClassNames } from "../components/joinClassNames.js";
+import { getWorldBounds } from "./mercator.js";
+import { SitePin } from "./overlay/markers.js";
+import { ShapeLayer } from "./ShapeLayer.js";
+import { BlankGrid, TileLayer } from "./tiles/TileLayer.js";
+import { useTileImages } from "./tiles/useTileImages.js";
+import { fitCamera } from "./viewport.js";
+
+function Imagery({ viewport }) {
+  return <TileLayer tiles={useTileImages(viewport, 0)} viewport={viewport} overscanDp={0} />;
+}
+
+/**
+ * A static picture of `layers` over the tiles around `points`, sized by `className`. One point shows a pin, and none
+ * the blank grid. It has no gestures, no animated values and a single SVG view, so that a long list stays light.
+ */
+export const MapThumbnail = memo(function MapThumbnail({ points, layers, className }) {
+  const [size, setSize] = useState(null);
+  const bounds = getWorldBounds(points);
+  const viewport = useMemo(() => size && { ...fitCamera(bounds, size), ...size }, [bounds, size]);
+  const layer = useMemo(
+    () => ({ id: "thumbnail", shapes: (layers ?? []).filter(Boolean).flatMap(({ shapes }) => shapes) }),
+    [layers],
+  );
+  return (
+    <View
+      testID="map-thumbnail"
+      aria-hidden
+      pointerEvents="none"
+      onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
+      className={joinClassNames("items-center justify-center overflow-hidden bg-map-blank", className)}
+    >
+      {viewport && (bounds ? <Imagery viewport={viewport} /> : <BlankGrid viewport={viewport} overscanDp={0} />)}
+      {viewport && <ShapeLayer layer={layer} viewport={viewport} overscanDp={0} />}
+      {points?.length === 1 && <SitePin />}
+    </View>
+  );
+});

@@ -1,0 +1,137 @@
+import { useEffect, useImperativeHandle, useMemo, useRef, useState } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { useMapInsets } from "../components/MapInsetsContext.js";
+import { MapContext } from "./MapContext.js";
+import { MapControls } from "./MapControls.js";
+import { getWorldBounds, toPoint, toWorld, unwrapX } from "./mercator.js";
+import { useBaseMap } from "./useBaseMap.js";
+import { useMapCamera } from "./useMapCamera.js";
+import { useStableCallback } from "./useStableCallback.js";
+import { alignCamera, fitCamera, fromScreen, getVisibleCenter, hasCameraMoved, SITE_ZOOM } from "./viewport.js";
+
+const MOVE_DURATION_MS = 280;
+/** The camera jumps to a target farther than this, because an animation would request every tile on the way. */
+const MAX_ANIMATED_OFFSET_DP = 1500;
+const MAX_ANIMATED_ZOOM_CHANGE = 3;
+/** Below this zoom a site is too small to see, so `centerOn` also zooms in. */
+const MIN_CENTERED_ZOOM = 13;
+
+/** Returns the map's size in dp and its onLayout handler. Until it is measured, it is taken to fill the window. */
+function useMapSize() {
+  const { width, height } = useWindowDimensions();
+  const [size, setSize] = useState({ width, height });
+  function handleLayout({ nativeEvent: { layout } }) {
+    const isVisible = layout.width > 0 && layout.height > 0;
+    const isChanged = layout.width !== size.width || layout.height !== size.height;
+    if (isVisible && isChanged) setSize({ width: layout.width, height: layout.height });
+  }
+  return [size, handleLayout];
+}
+
+/**
+ * The map of every screen: `layers` on Google's map or the tile map, under the overlay `children`.
+ *
+ * It fits the points of `frame` inside the map insets whenever their bounds change, and keeps them fitted through
+ * layout changes until the user touches the map. Its ref has `fitTo(points)`, `centerOn(point)` and `getCenter()`.
+ * `onPress(point)` reports a tap, and `onUserMove()` the start of a pan or pinch.
+ */
+export function SiteMap({
+  ref,
+  frame,
+  layers = [],
+  onPress,
+  onUserMove,
+  hasControls = true,
+  isInteractive = true,
+  children,
+}) {
+  const insets = useMapInsets();
+  const [size, handleLayout] = useMapSize();
+  const frameBounds = getWorldBounds(frame);
+  const { map, settleCamera } = useMapCamera(() => fitCamera(frameBounds, size, insets), size);
+  const [isGestureActive, setIsGestureActive] = useState(false);
+  const [imagery, setImagery] = useState(null);
+  const { BaseMap, onReady } = useBaseMap(isGestureActive);
+  const baseMapRef = useRef(null);
+  const fittedBoundsRef = useRef(frameBounds);
+
+  const getViewport = () => ({ ...map.camera.get(), ...size });
+
+  function moveCamera(target, durationMs = MOVE_DURATION_MS) {
+    const current = map.camera.get();
+    const nearestTarget = { ...target, x: unwrapX(target.x, current.x) };
+    const isFar = hasCameraMoved(nearestTarget, current, MAX_ANIMATED_OFFSET_DP, MAX_ANIMATED_ZOOM_CHANGE);
+    baseMapRef.current.moveCamera(nearestTarget, isFar ? 0 : durationMs);
+  }
+
+  function fitBounds(bounds, durationMs) {
+    fittedBoundsRef.current = bounds;
+    if (bounds) moveCamera(fitCamera(bounds, size, insets), durationMs);
+  }
+
+  function releaseFit() {
+    fittedBoundsRef.current = null;
+  }
+
+  const zoomAround = useStableCallback((screen, zoomChange = 1) => {
+    const viewport = getViewport();
+    releaseFit();
+    moveCamera(alignCamera(fromScreen(screen, viewport), screen, viewport.zoom + zoomChange, size));
+  });
+  const handlePress = useStableCallback((point) => {
+    releaseFit();
+    onPress?.(point);
+  });
+  const reportGesture = useStableCallback((isActive) => {
+    if (isActive) releaseFit();
+    setIsGestureActive(isActive);
+  });
+  const handleUserMove = useStableCallback(() => {
+    reportGesture(true);
+    onUserMove?.();
+  });
+  const contextValue = useMemo(() => ({ ...map, reportGesture }), [map, reportGesture]);
+
+  const fitFrame = useStableCallback(() => fitBounds(frameBounds));
+  const restoreFit = useStableCallback(() => fitBounds(fittedBoundsRef.current, 0));
+  const frameKey = JSON.stringify(frameBounds);
+  useEffect(() => fitFrame(), [frameKey, fitFrame]);
+  useEffect(() => restoreFit(), [size, insets, restoreFit]);
+
+  useImperativeHandle(ref, () => ({
+    fitTo: (points) => fitBounds(getWorldBounds(points)),
+    centerOn(point) {
+      const { zoom } = map.camera.get();
+      releaseFit();
+      moveCamera(
+        alignCamera(toWorld(point), getVisibleCenter(size, insets), zoom < MIN_CENTERED_ZOOM ? SITE_ZOOM : zoom, size),
+      );
+    },
+    getCenter: () => toPoint(fromScreen(getVisibleCenter(size, insets), getViewport())),
+  }));
+
+  return (
+    <View testID="site-map" onLayout={handleLayout} className="flex-1 overflow-hidden bg-map-blank">
+      <MapContext value={contextValue}>
+        <BaseMap
+          ref={baseMapRef}
+          layers={layers.filter(Boolean)}
+          isInteractive={isInteractive}
+          settleCamera={settleCamera}
+          onPress={handlePress}
+          onDoubleTap={zoomAround}
+          onUserMove={handleUserMove}
+          onReady={onReady}
+          onImageryChange={setImagery}
+        />
+        {children}
+        {hasControls && (
+          <MapControls
+            imagery={imagery}
+            onZoom={(zoomChange) => zoomAround(getVisibleCenter(size, insets), zoomChange)}
+          />
+        )}
+      </MapContext>
+    </View>
+  );
+}

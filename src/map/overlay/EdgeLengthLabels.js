@@ -1,0 +1,22 @@
+import { useMemo } from "react";
+import { getDistanceM } from "../../planning/geodesy.js";
+import { useFormatter } from "../../state/useFormatter.js";
+import { useMap } from "../MapContext.js";
+import { MapLabel } from "./MapLabel.js";
+import { layOutEdgeLabels } from "./overlayLayout.js";
+import { useSpacedIndexes } from "./useSpacedIndexes.js";
+
+const LABEL_SPACING_DP = 64;
+
+/** Labels each edge of `points` that is long enough on the screen with its length, outside the shape. */
+export function EdgeLengthLabels({ points, isClosed = true, tone }) {
+  const { formatQuantity } = useFormatter();
+  const { viewport } = useMap();
+  const labels = useMemo(() => layOutEdgeLabels(points, isClosed, viewport), [points, isClosed, viewport]);
+  const labelPoints = useMemo(() => labels.map(({ point }) => point), [labels]);
+  return useSpacedIndexes(labelPoints, LABEL_SPACING_DP).map((labelIndex) => {
+    const { index, point, offset } = labels[labelIndex];
+    const lengthM = getDistanceM(points[index], points[(index + 1) % points.length]);
+    return <MapLabel key={index} point={point} offset={offset} tone={tone} text={formatQuantity("length", lengthM)} />;
+  });
+}

@@ -1,0 +1,54 @@
+/** Chooses which overlay items to mount, so that their number depends on the screen and not on the site. */
+import { getLength, getSignedArea, interpolate } from "../../planning/plane.js";
+import { toPoint, toWorld } from "../mercator.js";
+import { fromScreen, isOnScreen, toScreen } from "../viewport.js";
+
+const MAX_ITEM_COUNT = 80;
+const MIN_LABELLED_EDGE_DP = 88;
+/** From an edge to the centre of its label: half the label's size and room for a midpoint handle. */
+const LABEL_CLEARANCE_DP = { x: 44, y: 28 };
+
+/**
+ * Returns the ascending indexes of at most 80 `points` within `marginDp` of the screen, at least `spacingDp` apart.
+ * The spacing is widened until they fit, so that the chosen points spread over the whole shape.
+ */
+export function selectSpacedIndexes(points, viewport, spacingDp, marginDp) {
+  const visibleItems = points
+    .map((point, index) => ({ index, screen: toScreen(toWorld(point), viewport) }))
+    .filter(({ screen }) => isOnScreen(screen, viewport, marginDp));
+  for (let minSpacingDp = spacingDp; ; minSpacingDp = minSpacingDp * 1.5 + 1) {
+    const chosenItems = [];
+    for (const item of visibleItems) {
+      // The latest chosen point is the likeliest to be too close, so the search runs backward.
+      const isCrowded = chosenItems.findLastIndex(({ screen }) => getLength(screen, item.screen) < minSpacingDp) >= 0;
+      if (!isCrowded && chosenItems.push(item) > MAX_ITEM_COUNT) break;
+    }
+    if (chosenItems.length <= MAX_ITEM_COUNT) return chosenItems.map(({ index }) => index);
+  }
+}
+
+/**
+ * Returns `{ index, point, offset }` for each edge of `points` that is long enough on the screen for a label: the index
+ * of its first vertex, its midpoint, and the offset in dp that moves the label outside the shape.
+ */
+export function layOutEdgeLabels(points, isClosed, viewport) {
+  const vertices = points.map((point) => toScreen(toWorld(point), viewport));
+  const outwardSign = vertices.length > 2 && getSignedArea(vertices) < 0 ? -1 : 1;
+  const edgeCount = isClosed && vertices.length > 2 ? vertices.length : vertices.length - 1;
+  const labels = [];
+  for (let index = 0; index < edgeCount; index++) {
+    const start = vertices[index];
+    const end = vertices[(index + 1) % vertices.length];
+    const lengthDp = getLength(start, end);
+    if (lengthDp < MIN_LABELLED_EDGE_DP) continue;
+    labels.push({
+      index,
+      point: toPoint(fromScreen(interpolate(start, end, 0.5), viewport)),
+      offset: {
+        x: (outwardSign * LABEL_CLEARANCE_DP.x * (end.y - start.y)) / lengthDp,
+        y: (outwardSign * LABEL_CLEARANCE_DP.y * (start.x - end.x)) / lengthDp,
+      },
+    });
+  }
+  return labels;
+}
