@@ -1,0 +1,59 @@
+import { getLegLengthM } from "../planning/duration.js";
+
+/** A photo is searched for among this many route waypoints first, and in the rest of the route only if that fails. */
+const SEARCH_WINDOW_SIZE = 32;
+/** The reported route index may already have advanced when the sample nearest to the shutter time was taken. */
+const ROUTE_INDEX_TOLERANCE = 2;
+const POSITION_TOLERANCE_M = 3;
+const SHUTTER_TIME_TOLERANCE_S = 1;
+const PITCH_TOLERANCE_DEG = 15;
+/** Shutter times are estimates, so the waypoint that is next in order wins up to three quarters of the way to another. */
+const EXPECTED_WAYPOINT_WEIGHT = 1 / 3;
+
+/** Returns the sample with a position that is nearest in time to `takenAt`, or null if none is within a second. */
+export function findShutterSample(samples, takenAt) {
+  let nearest = null;
+  let nearestOffsetMs = SHUTTER_TIME_TOLERANCE_S * 1000;
+  for (const sample of samples) {
+    const offsetMs = Math.abs(sample.t - takenAt);
+    if (sample.lat !== null && offsetMs <= nearestOffsetMs) [nearest, nearestOffsetMs] = [sample, offsetMs];
+  }
+  return nearest;
+}
+
+function findNearestPhotoIndex(routeWaypoints, sample, { startIndex, endIndex, expectedIndex }) {
+  const toleranceM = POSITION_TOLERANCE_M + sample.speedMs * SHUTTER_TIME_TOLERANCE_S;
+  let nearestIndex = null;
+  let lowestCost = Infinity;
+  for (let routeIndex = startIndex; routeIndex < Math.min(endIndex, routeWaypoints.length); routeIndex++) {
+    const waypoint = routeWaypoints[routeIndex];
+    if (!waypoint.takePhoto || Math.abs(waypoint.gimbalPitchDeg - sample.gimbalPitchDeg) > PITCH_TOLERANCE_DEG)
+      continue;
+    const distanceM = getLegLengthM(sample, waypoint);
+    const cost = routeIndex === expectedIndex ? distanceM * EXPECTED_WAYPOINT_WEIGHT : distanceM;
+    if (distanceM <= toleranceM && cost < lowestCost) [nearestIndex, lowestCost] = [routeIndex, cost];
+  }
+  return nearestIndex;
+}
+
+/**
+ * Returns the route index of the waypoint at which a photo was taken, or null if it belongs to none.
+ *
+ * @param {object[]} routeWaypoints
+ * @param {object} sample The telemetry at the shutter time.
+ * @param {number} firstOpenIndex The route index after the last matched photo. Nothing before it can match.
+ */
+export function matchPhoto(routeWaypoints, sample, firstOpenIndex) {
+  if (sample.flightMode !== "mission") return null;
+  const openIndex = Math.max(firstOpenIndex, (sample.routeIndex ?? 0) - ROUTE_INDEX_TOLERANCE);
+  const windowEndIndex = openIndex + SEARCH_WINDOW_SIZE;
+  // The last matched waypoint competes too. Otherwise one extra photo would shift every later match by a waypoint.
+  const startIndex = Math.max(0, openIndex - 1);
+  const routeIndex =
+    findNearestPhotoIndex(routeWaypoints, sample, {
+      startIndex,
+      endIndex: windowEndIndex,
+      expectedIndex: firstOpenIndex,
+    }) ?? findNearestPhotoIndex(routeWaypoints, sample, { startIndex: windowEndIndex, endIndex: Infinity });
+  return routeIndex !== null && routeIndex >= firstOpenIndex ? routeIndex : null;
+}

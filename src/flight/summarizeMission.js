@@ -1,0 +1,54 @@
+import { countPhotosBefore } from "./photoNumbers.js";
+
+/** Returns the set of waypoint indexes that `photos` were matched to. */
+export function getCapturedIndexes(photos) {
+  return new Set(photos.map((photo) => photo.waypointIndex).filter((waypointIndex) => waypointIndex !== null));
+}
+
+/** Returns the photo waypoints whose index is not in the set `capturedIndexes`. */
+export function findGapWaypoints(waypoints, capturedIndexes) {
+  return waypoints.filter((waypoint) => waypoint.takePhoto && !capturedIndexes.has(waypoint.index));
+}
+
+function groupGapsByLine(gapWaypoints, photoCountsBefore) {
+  const gapsByLine = [];
+  for (const { index, lineIndex } of gapWaypoints) {
+    if (gapsByLine.at(-1)?.lineIndex !== lineIndex) gapsByLine.push({ lineIndex, photoCount: 0, photoRanges: [] });
+    const line = gapsByLine.at(-1);
+    const photoNumber = photoCountsBefore[index] + 1;
+    const lastRange = line.photoRanges.at(-1);
+    if (lastRange?.lastPhotoNumber === photoNumber - 1) lastRange.lastPhotoNumber = photoNumber;
+    else line.photoRanges.push({ firstPhotoNumber: photoNumber, lastPhotoNumber: photoNumber });
+    line.photoCount++;
+  }
+  return gapsByLine;
+}
+
+/**
+ * Compares a mission's plan with what its `flights` (oldest first) captured. A gap is a planned photo that is not
+ * captured. `durationS` is time in the air, so it leaves out battery swaps and a flight that has not ended.
+ */
+export function summarizeMission({ waypoints, flights, photos }) {
+  const photoCountsBefore = countPhotosBefore(waypoints);
+  const plannedPhotoCount = photoCountsBefore[waypoints.length];
+  const gapWaypoints = findGapWaypoints(waypoints, getCapturedIndexes(photos));
+  const endedFlights = flights.filter((flight) => flight.endedAt !== null);
+  return {
+    plannedPhotoCount,
+    capturedPhotoCount: plannedPhotoCount - gapWaypoints.length,
+    unmatchedPhotoCount: photos.filter((photo) => photo.waypointIndex === null).length,
+    gapCount: gapWaypoints.length,
+    gapWaypoints,
+    gapsByLine: groupGapsByLine(gapWaypoints, photoCountsBefore),
+    durationS: endedFlights.reduce((totalS, flight) => totalS + (flight.endedAt - flight.startedAt) / 1000, 0),
+    batteryCount: new Set(flights.map((flight) => flight.batteryIndex)).size,
+    flightCount: flights.length,
+    areaM2: flights.reduce((totalM2, flight) => totalM2 + flight.areaM2, 0),
+    startedAt: flights[0]?.startedAt ?? null,
+    endedAt: endedFlights.at(-1)?.endedAt ?? null,
+  };
+}
+
+export function canReflyGaps(mission, summary) {
+  return mission.state === "completed" && summary.gapCount > 0;
+}
