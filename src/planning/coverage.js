@@ -97,7 +97,7 @@ function outlineBands(samples) {
   ];
 }
 
-/** Downsampling keeps the least count, so a simplified outline never hides a gap. */
+/** Downsampling keeps the least count, so a coarser outline overstates gaps instead of hiding them. */
 function traceThresholds(samples) {
   const { raster, values } = samples;
   const regions = BANDS.slice(1).map((band) =>

@@ -8,6 +8,8 @@ import { findSelfIntersection } from "./selfIntersection.js";
 const MAX_LATITUDE = 85;
 /** A boundary that is narrower than this on average is a line. */
 const MIN_MEAN_WIDTH_M = 0.1;
+/** A site that measures exactly the maximum area in a map projection is accepted. */
+const AREA_TOLERANCE_FACTOR = 1.001;
 
 const REQUIRED_FIELDS = ["altitudeM", "frontOverlapPct", "sideOverlapPct", "speedMs"];
 const GRID_FIELDS = { required: REQUIRED_FIELDS, optional: ["gimbalPitchDeg", "marginM", "lineDirectionDeg"] };
@@ -63,7 +65,8 @@ function findBoundaryError(polygon) {
   const error = findShapeError(rings, "polygon");
   if (error) return error;
   const areaM2 = getPolygonAreaM2(polygon);
-  if (areaM2 > MAX_AREA_M2) return createIssue("areaTooLarge", "polygon", { areaM2, maxAreaM2: MAX_AREA_M2 });
+  if (areaM2 > MAX_AREA_M2 * AREA_TOLERANCE_FACTOR)
+    return createIssue("areaTooLarge", "polygon", { areaM2, maxAreaM2: MAX_AREA_M2 });
   return isLine(rings[0], areaM2) ? createIssue("zeroArea", "polygon") : null;
 }
 

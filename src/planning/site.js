@@ -2,7 +2,14 @@ import { createLocalProjection, getCenter } from "./geodesy.js";
 import { EXCLUSION_CLEARANCE_M } from "./limits.js";
 import { getEdges, getLength, getPlaneBearingDeg } from "./plane.js";
 import { getExclusionRings, getMissionOutline, getOrbitCenter, getRingPoints } from "./polygons.js";
-import { createRegion, expandByAtLeast, expandByAtMost, orientCounterclockwise, simplifyRegion } from "./regions.js";
+import {
+  createRegion,
+  expandByAtLeast,
+  expandByAtMost,
+  orientCounterclockwise,
+  simplifyRegion,
+  uniteRegions,
+} from "./regions.js";
 
 /** Simplifying the clearance outline keeps a detour around a curved zone to a few waypoints. */
 const SIMPLIFICATION_TOLERANCE_M = 0.5;
@@ -38,7 +45,9 @@ export function createSite(mission) {
 
 function addClearance(zoneRegion) {
   const distanceM = EXCLUSION_CLEARANCE_M + SIMPLIFICATION_TOLERANCE_M + ROUNDING_ALLOWANCE_M;
-  return simplifyRegion(expandByAtLeast(zoneRegion, distanceM), SIMPLIFICATION_TOLERANCE_M);
+  const outline = simplifyRegion(expandByAtLeast(zoneRegion, distanceM), SIMPLIFICATION_TOLERANCE_M);
+  // Simplification can make neighbouring rings overlap.
+  return uniteRegions(outline, []);
 }
 
 /** Returns the bearing of the longest edge of `ring`, from 0 to 180. */

@@ -72,7 +72,7 @@ export function estimatePassLengthM(segments) {
   for (const part of groupIntoParts(segments)) {
     const [forward, backward] = getTraversals(part);
     // Every part but one needs a link to the next, which is about as long as the way back across it.
-    const linkM = getLength(forward.entry, forward.exit);
+    const linkM = Math.min(getLength(part[0].start, part.at(-1).start), getLength(part[0].end, part.at(-1).end));
     lengthM += Math.min(forward.lengthM, backward.lengthM) + linkM;
     longestLinkM = Math.max(longestLinkM, linkM);
   }
