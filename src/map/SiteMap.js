@@ -6,7 +6,7 @@ import { MapControls } from "./MapControls.js";
 import { getWorldBounds, toPoint, toWorld, unwrapX } from "./mercator.js";
 import { useBaseMap } from "./useBaseMap.js";
 import { useMapCamera } from "./useMapCamera.js";
-import { useStableCallback } from "./useStableCallback.js";
+import { useStableCallback } from "../state/useStableCallback.js";
 import { alignCamera, fitCamera, fromScreen, getVisibleCenter, hasCameraMoved, SITE_ZOOM } from "./viewport.js";
 
 const MOVE_DURATION_MS = 280;

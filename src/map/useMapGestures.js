@@ -5,7 +5,7 @@ import { scheduleOnRN } from "react-native-worklets";
 import { getLength } from "../planning/plane.js";
 import { useMap } from "./MapContext.js";
 import { getWorldSize, toPoint } from "./mercator.js";
-import { useStableCallback } from "./useStableCallback.js";
+import { useStableCallback } from "../state/useStableCallback.js";
 import { alignCamera, clamp, fromScreen } from "./viewport.js";
 
 const TAP_SLOP_DP = 8;

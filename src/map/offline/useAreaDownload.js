@@ -1,18 +1,20 @@
 import { useEffect, useRef, useState } from "react";
 import { useServices } from "../../state/ServicesContext.js";
-import { useStableCallback } from "../useStableCallback.js";
+import { useStableCallback } from "../../state/useStableCallback.js";
 import { TileDownloadError } from "./TileDownloadError.js";
 import { useOfflineAreaStore } from "./useOfflineAreas.js";
 
+const IDLE_STATE = { status: "idle", area: null };
+
 /**
- * Runs the download of one area. Returns `{ status, area, errorCode, start(area), pause(), cancel() }`, where `status`
- * is idle, downloading, paused, failed or complete. `pause` and unmounting keep the stored tiles; `cancel` removes them.
- * A download that lost its connection continues when the connection returns.
+ * Runs the download of one area. Returns `{ status, area, errorCode, start(area), pause(), cancel(), reset() }`.
+ * `status` is idle, downloading, paused, failed or complete. `pause` and unmounting keep the stored tiles, and
+ * `cancel` removes them. A download that lost its connection continues when the connection returns.
  */
 export function useAreaDownload() {
   const store = useOfflineAreaStore();
   const { connectivity } = useServices();
-  const [state, setState] = useState({ status: "idle", area: null });
+  const [state, setState] = useState(IDLE_STATE);
   const runRef = useRef(null);
 
   async function runDownload(area, signal) {
@@ -47,5 +49,5 @@ export function useAreaDownload() {
   });
   useEffect(() => connectivity.subscribe(handleConnectivityChange), [connectivity, handleConnectivityChange]);
 
-  return { ...state, start, pause, cancel };
+  return { ...state, start, pause, cancel, reset: () => setState(IDLE_STATE) };
 }

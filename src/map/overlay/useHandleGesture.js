@@ -5,7 +5,7 @@ import { scheduleOnRN } from "react-native-worklets";
 import { playTapHaptic } from "../../components/haptics.js";
 import { useMap } from "../MapContext.js";
 import { getWorldSize, toPoint, toWorld } from "../mercator.js";
-import { useStableCallback } from "../useStableCallback.js";
+import { useStableCallback } from "../../state/useStableCallback.js";
 
 const DRAG_THRESHOLD_DP = 5;
 

@@ -1,6 +1,6 @@
 import { useCallback, useLayoutEffect, useRef } from "react";
 
-/** Returns a function of constant identity that calls the latest `callback`, if any, so that gestures are built once. */
+/** Returns a function of constant identity that calls the latest `callback`, if there is one. */
 export function useStableCallback(callback) {
   const callbackRef = useRef(callback);
   useLayoutEffect(() => {

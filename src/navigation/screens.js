@@ -1,0 +1,16 @@
+import { ProjectDetailScreen } from "../screens/projectDetail/ProjectDetailScreen.js";
+import { ProjectFormScreen } from "../screens/projectForm/ProjectFormScreen.js";
+import { ProjectsScreen } from "../screens/projects/ProjectsScreen.js";
+import { SettingsScreen } from "../screens/settings/SettingsScreen.js";
+
+const TAB_OPTIONS = { animation: "none" };
+/** A swipe from the left edge pans the map instead of going back. */
+const MAP_OPTIONS = { gestureEnabled: false };
+
+/** The routes of a signed-in user. The first is the initial route. */
+export const ACCOUNT_SCREENS = [
+  { name: "Projects", component: ProjectsScreen, options: TAB_OPTIONS },
+  { name: "Settings", component: SettingsScreen, options: TAB_OPTIONS },
+  { name: "ProjectForm", component: ProjectFormScreen },
+  { name: "ProjectDetail", component: ProjectDetailScreen, options: MAP_OPTIONS },
+];

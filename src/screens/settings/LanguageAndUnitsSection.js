@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+import { SegmentedControl } from "../../components/SegmentedControl.js";
+import { LANGUAGES } from "../../i18n/createI18n.js";
+import { useSettings } from "../../state/useSettings.js";
+import { SettingsSection } from "./SettingsSection.js";
+import { useSaveSettings } from "./useSaveSettings.js";
+
+const UNIT_SYSTEMS = ["metric", "imperial"];
+
+export function LanguageAndUnitsSection() {
+  const { t } = useTranslation();
+  const settings = useSettings();
+  const saveSettings = useSaveSettings();
+  return (
+    <SettingsSection
+      icon="language-outline"
+      title={t("settings.general.title")}
+      description={t("settings.general.help")}
+    >
+      <SegmentedControl
+        label={t("common.language")}
+        options={LANGUAGES.map((value) => ({ value, label: t(`common.languages.${value}`) }))}
+        value={settings.language}
+        onChange={(language) => saveSettings({ language })}
+      />
+      <SegmentedControl
+        label={t("settings.general.units")}
+        options={UNIT_SYSTEMS.map((value) => ({ value, label: t(`settings.general.${value}`) }))}
+        value={settings.units}
+        onChange={(units) => saveSettings({ units })}
+      />
+    </SettingsSection>
+  );
+}
