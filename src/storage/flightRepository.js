@@ -1,4 +1,11 @@
-import { deleteFlight, FLIGHT_FIELDS, requireFlight, toFlight, writeFlight } from "./flightRows.js";
+import {
+  deleteFlight,
+  FLIGHT_FIELDS,
+  HAS_OPEN_FLIGHT_SQL,
+  requireFlight,
+  toFlight,
+  writeFlight,
+} from "./flightRows.js";
 import { writeLocalValue } from "./localValueRepository.js";
 import { requireMissionRow, saveProgress } from "./missionRows.js";
 import { enqueueChange } from "./outbox.js";
@@ -101,6 +108,12 @@ export function createFlightRepository({ database, clock, createId }) {
         await enqueueFlightChange(transaction, "photos", flight, { photos });
         return true;
       }),
+
+    /** Resolves to whether a flight that this device started has not ended. */
+    async hasOpenFlight() {
+      const { hasOpenFlight } = await database.getFirst(`SELECT ${HAS_OPEN_FLIGHT_SQL} AS hasOpenFlight`);
+      return hasOpenFlight === 1;
+    },
 
     /** Counts the flights of deleted projects. */
     async countPurgeable() {

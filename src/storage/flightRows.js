@@ -14,6 +14,9 @@ export const FLIGHT_FIELDS = [
   "isGapReflight",
 ];
 
+/** True while a flight that this device started has not ended, also after a restart of the app. */
+export const HAS_OPEN_FLIGHT_SQL = "EXISTS (SELECT 1 FROM flights WHERE endedAt IS NULL AND isFromThisDevice = 1)";
+
 /** Returns the Flight in a row of the flights table. */
 export function toFlight(row) {
   const flight = pickFields(row, ["id", "missionId", "projectId", ...FLIGHT_FIELDS]);

@@ -19,7 +19,7 @@ function getRetryDelayMs(failureCount) {
 
 /**
  * Decides when an account syncs: after a local write, at an interval, on reconnection and on return to the foreground.
- * `onUnauthorized()` is called when the server refuses `token` and the engine is not locked.
+ * `onUnauthorized()` is called when the server refuses `token` and no flight is in progress.
  *
  * Its `statusStore` holds:
  * - `isPushing`
@@ -55,14 +55,20 @@ export function createSyncEngine({
     if (isRunning) timerId = clock.setTimeout(syncNow, delayMs);
   }
 
+  /** An open flight counts before its lock exists, as at the launch after the app was killed in flight. */
+  async function reportUnauthorized() {
+    const hasOpenFlight = await repositories.flights.hasOpenFlight();
+    if (isRunning && !hasOpenFlight && lockCount === 0 && connectivity.isOnline()) onUnauthorized();
+  }
+
   function handleFailure(error) {
     const errorCode = error instanceof ApiError ? error.code : "deviceError";
-    const { errorCode: previousErrorCode, isLocked } = statusStore.getState();
+    const previousErrorCode = statusStore.getState().errorCode;
     if (errorCode === "deviceError" && previousErrorCode !== errorCode) crashReporter.captureException(error);
     addBreadcrumb(`Sync failed: code=${errorCode} status=${error.status ?? "none"}`);
     failureCount++;
     statusStore.setState({ errorCode });
-    if (errorCode === "unauthorized" && !isLocked && connectivity.isOnline()) onUnauthorized();
+    if (errorCode === "unauthorized") reportUnauthorized().catch(crashReporter.captureException);
   }
 
   async function attemptSync() {

@@ -1,9 +1,10 @@
+import { HAS_OPEN_FLIGHT_SQL } from "../storage/flightRows.js";
 import { applyRecords } from "./applyRecords.js";
 
 const PULL_STATE_SQL = `
   SELECT cursor, completedCursor,
     EXISTS (SELECT 1 FROM outbox WHERE rejectionCode IS NULL) AS hasPendingChanges,
-    EXISTS (SELECT 1 FROM flights WHERE endedAt IS NULL AND isFromThisDevice = 1) AS hasOpenFlight
+    ${HAS_OPEN_FLIGHT_SQL} AS hasOpenFlight
   FROM syncState`;
 
 /** A pulled row could overwrite an unsent edit, or replace the plan that the drone is flying. */
