@@ -12,7 +12,7 @@ const MAX_HALO_PATH_COUNT = 20;
 const TRANSPARENT = "transparent";
 
 /**
- * Strokes are polylines, because only those accept `zIndex`; fills are polygons, which lie under them. Lines are solid,
+ * Strokes are polylines, because Android ignores the `zIndex` of a polygon; fills lie under them. Lines are solid,
  * because `lineDashPattern` is measured in metres on iOS and becomes dots on Android.
  */
 const GoogleShape = memo(function GoogleShape({ shape: { style, polygons, lines }, zIndex }) {

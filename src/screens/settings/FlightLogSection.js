@@ -7,7 +7,7 @@ import { InlineAlert } from "../../components/InlineAlert.js";
 import { useSnackbar } from "../../components/Snackbar.js";
 import { Text } from "../../components/Text.js";
 import { usePurgeableFlightCount } from "../../state/flightQueries.js";
-import { useLocalMutation } from "../../state/useLocalQuery.js";
+import { useSaveMutation } from "../../state/useSaveMutation.js";
 import { SettingsSection } from "./SettingsSection.js";
 
 export function FlightLogSection() {
@@ -15,9 +15,8 @@ export function FlightLogSection() {
   const showSnackbar = useSnackbar();
   const { data: flightCount = 0, isPending, isError, refetch } = usePurgeableFlightCount();
   const [isConfirming, setIsConfirming] = useState(false);
-  const purge = useLocalMutation(({ flights }) => flights.purge(), {
+  const purge = useSaveMutation(({ flights }) => flights.purge(), {
     onSuccess: (count) => showSnackbar(t("settings.flightLogs.purged", { count })),
-    onError: () => showSnackbar(t("common.saveFailed")),
   });
 
   function confirmPurge() {

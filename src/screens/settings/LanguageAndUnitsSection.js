@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
+import { LanguageControl } from "../../components/LanguageControl.js";
 import { SegmentedControl } from "../../components/SegmentedControl.js";
-import { LANGUAGES } from "../../i18n/createI18n.js";
 import { useSettings } from "../../state/useSettings.js";
 import { SettingsSection } from "./SettingsSection.js";
 import { useSaveSettings } from "./useSaveSettings.js";
@@ -17,12 +17,7 @@ export function LanguageAndUnitsSection() {
       title={t("settings.general.title")}
       description={t("settings.general.help")}
     >
-      <SegmentedControl
-        label={t("common.language")}
-        options={LANGUAGES.map((value) => ({ value, label: t(`common.languages.${value}`) }))}
-        value={settings.language}
-        onChange={(language) => saveSettings({ language })}
-      />
+      <LanguageControl />
       <SegmentedControl
         label={t("settings.general.units")}
         options={UNIT_SYSTEMS.map((value) => ({ value, label: t(`settings.general.${value}`) }))}
