@@ -1,8 +1,9 @@
+import { useListQuery } from "./useListQuery.js";
 import { useLocalQuery } from "./useLocalQuery.js";
 
 /** Queries a project's flights, newest first. */
 export function useProjectFlights(projectId) {
-  return useLocalQuery(["flights", "byProject", projectId], ({ flights }) => flights.listByProject(projectId), {
+  return useListQuery(["flights", "byProject", projectId], ({ flights }) => flights.listByProject(projectId), {
     enabled: Boolean(projectId),
   });
 }

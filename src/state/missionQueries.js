@@ -1,8 +1,9 @@
+import { useListQuery } from "./useListQuery.js";
 import { useLocalQuery } from "./useLocalQuery.js";
 
 /** Queries a project's missions, without their waypoints. */
 export function useMissions(projectId) {
-  return useLocalQuery(["missions", "byProject", projectId], ({ missions }) => missions.listByProject(projectId), {
+  return useListQuery(["missions", "byProject", projectId], ({ missions }) => missions.listByProject(projectId), {
     enabled: Boolean(projectId),
   });
 }
