@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { hash, verify } from "@node-rs/argon2";
 import { eq } from "drizzle-orm";
 import { z } from "zod";
+import { withTransaction } from "../database/connection.js";
 import { sessions, settings, users } from "../database/schema.js";
 import { emailSchema, settingsSchema } from "./schemas.js";
 
@@ -15,7 +16,7 @@ export async function createAccount(database, { language = "en", units = "metric
   const { email, password } = credentialsSchema.parse(credentials);
   const data = settingsSchema.parse({ language, units });
   const passwordHash = await hash(password);
-  return database.transaction(async (transaction) => {
+  return withTransaction(database, async (transaction) => {
     const [user] = await transaction
       .insert(users)
       .values({ email, passwordHash, syncVersion: 1 })
@@ -31,7 +32,7 @@ export async function createAccount(database, { language = "en", units = "metric
 export async function resetPassword(database, credentials) {
   const { email, password } = credentialsSchema.parse(credentials);
   const passwordHash = await hash(password);
-  return database.transaction(async (transaction) => {
+  return withTransaction(database, async (transaction) => {
     const [user] = await transaction
       .update(users)
       .set({ passwordHash })

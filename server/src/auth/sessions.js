@@ -1,5 +1,6 @@
 import { randomBytes } from "node:crypto";
 import { and, eq, gt, lt, sql } from "drizzle-orm";
+import { withTransaction } from "../database/connection.js";
 import { sessions, users } from "../database/schema.js";
 import { hashText } from "../hashText.js";
 import { RequestError } from "../http/errors.js";
@@ -12,7 +13,7 @@ const IS_RENEWAL_DUE = sql`${sessions.expiresAt} < ${NEW_EXPIRY} - interval '1 d
 /** Starts a session and returns its token, or null if the password was reset after `passwordHash` was verified. */
 export async function createSession(database, { id: userId, passwordHash }) {
   await database.delete(sessions).where(and(eq(sessions.userId, userId), lt(sessions.expiresAt, NOW)));
-  return database.transaction(async (transaction) => {
+  return withTransaction(database, async (transaction) => {
     const [user] = await transaction
       .select({ id: users.id })
       .from(users)

@@ -4,6 +4,8 @@ import pg from "pg";
 const CONNECTION_TIMEOUT_MS = 10_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
+const createQueryBuilder = (client) => drizzle({ client, casing: "snake_case" });
+
 /** Opens a connection pool. Close it with `database.$client.end()`. */
 export function connectDatabase(databaseUrl, { onConnectionError = () => {} } = {}) {
   const pool = new pg.Pool({
@@ -17,7 +19,7 @@ export function connectDatabase(databaseUrl, { onConnectionError = () => {} } = 
   // An "error" event without a listener ends the process. The client emits it always, the pool again if it was idle.
   pool.on("connect", (client) => client.on("error", onConnectionError));
   pool.on("error", () => {});
-  return drizzle({ client: pool, casing: "snake_case" });
+  return createQueryBuilder(pool);
 }
 
 /** Calls `operation(database)` with a pool that is closed afterwards. */
@@ -27,5 +29,18 @@ export async function withDatabase(databaseUrl, operation) {
     return await operation(database);
   } finally {
     await database.$client.end();
+  }
+}
+
+/**
+ * Calls `operation(transaction)` in a transaction. Use it in place of `database.transaction`, which never returns a
+ * connection to the pool if BEGIN fails on it, so that each database restart would shrink the pool.
+ */
+export async function withTransaction(database, operation) {
+  const client = await database.$client.connect();
+  try {
+    return await createQueryBuilder(client).transaction(operation);
+  } finally {
+    client.release();
   }
 }

@@ -1,5 +1,6 @@
 import { and, eq, getTableColumns, inArray, sql } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
+import { withTransaction } from "../database/connection.js";
 import { photos, users } from "../database/schema.js";
 import { KEYED_TABLES } from "./tables.js";
 
@@ -103,7 +104,7 @@ function createPostgresStore(transaction, userId, initialVersion) {
  * The account's counter is locked first, so versions are committed in ascending order and a pull cannot skip one.
  */
 export function withAccountStore(database, userId, operation) {
-  return database.transaction(async (transaction) => {
+  return withTransaction(database, async (transaction) => {
     const isAccount = eq(users.id, userId);
     const [{ syncVersion }] = await transaction
       .select({ syncVersion: users.syncVersion })

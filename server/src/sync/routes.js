@@ -5,7 +5,6 @@ import { applyChanges } from "./applyChanges.js";
 import { withAccountStore } from "./postgresStore.js";
 import { pullChanges } from "./pullChanges.js";
 import {
-  changeSchema,
   MAX_PUSH_BODY_BYTES,
   pullQuerySchema,
   pullResponseSchema,
@@ -38,8 +37,6 @@ const pushRoute = createRoute({
 });
 
 export function addSyncRoutes(app, { database }) {
-  app.openAPIRegistry.register("Change", changeSchema);
-
   app.openapi(pullRoute, async (context) => {
     const { id: userId, syncVersion: latestVersion } = context.var.user;
     const { since } = context.req.valid("query");

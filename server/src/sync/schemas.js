@@ -213,16 +213,14 @@ const recordSchema = z
   ])
   .meta({ id: "SyncRecord" });
 
-/** Only the id is checked with the request, so that one invalid change does not block the others. */
-const uncheckedChangeSchema = z.looseObject({ id: idSchema });
+/**
+ * The request accepts any object with an id, so that an invalid change is rejected alone and blocks no other.
+ * `lazy` keeps Change a named OpenAPI component, where a nested union would be flattened.
+ */
+const pushedChangeSchema = z.union([z.looseObject({ id: idSchema }), z.lazy(() => changeSchema)]);
 
 export const pushRequestSchema = z
-  .object({
-    changes: z
-      .array(uncheckedChangeSchema)
-      .max(MAX_CHANGES_PER_PUSH)
-      .meta({ type: "array", maxItems: MAX_CHANGES_PER_PUSH, items: { $ref: "#/components/schemas/Change" } }),
-  })
+  .object({ changes: z.array(pushedChangeSchema).max(MAX_CHANGES_PER_PUSH) })
   .meta({ id: "PushRequest" });
 
 export const pushResponseSchema = z.object({ results: z.array(changeResultSchema) }).meta({ id: "PushResponse" });
