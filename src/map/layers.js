@@ -73,3 +73,11 @@ export function buildCircleLayer(id, center, radiusM, style) {
   if (!center || !(radiusM > 0)) return null;
   return createLayer(id, [createGeoJsonShape(style, [createCirclePolygon(center, radiusM, 180)])]);
 }
+
+/** Returns the layer of `coverage`, a result of `computeCoverage`, with one shape for each band. */
+export function buildCoverageLayer(coverage) {
+  return createLayer(
+    "coverage",
+    (coverage?.bands ?? []).map((band) => createGeoJsonShape(`${band.id}Coverage`, band.polygons)),
+  );
+}

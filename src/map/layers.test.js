@@ -1,8 +1,14 @@
 import { createPoints, createRectangle, createRoute, SITE_ORIGIN } from "../../test/mapFixtures.js";
 import { getDestination, getPathLengthM } from "../planning/geodesy.js";
 import { createPolygon } from "../planning/polygons.js";
-import { buildCoverageLayer } from "./coverageLayer.js";
-import { buildAreasLayer, buildBoundaryLayer, buildFlownLayer, buildRouteLayer, getMissionPoints } from "./layers.js";
+import {
+  buildAreasLayer,
+  buildBoundaryLayer,
+  buildCoverageLayer,
+  buildFlownLayer,
+  buildRouteLayer,
+  getMissionPoints,
+} from "./layers.js";
 import { SHAPE_STYLES } from "./shapeStyles.js";
 
 const RECTANGLE = createRectangle(400, 250);
