@@ -1,14 +1,15 @@
 import { useMemo, useState } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { BottomSheet, SHEET_HANDLE_HEIGHT } from "./BottomSheet.js";
 import { FrostedPanel } from "./FrostedPanel.js";
 import { IconButton } from "./IconButton.js";
 import { MapInsetsContext } from "./MapInsetsContext.js";
+import { MapPanel, SHEET_HANDLE_HEIGHT } from "./MapPanel.js";
 import { MapTitle } from "./MapTitle.js";
 import { useLayout } from "./useLayout.js";
 
 const TOOLBAR_WIDTH = 50;
+const CAPTIONED_TOOLBAR_WIDTH = 74;
 const TOP_BAR_HEIGHT = 50;
 
 function useMeasuredHeight(initialHeight = 0) {
@@ -19,6 +20,7 @@ function useMeasuredHeight(initialHeight = 0) {
 /**
  * The layout of every map screen: `map` fills the window and the rest floats over it.
  * The panel, at the side or as a bottom sheet, has a pinned `header`, scrolling `children` and a pinned `footer`.
+ * A virtualised `list` replaces `children`.
  * Over the visible map are the title (or `topBar`), `badge`, `notice`, `tools` (IconButton props) and `legend`.
  * `overlay` covers everything except the footer. `sheetFraction` is the sheet's default share of the height.
  */
@@ -36,6 +38,7 @@ export function MapScreen({
   footer,
   overlay,
   sheetFraction = 0.5,
+  list,
   children,
 }) {
   const { width, height: windowHeight, hasSidePanel, isShort, isNarrow } = useLayout();
@@ -59,7 +62,8 @@ export function MapScreen({
   const right = safeArea.right + gap + (hasSidePanel ? panelWidth + gap : 0);
   // An expanded sheet hides the map, so the map keeps the framing of the default height.
   const bottom = gap + (hasSidePanel ? safeArea.bottom : snapHeights[Math.min(snapIndex, 1)]);
-  const leftInset = left + (shownTools.length > 0 ? TOOLBAR_WIDTH : 0);
+  const toolbarWidth = shownTools.some((tool) => tool.caption) ? CAPTIONED_TOOLBAR_WIDTH : TOOLBAR_WIDTH;
+  const leftInset = left + (shownTools.length > 0 ? toolbarWidth : 0);
   const bottomInset = bottom + (legend ? legendHeight : 0);
   const mapInsets = useMemo(
     () => ({ top: top + TOP_BAR_HEIGHT, right, bottom: bottomInset, left: leftInset }),
@@ -71,14 +75,16 @@ export function MapScreen({
       <View onLayout={handleHeaderLayout} className={header ? "gap-3 px-4 pb-3" : undefined}>
         {header}
       </View>
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        className="flex-1"
-        contentContainerClassName="grow gap-3 px-4 pb-3"
-      >
-        {children}
-      </ScrollView>
+      {list ?? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          className="flex-1"
+          contentContainerClassName="grow gap-3 px-4 pb-3"
+        >
+          {children}
+        </ScrollView>
+      )}
       <View
         onLayout={handleFooterLayout}
         className={footer ? "gap-2 px-4 pt-2" : undefined}
@@ -127,20 +133,8 @@ export function MapScreen({
           )}
         </View>
 
-        {hasSidePanel ? (
-          <FrostedPanel
-            className="absolute"
-            style={{ top, bottom, right: safeArea.right + gap, width: panelWidth, paddingTop: gap }}
-          >
-            {panelContent}
-          </FrostedPanel>
-        ) : (
-          <View className="absolute inset-x-0 bottom-0">
-            <BottomSheet snapHeights={snapHeights} snapIndex={snapIndex} onSnapIndexChange={setSnapIndex}>
-              {panelContent}
-            </BottomSheet>
-          </View>
-        )}
+        <View className="absolute" style={hasSidePanel ? { top, bottom, right: safeArea.right + gap, width: panelWidth } : { bottom: 0, left: 0, right: 0 }}>
+<MapPanel isSheet={!hasSidePanel} snapHeights={snapHeights} snapIndex={snapIndex} onSnapIndexChange={setSnapIndex}>{panelContent}</MapPanel></View>
 
         {overlay && (
           <View

@@ -11,15 +11,18 @@ export const SHEET_HANDLE_HEIGHT = 28;
 /** A released sheet settles at the height nearest to where its velocity would carry it in this time. */
 const FLING_PROJECTION_S = 0.15;
 
-/** A sheet that snaps to `snapHeights[snapIndex]`. `snapHeights` is `[collapsed, default, expanded]` in dp. */
-export function BottomSheet({ snapHeights, snapIndex, onSnapIndexChange, children }) {
+/**
+ * A bottom sheet that snaps to `snapHeights[snapIndex]`, where `snapHeights` is `[collapsed, default, expanded]` in dp,
+ * or a fixed side panel when `isSheet` is false. One component is both, so that a rotation keeps its children mounted.
+ */
+export function MapPanel({ isSheet, snapHeights, snapIndex, onSnapIndexChange, children }) {
   const { t } = useTranslation();
   const [isKeyboardShown, setIsKeyboardShown] = useState(false);
   const expandedIndex = snapHeights.length - 1;
   const isExpanded = isKeyboardShown || snapIndex === expandedIndex;
   const snapHeight = snapHeights[isExpanded ? expandedIndex : snapIndex];
   const height = useSharedValue(snapHeight);
-  const heightStyle = useAnimatedStyle(() => ({ height: height.get() }));
+  const heightStyle = useAnimatedStyle(() => ({ height: isSheet ? height.get() : "100%" }));
 
   useEffect(() => {
     height.set(withSpring(snapHeight, SPRING));
@@ -47,10 +50,10 @@ export function BottomSheet({ snapHeights, snapIndex, onSnapIndexChange, childre
 
   return (
     <Animated.View style={heightStyle}>
-      <FrostedPanel className="flex-1 rounded-b-none border-b-0" style={{ paddingTop: SHEET_HANDLE_HEIGHT }}>
+      <FrostedPanel className={isSheet ? "flex-1 rounded-b-none border-b-0" : "flex-1"} style={{ paddingTop: isSheet ? SHEET_HANDLE_HEIGHT : 16 }}>
         {children}
       </FrostedPanel>
-      <GestureDetector gesture={dragGesture}>
+      {isSheet && (<GestureDetector gesture={dragGesture}>
         <View collapsable={false} className="absolute inset-x-0 -top-5 h-12">
           <Pressable
             role="button"
@@ -61,7 +64,7 @@ export function BottomSheet({ snapHeights, snapIndex, onSnapIndexChange, childre
             <View className="h-[5px] w-10 rounded-full bg-outline" />
           </Pressable>
         </View>
-      </GestureDetector>
+      </GestureDetector>)}
     </Animated.View>
   );
 }
