@@ -50,21 +50,26 @@ export function MapPanel({ isSheet, snapHeights, snapIndex, onSnapIndexChange, c
 
   return (
     <Animated.View style={heightStyle}>
-      <FrostedPanel className={isSheet ? "flex-1 rounded-b-none border-b-0" : "flex-1"} style={{ paddingTop: isSheet ? SHEET_HANDLE_HEIGHT : 16 }}>
+      <FrostedPanel
+        className={isSheet ? "flex-1 rounded-b-none border-b-0" : "flex-1"}
+        style={{ paddingTop: isSheet ? SHEET_HANDLE_HEIGHT : 16 }}
+      >
         {children}
       </FrostedPanel>
-      {isSheet && (<GestureDetector gesture={dragGesture}>
-        <View collapsable={false} className="absolute inset-x-0 -top-5 h-12">
-          <Pressable
-            role="button"
-            aria-label={t(isExpanded ? "common.collapsePanel" : "common.expandPanel")}
-            onPress={() => onSnapIndexChange(isExpanded ? 1 : snapIndex + 1)}
-            className="flex-1 items-center justify-end pb-3"
-          >
-            <View className="h-[5px] w-10 rounded-full bg-outline" />
-          </Pressable>
-        </View>
-      </GestureDetector>)}
+      {isSheet && (
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false} className="absolute inset-x-0 -top-5 h-12">
+            <Pressable
+              role="button"
+              aria-label={t(isExpanded ? "common.collapsePanel" : "common.expandPanel")}
+              onPress={() => onSnapIndexChange(isExpanded ? 1 : snapIndex + 1)}
+              className="flex-1 items-center justify-end pb-3"
+            >
+              <View className="h-[5px] w-10 rounded-full bg-outline" />
+            </Pressable>
+          </View>
+        </GestureDetector>
+      )}
     </Animated.View>
   );
 }

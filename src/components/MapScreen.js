@@ -133,8 +133,23 @@ export function MapScreen({
           )}
         </View>
 
-        <View className="absolute" style={hasSidePanel ? { top, bottom, right: safeArea.right + gap, width: panelWidth } : { bottom: 0, left: 0, right: 0 }}>
-<MapPanel isSheet={!hasSidePanel} snapHeights={snapHeights} snapIndex={snapIndex} onSnapIndexChange={setSnapIndex}>{panelContent}</MapPanel></View>
+        <View
+          className="absolute"
+          style={
+            hasSidePanel
+              ? { top, bottom, right: safeArea.right + gap, width: panelWidth }
+              : { bottom: 0, left: 0, right: 0 }
+          }
+        >
+          <MapPanel
+            isSheet={!hasSidePanel}
+            snapHeights={snapHeights}
+            snapIndex={snapIndex}
+            onSnapIndexChange={setSnapIndex}
+          >
+            {panelContent}
+          </MapPanel>
+        </View>
 
         {overlay && (
           <View

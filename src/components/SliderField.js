@@ -6,10 +6,11 @@ import { colors } from "./theme.js";
 
 /**
  * A NumberField with a slider from `min` to `max`. `step` is in the displayed unit. `onSlideStart` is called when
- * the thumb is grabbed and `onCommit` when it is released.
+ * the thumb is grabbed and `onCommit` when it is released. With `sliderMax`, higher values can only be typed.
  */
-export function SliderField({ step = 1, onSlideStart, ...fieldProps }) {
-  const { label, quantity, value, min, max, onChange, onCommit, disabled = false } = fieldProps;
+export function SliderField({ step = 1, sliderMax, onSlideStart, ...fieldProps }) {
+  const { label, quantity, value, min, onChange, onCommit, disabled = false } = fieldProps;
+  const max = sliderMax ?? fieldProps.max;
   const { siPerUnit } = useFormatter().getInputUnit(quantity);
   const clampValue = (siValue) => Math.min(max, Math.max(min, siValue));
   const snapValue = (siValue) => Number((Math.round(siValue / siPerUnit / step) * step * siPerUnit).toFixed(6));

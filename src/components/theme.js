@@ -39,6 +39,7 @@ export const colors = {
 };
 
 export const BACKGROUND_GRADIENT = ["#E8F0FE", colors.canvas, "#ECEBFA"];
+export const HERO_GRADIENT = ["#16264F", "#0C1326"];
 
 /** Corner radii in dp. */
 export const radii = { panel: 24, card: 20, button: 14, alert: 12 };

@@ -1,3 +1,4 @@
+import { MissionPlannerScreen } from "../screens/planner/MissionPlannerScreen.js";
 import { ProjectDetailScreen } from "../screens/projectDetail/ProjectDetailScreen.js";
 import { ProjectFormScreen } from "../screens/projectForm/ProjectFormScreen.js";
 import { ProjectsScreen } from "../screens/projects/ProjectsScreen.js";
@@ -13,4 +14,5 @@ export const ACCOUNT_SCREENS = [
   { name: "Settings", component: SettingsScreen, options: TAB_OPTIONS },
   { name: "ProjectForm", component: ProjectFormScreen },
   { name: "ProjectDetail", component: ProjectDetailScreen, options: MAP_OPTIONS },
+  { name: "MissionPlanner", component: MissionPlannerScreen, options: MAP_OPTIONS },
 ];

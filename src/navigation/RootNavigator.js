@@ -1,0 +1,73 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useTranslation } from "react-i18next";
+import { Portal } from "react-native-paper";
+import { useReducedMotion } from "react-native-reanimated";
+import { EmptyState } from "../components/EmptyState.js";
+import { ErrorBoundary } from "../components/ErrorBoundary.js";
+import { LoadingState } from "../components/LoadingState.js";
+import { ScreenBackground } from "../components/ScreenBackground.js";
+import { SnackbarProvider } from "../components/Snackbar.js";
+import { colors } from "../components/theme.js";
+import { SignInScreen } from "../screens/signIn/SignInScreen.js";
+import { FlightProvider } from "../state/FlightContext.js";
+import { useSession } from "../state/SessionContext.js";
+import { ACCOUNT_SCREENS } from "./screens.js";
+
+const Stack = createNativeStackNavigator();
+const NAVIGATION_THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.canvas } };
+const DOCUMENT_TITLE = { enabled: false };
+
+function renderScreenLayout({ children }) {
+  return <ErrorBoundary>{children}</ErrorBoundary>;
+}
+
+function ScreenStack({ screens, navigationRef }) {
+  const animation = useReducedMotion() ? "none" : "default";
+  return (
+    <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEME} documentTitle={DOCUMENT_TITLE}>
+      <SnackbarProvider>
+        <Portal.Host>
+          <Stack.Navigator screenOptions={{ headerShown: false, animation }} screenLayout={renderScreenLayout}>
+            {screens.map((screen) => (
+              <Stack.Screen key={screen.name} {...screen} />
+            ))}
+          </Stack.Navigator>
+        </Portal.Host>
+      </SnackbarProvider>
+    </NavigationContainer>
+  );
+}
+
+/** Shows the screens that belong to the session's status. */
+export function RootNavigator({ navigationRef }) {
+  const { t } = useTranslation();
+  const { status, user, retry } = useSession();
+
+  if (status === "signedIn") {
+    return (
+      <FlightProvider key={user.id}>
+        <ScreenStack screens={ACCOUNT_SCREENS} navigationRef={navigationRef} />
+      </FlightProvider>
+    );
+  }
+  if (status === "signedOut") {
+    return <ScreenStack screens={[{ name: "SignIn", component: SignInScreen }]} navigationRef={navigationRef} />;
+  }
+  const retryAction = { label: t("common.retry"), icon: "refresh", onPress: retry };
+  return (
+    <ScreenBackground>
+      {status === "failed" ? (
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="error"
+          title={t("common.loadFailed")}
+          message={t("common.loadFailedHelp")}
+          action={retryAction}
+        />
+      ) : (
+        <LoadingState />
+      )}
+    </ScreenBackground>
+  );
+}

@@ -1,0 +1,31 @@
+import * as Location from "expo-location";
+import { Linking } from "react-native";
+
+const POSITION_TIMEOUT_MS = 20_000;
+
+async function readPosition() {
+  let timerId;
+  const timeout = new Promise((_resolve, reject) => {
+    timerId = setTimeout(() => reject(new Error(`No position within ${POSITION_TIMEOUT_MS} ms`)), POSITION_TIMEOUT_MS);
+  });
+  try {
+    return await Promise.race([Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }), timeout]);
+  } finally {
+    clearTimeout(timerId);
+  }
+}
+
+export const location = {
+  /** Resolves to `{ status: "granted", lat, lon, accuracyM }`, or to the status "denied" or "unavailable". */
+  async getCurrentPosition() {
+    try {
+      const { granted } = await Location.requestForegroundPermissionsAsync();
+      if (!granted) return { status: "denied" };
+      const { coords } = await readPosition();
+      return { status: "granted", lat: coords.latitude, lon: coords.longitude, accuracyM: coords.accuracy };
+    } catch {
+      return { status: "unavailable" };
+    }
+  },
+  openSettings: () => Linking.openSettings(),
+};
