@@ -1,0 +1,85 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { ActionMenu } from "../../components/ActionMenu.js";
+import { Button } from "../../components/Button.js";
+import { Card } from "../../components/Card.js";
+import { ProgressBar } from "../../components/ProgressBar.js";
+import { StatusBadge } from "../../components/StatusBadge.js";
+import { SyncBadge } from "../../components/sync/SyncBadge.js";
+import { Text } from "../../components/Text.js";
+import { Touchable } from "../../components/Touchable.js";
+import { useFormatter } from "../../state/useFormatter.js";
+import { useMissionActions } from "./useMissionActions.js";
+
+const STATE_APPEARANCES = {
+  draft: { tone: "neutral", icon: "pencil" },
+  ready: { tone: "info", icon: "checkmark" },
+  inProgress: { tone: "info", icon: "navigate" },
+  paused: { tone: "warning", icon: "pause" },
+  completed: { tone: "success", icon: "checkmark-circle" },
+  aborted: { tone: "error", icon: "stop-circle" },
+};
+
+export const MissionCard = memo(function MissionCard({ mission, onExport, onDelete }) {
+  const { t } = useTranslation();
+  const { formatQuantity, formatDuration } = useFormatter();
+  const { openPlanner, openSummary, duplicateMission, nextAction } = useMissionActions(mission);
+  const { projection, state, capturedPhotoCount } = mission;
+  const isPlanned = state !== "draft";
+  const hasFlown = mission.flightCount > 0;
+  const figures = isPlanned
+    ? [
+        formatQuantity("area", projection.areaM2),
+        t("common.photoCount", { count: projection.photoCount }),
+        formatDuration(projection.durationS),
+      ]
+    : [t("projects.detail.notPlanned")];
+  const progressText =
+    hasFlown && t("projects.detail.photoProgress", { captured: capturedPhotoCount, planned: projection.photoCount });
+
+  return (
+    <Card testID="mission-card" className="gap-1 p-0 pb-3">
+      <Touchable aria-label={mission.name} onPress={openPlanner} className="gap-0.5 pl-4 pr-12 pt-3.5">
+        <Text variant="subheading" numberOfLines={2}>
+          {mission.name}
+        </Text>
+        <Text variant="caption" className="text-muted">
+          {[t(`common.modes.${mission.mode}`), ...figures].join(" · ")}
+        </Text>
+      </Touchable>
+      <View className="absolute right-1 top-0.5">
+        <ActionMenu
+          label={t("projects.actions", { name: mission.name })}
+          items={[
+            hasFlown && { icon: "reader-outline", label: t("projects.detail.summary"), onPress: openSummary },
+            { icon: "copy-outline", label: t("projects.detail.duplicate"), onPress: duplicateMission },
+            isPlanned && {
+              icon: "share-outline",
+              label: t("projects.detail.export"),
+              onPress: () => onExport(mission),
+            },
+            { icon: "trash-outline", label: t("common.delete"), isDestructive: true, onPress: () => onDelete(mission) },
+          ]}
+        />
+      </View>
+      {hasFlown && (
+        <View className="gap-1 px-4 pt-1.5">
+          <ProgressBar
+            label={progressText}
+            fraction={capturedPhotoCount / projection.photoCount}
+            tone={STATE_APPEARANCES[state].tone}
+          />
+          <Text variant="caption" className="text-muted">
+            {progressText}
+          </Text>
+        </View>
+      )}
+      <View className="flex-row flex-wrap items-center gap-x-1 pl-4 pr-3">
+        <StatusBadge {...STATE_APPEARANCES[state]} label={t(`common.missionStates.${state}`)} />
+        {mission.syncState !== "synced" && <SyncBadge mission={mission} isCompact />}
+        <Button isCompact variant="tinted" className="ml-auto min-w-24" {...nextAction} />
+      </View>
+    </Card>
+  );
+});

@@ -1,0 +1,16 @@
+import { FlatList } from "react-native";
+
+const CONTENT_STYLE = { flexGrow: 1, gap: 10, paddingHorizontal: 16, paddingBottom: 12 };
+
+/** A FlatList with the spacing of a MapScreen's panel. */
+export function PanelList(listProps) {
+  return (
+    <FlatList
+      className="flex-1"
+      contentContainerStyle={CONTENT_STYLE}
+      initialNumToRender={6}
+      windowSize={5}
+      {...listProps}
+    />
+  );
+}
