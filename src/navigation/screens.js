@@ -3,6 +3,7 @@ import { ProjectDetailScreen } from "../screens/projectDetail/ProjectDetailScree
 import { ProjectFormScreen } from "../screens/projectForm/ProjectFormScreen.js";
 import { ProjectsScreen } from "../screens/projects/ProjectsScreen.js";
 import { SettingsScreen } from "../screens/settings/SettingsScreen.js";
+import { FlightSummaryScreen } from "../screens/summary/FlightSummaryScreen.js";
 
 const TAB_OPTIONS = { animation: "none" };
 /** A swipe from the left edge pans the map instead of going back. */
@@ -15,4 +16,5 @@ export const ACCOUNT_SCREENS = [
   { name: "ProjectForm", component: ProjectFormScreen },
   { name: "ProjectDetail", component: ProjectDetailScreen, options: MAP_OPTIONS },
   { name: "MissionPlanner", component: MissionPlannerScreen, options: MAP_OPTIONS },
+  { name: "FlightSummary", component: FlightSummaryScreen, options: MAP_OPTIONS },
 ];

@@ -26,6 +26,7 @@ export function findCoordinateColumns(rows) {
   const dataRows = rows.filter(hasAnglePair);
   const holdsAngles = ({ index }) => isMajority(dataRows, (cells) => parseAngle(cells[index])?.isInteger === false);
   if (headerColumns && (dataRows.length === 0 || headerColumns.every(holdsAngles))) return headerColumns;
+  if (dataRows.length === 0 && rows.some(hasGridPair)) throw new BoundaryImportError("projectedCoordinates");
 
   // A typed header with spaces in its titles is not aligned with the values, but it still gives their order.
   return inferColumnIndexes(dataRows).map((index, order) => ({
@@ -73,6 +74,10 @@ function inferColumnIndexes(dataRows) {
   const columns = [siteColumns, degreeColumns, numericColumns].find((candidates) => candidates.length >= 2);
   const preciseColumns = columns.filter(({ angles }) => angles.some(({ degrees }) => degrees !== +degrees.toFixed(3)));
   return (preciseColumns.length >= 2 ? preciseColumns : columns).slice(0, 2).map(({ index }) => index);
+}
+
+function hasGridPair(cells) {
+  return /\b\d{5,8}[\s,;|]+\d{5,8}\b/.test(cells.join(" "));
 }
 
 function variesWithinSite(angles) {

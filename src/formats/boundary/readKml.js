@@ -40,7 +40,9 @@ function readPlacemark(placemark) {
 
 function readRings(element) {
   return findElements(element, "coordinates").map(({ textContent }) => {
-    const tuples = textContent.replace(/\s+/g, " ").replace(/ ?, ?/g, ",").split(" ");
+    const text = textContent.replace(/\s+/g, " ");
+    // Some writers put a space after every comma. After only a few, it marks a missing value.
+    const tuples = (/,\S/.test(text) ? text : text.replace(/ ?, /g, ",")).split(" ");
     return tuples.filter((tuple) => tuple !== "").map((tuple) => tuple.split(","));
   });
 }

@@ -4,8 +4,8 @@ import { buildFileName } from "../text.js";
 
 const BYTE_ORDER_MARK = "\ufeff";
 
-/** Text that a spreadsheet would evaluate. A negative number is not one. */
-const FORMULA = /^(?!-\d+(\.\d+)?$)\s*[=+\-@\t\r＝＋－＠]/;
+/** Text that a spreadsheet would evaluate. */
+const FORMULA = /^\s*[=+\-@\t\r＝＋－＠]/;
 
 const SPREADSHEET_COLUMNS = [
   "photo",
@@ -60,10 +60,11 @@ export function hasImageName({ fileName }) {
 }
 
 function buildSpreadsheet({ project, mission, flights, photos, t }) {
-  const flightCellsById = new Map(flights.map((flight, index) => [flight.id, [index + 1, flight.batteryIndex]]));
+  const flightCellsById = new Map(flights.map((flight, index) => [flight.id, `${index + 1},${flight.batteryIndex}`]));
+  const nameCells = encodeTextCells([mission.name, project.name]);
   const rows = photos.map((photo, index) => [
     index + 1,
-    photo.fileName,
+    hasImageName(photo) ? photo.fileName : encodeTextCells([photo.fileName ?? ""]),
     photo.fileNumber,
     formatCoordinate(photo.lat),
     formatCoordinate(photo.lon),
@@ -71,14 +72,18 @@ function buildSpreadsheet({ project, mission, flights, photos, t }) {
     formatDecimal(photo.headingDeg),
     formatDecimal(photo.pitchDeg),
     new Date(photo.takenAt).toISOString(),
-    ...(flightCellsById.get(photo.flightId) ?? [null, null]),
+    flightCellsById.get(photo.flightId) ?? ",",
     photo.waypointIndex,
-    mission.name,
-    project?.name,
+    nameCells,
   ]);
-  const header = SPREADSHEET_COLUMNS.map((column) => t(`summary.csvColumns.${column}`));
+  const header = encodeTextCells(SPREADSHEET_COLUMNS.map((column) => t(`summary.csvColumns.${column}`)));
   // Without the byte-order mark, Excel reads UTF-8 in the system's legacy encoding.
-  return `${BYTE_ORDER_MARK}${Papa.unparse([header, ...rows], { escapeFormulae: FORMULA })}\r\n`;
+  return `${BYTE_ORDER_MARK}${header}\r\n${rows.map((cells) => `${cells.join()}\r\n`).join("")}`;
+}
+
+/** Quotes and joins text cells. Numbers bypass it: they need no quoting, and a negative one must stay a number. */
+function encodeTextCells(cells) {
+  return Papa.unparse([cells], { escapeFormulae: FORMULA });
 }
 
 /** Columns are positional, so the angles can follow only an altitude. */

@@ -10,7 +10,6 @@ import { useBoundaryImport } from "./useBoundaryImport.js";
  */
 export function BoundaryImportDialog({ visible, sitePoint, onDismiss, onImport }) {
   const { state, importFile, importText, chooseReading, goBack, reset } = useBoundaryImport();
-  // Kept after a dismissal, so that a stray tap outside the dialog loses no typing.
   const [text, setText] = useState("");
 
   function handleDismiss() {

@@ -17,7 +17,8 @@ export function SourceDialog({ text, error, fileName, busySource, onChangeText, 
       isWide
       icon="download-outline"
       title={t("import.title")}
-      onDismiss={onDismiss}
+      // A stray tap outside the dialog must not discard typed coordinates.
+      onDismiss={hasText ? undefined : onDismiss}
       actions={[
         hasText && { label: t("import.useCoordinates"), isLoading: busySource === "text", onPress: onSubmitText },
         { label: t("common.cancel"), variant: "secondary", onPress: onDismiss },

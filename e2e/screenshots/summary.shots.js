@@ -1,0 +1,90 @@
+import { createFlownMission, createSitePolygon } from "../../test/flownMission.js";
+import { captureScreen } from "../support/captureScreen.js";
+import { test } from "../support/fixtures.js";
+import { getButton } from "../support/locators.js";
+import { openFlownMission, openPhotoPositions } from "../support/summary.js";
+
+const SITE = {
+  polygon: createSitePolygon([
+    [20, 30],
+    [370, -20],
+    [420, 110],
+    [400, 230],
+    [55, 280],
+  ]),
+  exclusionZones: [
+    createSitePolygon([
+      [280, 150],
+      [330, 143],
+      [336, 185],
+      [286, 192],
+    ]),
+  ],
+  altitudeM: 70,
+};
+const ORBIT = {
+  mode: "orbit",
+  polygon: null,
+  centerLat: 51.4603,
+  centerLon: -0.9798,
+  radiusM: 45,
+  altitudeM: 45,
+  gimbalPitchDeg: -45,
+  frontOverlapPct: 88,
+  objectHeightM: 20,
+};
+const LONG_NAME = "Weekly progress map of the north-east basement excavation and the haul road";
+
+const createRange = (firstIndex, length) => Array.from({ length }, (_, offset) => firstIndex + offset);
+const removeFileNames = (record) => ({
+  ...record,
+  photos: record.photos.map((photo) => ({ ...photo, fileName: null })),
+});
+
+const RECORD_FACTORIES = {
+  complete: () => createFlownMission(SITE),
+  gaps: () => createFlownMission({ ...SITE, missedIndexes: [...createRange(118, 7), 230] }),
+  paused: () => createFlownMission({ ...SITE, state: "paused", resumeWaypointIndex: 150, missedIndexes: [40, 41] }),
+  aborted: () => createFlownMission({ ...SITE, name: LONG_NAME, state: "aborted", resumeWaypointIndex: 90 }),
+  orbit: () => createFlownMission({ ...ORBIT, missedIndexes: createRange(5, 3) }),
+  "photos-pending": () => {
+    const record = createFlownMission(SITE);
+    return { ...record, photos: record.photos.slice(0, 200) };
+  },
+  "not-flown": () => createFlownMission({ ...SITE, state: "ready", resumeWaypointIndex: 0 }),
+};
+
+test.use({ isSignedIn: false });
+
+for (const [name, createRecord] of Object.entries(RECORD_FACTORIES)) {
+  test(`summary: ${name}`, async ({ page, t, account }) => {
+    await openFlownMission({ page, t, account }, createRecord());
+    await getButton(page, t("common.done"))
+      .or(getButton(page, t("summary.backToProject")))
+      .waitFor();
+    await captureScreen(page, `summary-${name}`);
+  });
+}
+
+test("summary: photo positions", async ({ page, t, account }) => {
+  await openFlownMission({ page, t, account }, createFlownMission(SITE));
+  await openPhotoPositions(page, t);
+  await captureScreen(page, "summary-positions");
+});
+
+test("summary: photo positions without file names", async ({ page, t, account }) => {
+  await openFlownMission({ page, t, account }, removeFileNames(createFlownMission(SITE)));
+  await openPhotoPositions(page, t);
+  await captureScreen(page, "summary-positions-unnamed");
+});
+
+test("summary: flights and abort", async ({ page, t, account }) => {
+  await openFlownMission(
+    { page, t, account },
+    createFlownMission({ ...SITE, state: "paused", resumeWaypointIndex: 250, photosPerFlight: 100 }),
+  );
+  await getButton(page, t("summary.abort.action")).scrollIntoViewIfNeeded();
+  await captureScreen(page, "summary-flights");
+  await getButton(page, t("summary.abort.action")).click();
+  await captureScreen(page, "summary-abort");
+});

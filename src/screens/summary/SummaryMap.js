@@ -1,0 +1,70 @@
+import { memo, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  buildBoundaryLayer,
+  buildCoverageLayer,
+  buildFlownLayer,
+  buildPolygonsLayer,
+  buildRouteLayer,
+  buildZonesLayer,
+  getMissionPoints,
+} from "../../map/layers.js";
+import { MapLabel } from "../../map/overlay/MapLabel.js";
+import { HomeMarker } from "../../map/overlay/markers.js";
+import { PhotoPoints } from "../../map/overlay/PhotoPoints.js";
+import { useSpacedIndexes } from "../../map/overlay/useSpacedIndexes.js";
+import { SiteMap } from "../../map/SiteMap.js";
+
+/** Each outline is a native view on Google's map. Smaller gaps still show as dots. */
+const MAX_OUTLINED_GAP_COUNT = 60;
+const LABEL_SPACING_DP = 130;
+const LABEL_OFFSET = { x: 0, y: -28 };
+
+/** The map of a flown mission: coverage, photo positions, gaps, and the route that is still to fly. */
+export const SummaryMap = memo(function SummaryMap({ mission, waypoints, photos, review, coverage }) {
+  const { t } = useTranslation();
+  const { home, missedWaypoints, unflownWaypoints } = review;
+  const largestGaps = useMemo(
+    () => [...review.gaps].sort((left, right) => right.photoCount - left.photoCount).slice(0, MAX_OUTLINED_GAP_COUNT),
+    [review],
+  );
+  const frame = useMemo(() => getMissionPoints(mission).concat(home ?? []), [mission, home]);
+  const boundaryLayer = useMemo(() => buildBoundaryLayer(mission), [mission]);
+  const zonesLayer = useMemo(() => buildZonesLayer(mission), [mission]);
+  const coverageLayer = useMemo(() => buildCoverageLayer(coverage), [coverage]);
+  const unflownLayer = useMemo(() => buildRouteLayer(unflownWaypoints, "remaining"), [unflownWaypoints]);
+  const orbitLayer = useMemo(
+    () => mission.mode === "orbit" && buildFlownLayer(waypoints, waypoints.length - unflownWaypoints.length - 1),
+    [mission.mode, waypoints, unflownWaypoints],
+  );
+  const gapLayer = useMemo(
+    () => buildPolygonsLayer("gaps", largestGaps.map(({ ring }) => ring).filter(Boolean), "gap"),
+    [largestGaps],
+  );
+
+  return (
+    <SiteMap frame={frame} layers={[boundaryLayer, coverageLayer, zonesLayer, orbitLayer, unflownLayer, gapLayer]}>
+      <PhotoPoints points={photos} />
+      <PhotoPoints points={missedWaypoints} tone="warning" />
+      <HomeMarker point={home} />
+      <GapLabels gaps={largestGaps} />
+      {mission.state === "paused" && unflownWaypoints.length > 0 && (
+        <MapLabel point={unflownWaypoints[0]} icon="play" text={t("summary.resumePoint")} />
+      )}
+    </SiteMap>
+  );
+});
+
+function GapLabels({ gaps }) {
+  const { t } = useTranslation();
+  const centers = useMemo(() => gaps.map(({ center }) => center), [gaps]);
+  return useSpacedIndexes(centers, LABEL_SPACING_DP).map((index) => (
+    <MapLabel
+      key={centers[index].index}
+      point={centers[index]}
+      offset={LABEL_OFFSET}
+      tone="warning"
+      text={t("summary.missingPhotos", { count: gaps[index].photoCount })}
+    />
+  ));
+}
