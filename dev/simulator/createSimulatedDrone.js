@@ -33,10 +33,16 @@ function createSnapshot({ aircraft, pendingPhotoEvents, ...settings }) {
  * @param {object} options.clock The clock that drives the steps.
  * @param {object} [options.state] From `createSimulatorState`; changed in place.
  * @param {number} [options.unattendedMs] Time to fly through first, with no app listening.
+ * @param {(fileNumber: number, waypoint: object) => void} [options.onShutter] Tells a test where each photo was taken.
  * @returns {{ droneLink: object, clock: object, simulator: object }} The returned clock's `now()` includes the time
  *   gained by flying faster than real time; its timers are those of `options.clock`.
  */
-export function createSimulatedDrone({ clock: baseClock, state = createSimulatorState(), unattendedMs = 0 }) {
+export function createSimulatedDrone({
+  clock: baseClock,
+  state = createSimulatorState(),
+  unattendedMs = 0,
+  onShutter,
+}) {
   const clock = { ...baseClock, now: () => baseClock.now() + state.timeOffsetMs };
   const events = createDroneEvents();
   const store = createStore(() => createSnapshot(state));
@@ -62,7 +68,7 @@ export function createSimulatedDrone({ clock: baseClock, state = createSimulator
   function step(nowMs) {
     const wasAirborne = isAirborne(state.aircraft);
     const reachedWaypoint = stepAircraft(state.aircraft, getDroneModel(state), STEP_MS / 1000);
-    if (reachedWaypoint?.takePhoto) takePhoto(state, nowMs);
+    if (reachedWaypoint?.takePhoto && takePhoto(state, nowMs)) onShutter?.(state.photoCount, reachedWaypoint);
     if (wasAirborne && !isAirborne(state.aircraft)) scheduleAutoSwap(nowMs);
     if (state.autoSwapAt !== null && nowMs >= state.autoSwapAt) swapBattery(state, nowMs);
     if (state.powerOnAt !== null && nowMs >= state.powerOnAt) state.powerOnAt = null;

@@ -48,16 +48,17 @@ export function readTelemetry(state, nowMs) {
   };
 }
 
-/** Writes a photo to the card and queues its event, unless the camera cannot shoot. */
+/** Writes a photo to the card and queues its event. Returns false if the camera did not shoot. */
 export function takePhoto(state, nowMs) {
   const { photoSizeMb } = getDroneModel(state);
   const canShoot = state.camera.mode === "photo" && readHealth(state).storageFreeMb >= photoSizeMb;
-  if (!canShoot || consumeFault(state, "missedPhoto")) return;
+  if (!canShoot || consumeFault(state, "missedPhoto")) return false;
   state.storageFreeMb -= photoSizeMb;
   const fileNumber = ++state.photoCount;
   const event = { fileNumber, fileName: `DJI_${String(fileNumber).padStart(4, "0")}.JPG`, takenAt: nowMs };
   state.pendingPhotoEvents.push(event);
   if (consumeFault(state, "duplicatedPhoto")) state.pendingPhotoEvents.push(event);
+  return true;
 }
 
 /** Removes and returns the oldest photo event if the camera has finished writing its file, or returns null. */

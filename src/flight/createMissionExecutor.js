@@ -60,7 +60,6 @@ export function createMissionExecutor(dependencies) {
     stop() {
       context.isStopped = true;
       stopMonitoring();
-      context.writeQueue.stop();
     },
 
     open: (target) => changeSession(() => openMission(context, target)),

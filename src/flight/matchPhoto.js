@@ -1,24 +1,35 @@
 import { getLegLengthM } from "../planning/duration.js";
+import { normalizeLongitude } from "../planning/geodesy.js";
 
 /** A photo is searched for among this many route waypoints first, and in the rest of the route only if that fails. */
 const SEARCH_WINDOW_SIZE = 32;
 /** The reported route index may already have advanced when the sample nearest to the shutter time was taken. */
 const ROUTE_INDEX_TOLERANCE = 2;
+const MAX_INTERPOLATION_MS = 2000;
+const MAX_SAMPLE_OFFSET_MS = 200;
 const POSITION_TOLERANCE_M = 3;
 const SHUTTER_TIME_TOLERANCE_S = 1;
 const PITCH_TOLERANCE_DEG = 15;
 /** Shutter times are estimates, so the waypoint that is next in order wins up to three quarters of the way to another. */
 const EXPECTED_WAYPOINT_WEIGHT = 1 / 3;
 
-/** Returns the sample with a position that is nearest in time to `takenAt`, or null if none is within a second. */
-export function findShutterSample(samples, takenAt) {
-  let nearest = null;
-  let nearestOffsetMs = SHUTTER_TIME_TOLERANCE_S * 1000;
-  for (const sample of samples) {
-    const offsetMs = Math.abs(sample.t - takenAt);
-    if (sample.lat !== null && offsetMs <= nearestOffsetMs) [nearest, nearestOffsetMs] = [sample, offsetMs];
-  }
-  return nearest;
+function interpolateSamples(before, after, timeMs) {
+  const fraction = after.t === before.t ? 0 : (timeMs - before.t) / (after.t - before.t);
+  return {
+    ...before,
+    lat: before.lat + (after.lat - before.lat) * fraction,
+    lon: normalizeLongitude(before.lon + normalizeLongitude(after.lon - before.lon) * fraction),
+    altM: before.altM + (after.altM - before.altM) * fraction,
+  };
+}
+
+/** Returns the telemetry at `takenAt` from `samples` (oldest first), or null if they do not cover that moment. */
+export function getShutterSample(samples, takenAt) {
+  const locatedSamples = samples.filter((sample) => sample.lat !== null);
+  const before = locatedSamples.filter((sample) => sample.t <= takenAt).at(-1);
+  const after = locatedSamples.find((sample) => sample.t >= takenAt);
+  if (before && after && after.t - before.t <= MAX_INTERPOLATION_MS) return interpolateSamples(before, after, takenAt);
+  return [before, after].find((sample) => sample && Math.abs(sample.t - takenAt) <= MAX_SAMPLE_OFFSET_MS) ?? null;
 }
 
 function findNearestPhotoIndex(routeWaypoints, sample, { startIndex, endIndex, expectedIndex }) {

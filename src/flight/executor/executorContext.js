@@ -20,6 +20,7 @@ export function createExecutorContext(dependencies) {
 
     writeQueue: createWriteQueue({
       clock,
+      isStopped: () => context.isStopped,
       onStatusChange(error) {
         if (error !== null) reportError(error);
         context.publish({ hasSaveError: error !== null });

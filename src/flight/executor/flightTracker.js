@@ -2,7 +2,7 @@
  * Derives the mission's progress from what the aircraft reports. A command only leaves an intent, which names the
  * reason for the change that follows it, so a lost acknowledgement, the controller and a restart are all handled alike.
  */
-import { findShutterSample, matchPhoto } from "../matchPhoto.js";
+import { getShutterSample, matchPhoto } from "../matchPhoto.js";
 import {
   beginFlight,
   endFlight,
@@ -85,7 +85,7 @@ function matchWaypointIndex(session, sample) {
 /** Stores a reported photo. One that was taken without telemetry has no position to store, and leaves a gap. */
 export function trackPhoto(context, { fileNumber, fileName, takenAt }) {
   const { session, recentSamples } = context;
-  const sample = findShutterSample(recentSamples, takenAt);
+  const sample = getShutterSample(recentSamples, takenAt);
   if (session.flight === null || sample === null || session.recentFileNumbers.includes(fileNumber)) return;
   session.recentFileNumbers = [...session.recentFileNumbers.slice(1 - RECENT_FILE_NUMBER_COUNT), fileNumber];
 

@@ -6,8 +6,8 @@ const RETRY_DELAY_MS = 1000;
  * Runs database writes in order, and retries a failed one until it succeeds, so that no photo is dropped and no
  * flight command waits for the database. `onStatusChange(error | null)` reports the start and the end of a failure.
  */
-export function createWriteQueue({ clock, onStatusChange }) {
-  let writes = [];
+export function createWriteQueue({ clock, isStopped, onStatusChange }) {
+  const writes = [];
   let flushRequests = [];
   let retryTimerId = null;
   let isRunning = false;
@@ -33,7 +33,7 @@ export function createWriteQueue({ clock, onStatusChange }) {
     clock.clearTimeout(retryTimerId);
     let failure = null;
     try {
-      while (writes.length > 0) {
+      while (writes.length > 0 && !isStopped()) {
         await writes[0]();
         writes.shift();
       }
@@ -56,10 +56,6 @@ export function createWriteQueue({ clock, onStatusChange }) {
       const request = new Promise((resolve, reject) => flushRequests.push({ resolve, reject }));
       runWrites();
       return request;
-    },
-    stop() {
-      writes = [];
-      clock.clearTimeout(retryTimerId);
     },
   };
 }
