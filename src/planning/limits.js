@@ -38,3 +38,8 @@ export function getAltitudeLimits(altitudeLimitM = LIMITS.altitudeLimitM.default
 export function clampToLimits(value, limits) {
   return Math.min(limits.max, Math.max(limits.min, value));
 }
+
+/** Returns whether `value` is a number within `limits`. */
+export function isWithinLimits(value, limits) {
+  return Number.isFinite(value) && value >= limits.min && value <= limits.max;
+}

@@ -5,6 +5,9 @@ import { getTraversals } from "./siteParts.js";
 const MAX_ROUTED_CANDIDATE_COUNT = 6;
 /** Starts tried × parts². A site of up to 5 parts tries every start, and one of 18 or more tries one. */
 const SEARCH_BUDGET = 600;
+/** Aircraft reject consecutive waypoints that almost coincide, so a shorter link is the last resort. */
+const MIN_LINK_M = 1;
+const SHORT_LINK_PENALTY_M = 100_000;
 
 /**
  * Chooses an order and a traversal for `parts` that keep the route short: greedy nearest neighbour, from several starts.
@@ -24,16 +27,17 @@ export function orderParts(parts, origin, measureLinkM) {
   let best = { traversals: [], costM: Infinity };
   for (const start of starts) {
     const tour = buildGreedyTour(start, options, measureLinkM);
-    const costM = tour.costM + (origin ? measureLinkM(origin, start.traversal.entry) : 0);
+    const costM = tour.costM + (origin ? getRoutedCostM(start, origin, measureLinkM) : start.excessM);
     if (costM < best.costM) best = { traversals: tour.traversals, costM };
   }
   return best.traversals;
 }
 
+/** The tour's cost leaves out that of `start`. */
 function buildGreedyTour(start, options, measureLinkM) {
   const tour = { traversals: [], costM: 0 };
   let remainingOptions = options;
-  let next = { option: start, costM: start.excessM };
+  let next = { option: start, costM: 0 };
   while (next) {
     const { part, traversal } = next.option;
     tour.traversals.push(traversal);
@@ -48,14 +52,19 @@ function findCheapestOption(options, position, measureLinkM) {
   let cheapest = null;
   for (const option of findNearestOptions(options, position, MAX_ROUTED_CANDIDATE_COUNT)) {
     if (cheapest && getStraightCostM(option, position) >= cheapest.costM) break;
-    const costM = measureLinkM(position, option.traversal.entry) + option.excessM;
+    const costM = getRoutedCostM(option, position, measureLinkM);
     if (!cheapest || costM < cheapest.costM) cheapest = { option, costM };
   }
   return cheapest;
 }
 
 function getStraightCostM(option, position) {
-  return getLength(position, option.traversal.entry) + option.excessM;
+  const linkM = getLength(position, option.traversal.entry);
+  return (linkM < MIN_LINK_M ? SHORT_LINK_PENALTY_M : linkM) + option.excessM;
+}
+
+function getRoutedCostM(option, position, measureLinkM) {
+  return Math.max(getStraightCostM(option, position), measureLinkM(position, option.traversal.entry) + option.excessM);
 }
 
 /** Returns the `count` options with the least straight cost, ascending, without sorting all of them. */

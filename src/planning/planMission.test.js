@@ -20,6 +20,10 @@ function getRoute(overrides) {
   return planGrid(overrides).waypoints.map((waypoint) => toPair(waypoint));
 }
 
+function getLegLengthsM(waypoints) {
+  return waypoints.slice(1).map((waypoint, index) => getGeodesicDistanceM(waypoints[index], waypoint));
+}
+
 function listDistinct(values) {
   return [...new Set(values)].sort((left, right) => left - right);
 }
@@ -86,6 +90,14 @@ test("the duration uses the capped speed", () => {
   expect(planGrid({ speedMs: 15 }).projection).toEqual(planGrid({ speedMs: 6 }).projection);
 });
 
+test("photos that coincide on both sides of a narrow notch are not flown in succession", () => {
+  // Each arm's photos overhang it by 4 m, which is half of the notch.
+  // prettier-ignore
+  const pairs = [[0, 0], [208, 0], [208, 81], [108, 81], [108, 54], [100, 54], [100, 81], [0, 81]];
+  const { waypoints } = planGrid({ polygon: toPolygon(pairs) });
+  expect(Math.min(...getLegLengthsM(waypoints))).toBeGreaterThanOrEqual(1);
+});
+
 describe("a U-shaped site", () => {
   const polygon = toPolygon(U_SHAPE);
 
@@ -150,8 +162,7 @@ describe("a site across longitude 180°", () => {
   });
 
   test("has no leg over 600 m", () => {
-    const legLengthsM = waypoints.slice(1).map((waypoint, index) => getGeodesicDistanceM(waypoints[index], waypoint));
-    expect(Math.max(...legLengthsM)).toBeLessThan(600);
+    expect(Math.max(...getLegLengthsM(waypoints))).toBeLessThan(600);
   });
 
   test("has longitudes within ±180°", () => {
