@@ -1,0 +1,134 @@
+import { useNavigation } from "@react-navigation/native";
+import { useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { ActionMenu } from "../../components/ActionMenu.js";
+import { FrostedPanel } from "../../components/FrostedPanel.js";
+import { MapScreen } from "../../components/MapScreen.js";
+import { MapTitle } from "../../components/MapTitle.js";
+import { useLayout } from "../../components/useLayout.js";
+import { CoverageLegend } from "../../map/CoverageLegend.js";
+import { getMissionPoints } from "../../map/layers.js";
+import { LocationAlert } from "../../map/LocationAlert.js";
+import { useOperatorPosition } from "../../map/useOperatorPosition.js";
+import { useDiscardGuard } from "../../navigation/useDiscardGuard.js";
+import { CaptureStandardBadge } from "./CaptureStandardBadge.js";
+import { PlannerDialogs } from "./dialogs/PlannerDialogs.js";
+import { selectHasUnsavedChanges, selectIsZoneActive } from "./editor/selectors.js";
+import { EditingHint } from "./map/EditingHint.js";
+import { PlannerMap } from "./map/PlannerMap.js";
+import { EditFooter } from "./panel/EditFooter.js";
+import { EditPanel } from "./panel/EditPanel.js";
+import { ReviewFooter } from "./panel/ReviewFooter.js";
+import { ReviewPanel } from "./panel/ReviewPanel.js";
+import { ZoneFooter, ZonePanel } from "./panel/ZonePanel.js";
+import { useDraftField, usePlannerState, usePlannerStore } from "./PlannerContext.js";
+import { ProjectionsCard } from "./ProjectionsCard.js";
+import { usePlannerTools } from "./usePlannerTools.js";
+
+const PANELS = {
+  review: { Panel: ReviewPanel, Footer: ReviewFooter },
+  edit: { Panel: EditPanel, Footer: EditFooter },
+  zone: { Panel: ZonePanel, Footer: ZoneFooter },
+};
+
+function selectPanelName(state) {
+  if (!state.isEditing) return "review";
+  return selectIsZoneActive(state) ? "zone" : "edit";
+}
+
+/** Returns the points of the first of these that exists: the mission's area, the project's areas, its site. */
+function getSitePoints(draft, project, projectMissions) {
+  const sitePoints = project.siteLat === null ? [] : [{ lat: project.siteLat, lon: project.siteLon }];
+  const candidates = [getMissionPoints(draft), projectMissions.flatMap(getMissionPoints), sitePoints];
+  return candidates.find((points) => points.length > 0) ?? [];
+}
+
+/** The planner's layout. It subscribes to nothing that changes during a drag; its parts do that themselves. */
+export function Planner({ project, projectMissions }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { hasSidePanel, isNarrow } = useLayout();
+  const store = usePlannerStore();
+  const name = useDraftField("name");
+  const panelName = usePlannerState(selectPanelName);
+  const { discardDialog } = useDiscardGuard(usePlannerState(selectHasUnsavedChanges));
+  const operator = useOperatorPosition();
+  const mapRef = useRef(null);
+  const getCurrentSitePoints = () => getSitePoints(store.getState().editor.draft, project, projectMissions);
+  const [frame, setFrame] = useState(getCurrentSitePoints);
+  const [dialogName, setDialogName] = useState(null);
+  const [isCoverageShown, setIsCoverageShown] = useState(false);
+
+  function frameSite() {
+    const points = getCurrentSitePoints();
+    setFrame(points);
+    mapRef.current.fitTo(points);
+  }
+
+  async function locateOperator() {
+    const position = await operator.locate();
+    if (position) mapRef.current?.centerOn(position);
+  }
+
+  const { tools, menuItems } = usePlannerTools({
+    isCoverageShown,
+    onToggleCoverage: () => setIsCoverageShown(!isCoverageShown),
+    onLocate: locateOperator,
+    onFrameSite: frameSite,
+    onOpenDialog: setDialogName,
+  });
+  const { Panel, Footer } = PANELS[panelName];
+  const renameAction = { icon: "create-outline", label: t("planner.rename"), onPress: () => setDialogName("name") };
+
+  return (
+    <>
+      <MapScreen
+        topBar={
+          <View pointerEvents="box-none" className="shrink flex-row items-start gap-2">
+            <MapTitle
+              title={name}
+              subtitle={project.name}
+              onBack={() => navigation.goBack()}
+              titleAction={panelName === "review" ? undefined : renameAction}
+            />
+            <FrostedPanel className="rounded-2xl">
+              <ActionMenu label={t("planner.moreActions")} items={menuItems} />
+            </FrostedPanel>
+          </View>
+        }
+        badge={<CaptureStandardBadge onPress={() => setDialogName("standard")} />}
+        notice={
+          <>
+            <LocationAlert operator={operator} />
+            <EditingHint hasSite={frame.length > 0} onImport={() => setDialogName("import")} />
+          </>
+        }
+        tools={tools}
+        legend={
+          (isCoverageShown || hasSidePanel) && (
+            <>
+              {isCoverageShown && <CoverageLegend />}
+              {hasSidePanel && <ProjectionsCard isOnDark />}
+            </>
+          )
+        }
+        map={
+          <PlannerMap
+            ref={mapRef}
+            frame={frame}
+            isCoverageShown={isCoverageShown}
+            operatorPosition={operator.position}
+          />
+        }
+        header={!hasSidePanel && <ProjectionsCard />}
+        footer={<Footer onSaved={frameSite} />}
+        sheetFraction={isNarrow ? 0.46 : 0.44}
+      >
+        <Panel onOpenDialog={setDialogName} />
+      </MapScreen>
+      <PlannerDialogs name={dialogName} project={project} onChange={setDialogName} onImported={frameSite} />
+      {discardDialog}
+    </>
+  );
+}

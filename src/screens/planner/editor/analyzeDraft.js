@@ -1,0 +1,59 @@
+import { findDroneModel } from "../../../drone/droneModels.js";
+import { checkCaptureStandard } from "../../../planning/captureStandard.js";
+import { computeCoverage } from "../../../planning/coverage.js";
+import { createIssue } from "../../../planning/inputErrors.js";
+import { isWithinLimits, LIMITS, MIN_VERTEX_COUNT } from "../../../planning/limits.js";
+import { planMission } from "../../../planning/planMission.js";
+import { PlanningError } from "../../../planning/PlanningError.js";
+import { getRingPoints } from "../../../planning/polygons.js";
+import { previewMission } from "../../../planning/previewMission.js";
+import { planBatterySwaps } from "../../../planning/swapPlan.js";
+import { validateMission } from "../../../planning/validateMission.js";
+
+/** Returns the lines and estimates of `draft`, or null when it is invalid. A zone still being drawn is left out. */
+export function previewDraft(draft) {
+  const isComplete = (zone) => getRingPoints(zone.coordinates[0]).length >= MIN_VERTEX_COUNT;
+  const exclusionZones = draft.exclusionZones.filter(isComplete);
+  return previewMission({ ...draft, exclusionZones }, findDroneModel(draft.droneModelId));
+}
+
+/** Returns the `{ errors, warnings }` of `draft`. */
+export function validateDraft(draft, { altitudeLimitM }) {
+  const { errors, warnings } = validateMission(draft, findDroneModel(draft.droneModelId), { altitudeLimitM });
+  const hasValidHeight = ({ heightM }) => isWithinLimits(heightM ?? 0, LIMITS.zoneHeightM);
+  const zoneErrors = draft.exclusionZones.every(hasValidHeight) ? [] : [createIssue("outOfRange", "zoneHeightM")];
+  return { errors: [...errors, ...zoneErrors], warnings };
+}
+
+/** Returns `{ route, routeError }` for a valid `draft`. One of them is null. */
+export function routeDraft(draft) {
+  try {
+    return { route: planMission(draft, findDroneModel(draft.droneModelId)), routeError: null };
+  } catch (error) {
+    if (!(error instanceof PlanningError)) throw error;
+    return { route: null, routeError: error };
+  }
+}
+
+/** Returns the swap plan of `route`. The transit is left out when an exclusion zone blocks it. */
+export function planDraftSwaps(draft, route, { home, lowBatteryPct }) {
+  const droneModel = findDroneModel(draft.droneModelId);
+  const options = { mission: draft, waypoints: route.waypoints, droneModel, lowBatteryPct };
+  try {
+    return planBatterySwaps({ ...options, home });
+  } catch (error) {
+    if (!(error instanceof PlanningError)) throw error;
+    return planBatterySwaps(options);
+  }
+}
+
+export function computeDraftCoverage(draft, route) {
+  return computeCoverage({ mission: draft, photos: route.waypoints, droneModel: findDroneModel(draft.droneModelId) });
+}
+
+/** Checks `draft` against the capture standard of `jobType`. Its own highest ground overrides the project's. */
+export function checkDraftStandard(draft, coverage, { jobType, projectHighestGroundM, altitudeLimitM }) {
+  const mission = { ...draft, highestGroundM: draft.highestGroundM ?? projectHighestGroundM };
+  const droneModel = findDroneModel(draft.droneModelId);
+  return checkCaptureStandard({ mission, droneModel, jobType, coverage, altitudeLimitM });
+}

@@ -1,0 +1,142 @@
+import { createStore } from "zustand/vanilla";
+import {
+  checkDraftStandard,
+  computeDraftCoverage,
+  planDraftSwaps,
+  previewDraft,
+  routeDraft,
+  validateDraft,
+} from "./analyzeDraft.js";
+import { createEditorState, reduceEditor } from "./editorReducer.js";
+import { createDraft, hasSameRouteFields } from "./missionDraft.js";
+
+/** The pause before each slow step. An edit or a drag that starts within it cancels the step. */
+export const ANALYSIS_DELAY_MS = 150;
+
+/** Returns `previous` when `next` has the same content, so that subscribers do not render again. */
+const keepIfEqual = (previous, next) => (JSON.stringify(previous) === JSON.stringify(next) ? previous : next);
+
+/**
+ * Creates the planner's state: the editor, and what follows from its draft. `errors`, `warnings` and `preview` follow
+ * each edit at once. `route`, `swapPlan`, `coverage` and `standard` follow one at a time, once editing pauses.
+ *
+ * @param {object} options
+ * @param {object} options.mission A saved mission, or the fields of a new one, without an id.
+ * @param {object[]} options.waypoints The stored waypoints; empty for a new mission.
+ * @param {object} options.context `{ jobType, projectHighestGroundM, altitudeLimitM, lowBatteryPct, home }`.
+ * @param {{ setTimeout: Function, clearTimeout: Function }} options.clock
+ */
+export function createPlannerStore({ mission, waypoints, context, clock }) {
+  const store = createStore(() => ({ context, errors: [], warnings: [], standard: null }));
+  const { getState, setState } = store;
+  let analysisTimerId = null;
+
+  function getNextAnalysisStep() {
+    const { editor, context, errors, route, routeError, swapPlan, coverage, isStandardStale } = getState();
+    const { draft } = editor;
+    if (editor.dragStartDraft || routeError) return null;
+    if (!route) return errors.length === 0 ? () => routeDraft(draft) : null;
+    if (!swapPlan) return () => ({ swapPlan: planDraftSwaps(draft, route, context) });
+    if (!coverage) return () => ({ coverage: computeDraftCoverage(draft, route) });
+    if (!isStandardStale) return null;
+    return () => ({ standard: checkDraftStandard(draft, coverage, context), isStandardStale: false });
+  }
+
+  function cancelAnalysis() {
+    clock.clearTimeout(analysisTimerId);
+  }
+
+  function scheduleAnalysis(delayMs = ANALYSIS_DELAY_MS) {
+    cancelAnalysis();
+    const runStep = getNextAnalysisStep();
+    if (!runStep) return;
+    analysisTimerId = clock.setTimeout(() => {
+      setState(runStep());
+      scheduleAnalysis(0);
+    }, delayMs);
+  }
+
+  function deriveIssues(draft, context) {
+    const { errors, warnings } = validateDraft(draft, context);
+    return { errors: keepIfEqual(getState().errors, errors), warnings: keepIfEqual(getState().warnings, warnings) };
+  }
+
+  /** Returns the state that replaces all that was derived from the previous draft. */
+  function deriveState({ editor, savedDraft, savedRoute, context }) {
+    const preview = previewDraft(editor.draft);
+    // Validation lays out the lines a second time, so a drag runs it only to explain a missing preview.
+    const isValidDrag = editor.dragStartDraft !== null && preview !== null;
+    const issues = isValidDrag ? { errors: keepIfEqual(getState().errors, []) } : deriveIssues(editor.draft, context);
+    return {
+      ...issues,
+      preview,
+      // The stored waypoints stand until the route is edited, so renaming a paused mission cannot shift them.
+      route: hasSameRouteFields(editor.draft, savedDraft) ? savedRoute : null,
+      routeError: null,
+      swapPlan: null,
+      coverage: null,
+      isStandardStale: true,
+    };
+  }
+
+  function dispatch(action) {
+    const state = getState();
+    const editor = reduceEditor(state.editor, action);
+    if (!hasSameRouteFields(editor.draft, state.editor.draft)) {
+      setState({ editor, ...deriveState({ ...state, editor }) });
+    } else {
+      const isReleased = state.editor.dragStartDraft !== null && editor.dragStartDraft === null;
+      const isGroundChanged = editor.draft.highestGroundM !== state.editor.draft.highestGroundM;
+      setState({
+        editor,
+        ...(isReleased && deriveIssues(editor.draft, state.context)),
+        isStandardStale: state.isStandardStale || isGroundChanged,
+      });
+    }
+    scheduleAnalysis();
+  }
+
+  /** Discards the edits and the history. A mission with waypoints opens for review, any other for editing. */
+  function showMission(savedMission, savedWaypoints) {
+    const savedDraft = createDraft(savedMission);
+    const hasRoute = savedWaypoints.length > 0;
+    const savedRoute = hasRoute ? { waypoints: savedWaypoints, projection: savedMission.projection } : null;
+    const state = { savedMission, savedDraft, savedRoute, editor: createEditorState(savedDraft), isEditing: !hasRoute };
+    setState({ ...state, ...deriveState({ ...state, context: getState().context }) });
+  }
+
+  showMission(mission, waypoints);
+
+  return {
+    ...store,
+    dispatch,
+    scheduleAnalysis,
+    cancelAnalysis,
+
+    startEditing: () => setState({ isEditing: true }),
+
+    /** Shows a mission that was just saved, flown or synced. */
+    showSavedMission(savedMission, savedWaypoints) {
+      const state = getState();
+      const isSamePlan = savedMission.planVersion === state.savedMission.planVersion;
+      if (isSamePlan && savedWaypoints === state.savedRoute?.waypoints && !state.isEditing) setState({ savedMission });
+      else showMission(savedMission, savedWaypoints);
+      scheduleAnalysis();
+    },
+
+    setContext(nextContext) {
+      if (keepIfEqual(getState().context, nextContext) !== nextContext) return;
+      const issues = deriveIssues(getState().editor.draft, nextContext);
+      setState({ context: nextContext, ...issues, swapPlan: null, isStandardStale: true });
+      scheduleAnalysis();
+    },
+
+    /** Returns the draft's route without waiting for the pause, or null when it has none. */
+    resolveRoute() {
+      const { editor, errors, route, routeError } = getState();
+      if (!route && !routeError && errors.length === 0) setState(routeDraft(editor.draft));
+      scheduleAnalysis();
+      return getState().route;
+    },
+  };
+}

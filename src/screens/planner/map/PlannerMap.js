@@ -1,0 +1,70 @@
+import { useMemo } from "react";
+import { playTapHaptic } from "../../../components/haptics.js";
+import {
+  buildBoundaryLayer,
+  buildCoverageLayer,
+  buildFlownLayer,
+  buildLinesLayer,
+  buildRouteLayer,
+  buildZonesLayer,
+} from "../../../map/layers.js";
+import { OperatorMarker } from "../../../map/overlay/markers.js";
+import { SiteMap } from "../../../map/SiteMap.js";
+import { selectIsAreaUndrawn } from "../editor/selectors.js";
+import { useDraftField, usePlannerState, usePlannerStore } from "../PlannerContext.js";
+import { EditingOverlay } from "./EditingOverlay.js";
+import { RouteOverlay } from "./RouteOverlay.js";
+
+function selectIsBoundaryInvalid(state) {
+  return !selectIsAreaUndrawn(state) && state.errors.some((error) => error.field === "polygon");
+}
+
+function selectFlownEndIndex({ route, savedRoute, savedMission }) {
+  return route === savedRoute && savedMission.state !== "completed" ? savedMission.resumeWaypointIndex - 1 : -1;
+}
+
+function useBoundaryLayer() {
+  const mode = useDraftField("mode");
+  const polygon = useDraftField("polygon");
+  const centerLat = useDraftField("centerLat");
+  const centerLon = useDraftField("centerLon");
+  const radiusM = useDraftField("radiusM");
+  const isInvalid = usePlannerState(selectIsBoundaryInvalid);
+  return useMemo(
+    () => buildBoundaryLayer({ mode, polygon, centerLat, centerLon, radiusM }, { isInvalid }),
+    [mode, polygon, centerLat, centerLon, radiusM, isInvalid],
+  );
+}
+
+/** The mission on the map. The preview's lines stand in for the route during an edit. */
+export function PlannerMap({ ref, frame, isCoverageShown, operatorPosition }) {
+  const { dispatch } = usePlannerStore();
+  const isEditing = usePlannerState((state) => state.isEditing);
+  const exclusionZones = useDraftField("exclusionZones");
+  const waypoints = usePlannerState((state) => state.route?.waypoints);
+  const previewLines = usePlannerState((state) => (state.route || state.routeError ? undefined : state.preview?.lines));
+  const coverage = usePlannerState((state) => (isCoverageShown ? state.coverage : null));
+  const flownEndIndex = usePlannerState(selectFlownEndIndex);
+
+  const layers = [
+    useMemo(() => buildCoverageLayer(coverage), [coverage]),
+    useBoundaryLayer(),
+    useMemo(() => buildZonesLayer({ exclusionZones }), [exclusionZones]),
+    useMemo(() => previewLines && buildLinesLayer("route", previewLines, "route"), [previewLines]),
+    useMemo(() => buildRouteLayer(waypoints), [waypoints]),
+    useMemo(() => waypoints && buildFlownLayer(waypoints, flownEndIndex), [waypoints, flownEndIndex]),
+  ];
+
+  function handlePress(point) {
+    playTapHaptic();
+    dispatch({ type: "tapMap", point });
+  }
+
+  return (
+    <SiteMap ref={ref} frame={frame} layers={layers} onPress={isEditing ? handlePress : undefined}>
+      <RouteOverlay />
+      <OperatorMarker point={operatorPosition} />
+      <EditingOverlay />
+    </SiteMap>
+  );
+}

@@ -1,0 +1,49 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { MapLabel } from "../../../map/overlay/MapLabel.js";
+import { HomeMarker } from "../../../map/overlay/markers.js";
+import { PhotoPoints } from "../../../map/overlay/PhotoPoints.js";
+import { useSpacedIndexes } from "../../../map/overlay/useSpacedIndexes.js";
+import { selectIsOrbit } from "../editor/selectors.js";
+import { usePlannerState } from "../PlannerContext.js";
+
+const ABOVE_POINT = { x: 0, y: -26 };
+const BELOW_POINT = { x: 0, y: 26 };
+const SWAP_LABEL_SPACING_DP = 72;
+
+function SwapLabels({ swapPoints }) {
+  const { t } = useTranslation();
+  return useSpacedIndexes(swapPoints, SWAP_LABEL_SPACING_DP).map((index) => (
+    <MapLabel
+      key={index}
+      point={swapPoints[index]}
+      tone="warning"
+      icon="battery-half"
+      text={t("planner.map.swap", { number: index + 1 })}
+    />
+  ));
+}
+
+/** Marks the route's photos, its ends, the battery swaps and the last take-off point. */
+export const RouteOverlay = memo(function RouteOverlay() {
+  const { t } = useTranslation();
+  const waypoints = usePlannerState((state) => state.route?.waypoints);
+  const swapPoints = usePlannerState((state) => state.swapPlan?.swapPoints);
+  const home = usePlannerState((state) => state.context.home);
+  const isOrbit = usePlannerState(selectIsOrbit);
+  return (
+    <>
+      {waypoints && (
+        <>
+          <PhotoPoints points={waypoints} />
+          <MapLabel point={waypoints[0]} tone="success" text={t("planner.map.start")} offset={ABOVE_POINT} />
+          {!isOrbit && (
+            <MapLabel point={waypoints.at(-1)} tone="dark" text={t("planner.map.end")} offset={BELOW_POINT} />
+          )}
+        </>
+      )}
+      {swapPoints && <SwapLabels swapPoints={swapPoints} />}
+      <HomeMarker point={home ?? null} />
+    </>
+  );
+});

@@ -1,0 +1,85 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { OptionRow } from "../../../components/OptionRow.js";
+import { SegmentedControl } from "../../../components/SegmentedControl.js";
+import { getModePatch } from "../../../planning/presets.js";
+import { describeCamera } from "../describeCamera.js";
+import { selectDroneModel } from "../editor/selectors.js";
+import { useDraftField, usePlannerState, usePlannerStore } from "../PlannerContext.js";
+import { AdvancedSettings } from "./AdvancedSettings.js";
+import { DraftField } from "./DraftField.js";
+import { HighestGroundPrompt, PlanWarnings } from "./PlanWarnings.js";
+import { ZoneList } from "./ZoneList.js";
+
+export const MODE_ICONS = { grid: "reorder-four-outline", doubleGrid: "grid-outline", orbit: "sync-outline" };
+const RADIUS_SLIDER_MAX_M = 200;
+
+function OrbitFields() {
+  const { t } = useTranslation();
+  const isHeightUnanswered = usePlannerState((state) => state.editor.draft.objectHeightM === null);
+  return (
+    <>
+      <DraftField
+        field="objectHeightM"
+        hasSlider={false}
+        placeholder="?"
+        hint={isHeightUnanswered ? t("planner.objectHeightQuestion") : undefined}
+      />
+      <DraftField field="radiusM" sliderMax={RADIUS_SLIDER_MAX_M} />
+    </>
+  );
+}
+
+/** The controls of edit mode. */
+export const EditPanel = memo(function EditPanel({ onOpenDialog }) {
+  const { t } = useTranslation();
+  const store = usePlannerStore();
+  const mode = useDraftField("mode");
+  const droneModel = usePlannerState(selectDroneModel);
+
+  function changeMode(nextMode) {
+    if (nextMode === mode) return;
+    const { editor, context } = store.getState();
+    store.dispatch({ type: "replaceArea", patch: getModePatch(editor.draft, nextMode, droneModel, context) });
+  }
+
+  return (
+    <>
+      <SegmentedControl
+        label={t("planner.fields.mode")}
+        options={Object.entries(MODE_ICONS).map(([value, icon]) => ({
+          value,
+          icon,
+          label: t(`common.modes.${value}`),
+        }))}
+        value={mode}
+        onChange={changeMode}
+        disabled={!droneModel}
+      />
+      <OptionRow
+        testID="drone-model"
+        icon="camera-outline"
+        title={droneModel?.name ?? t("planner.drone.title")}
+        description={droneModel && describeCamera(droneModel, t)}
+        onPress={() => onOpenDialog("droneModel")}
+      />
+      {droneModel && (
+        <>
+          <View className="gap-0.5">
+            {mode === "orbit" && <OrbitFields />}
+            <DraftField field="altitudeM" />
+            <DraftField field="frontOverlapPct" />
+            <DraftField field="sideOverlapPct" />
+            <DraftField field="gimbalPitchDeg" />
+            <DraftField field="speedMs" sliderMax={droneModel.maxSpeedMs} />
+          </View>
+          <PlanWarnings />
+          <HighestGroundPrompt onPress={() => onOpenDialog("highestGround")} />
+          <AdvancedSettings />
+          <ZoneList />
+        </>
+      )}
+    </>
+  );
+});

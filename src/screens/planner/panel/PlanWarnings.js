@@ -1,0 +1,65 @@
+import { useTranslation } from "react-i18next";
+import { InlineAlert } from "../../../components/InlineAlert.js";
+import { useFormatter } from "../../../state/useFormatter.js";
+import { selectProjection } from "../editor/selectors.js";
+import { usePlannerState } from "../PlannerContext.js";
+
+function BatteryWarning() {
+  const { t } = useTranslation();
+  const { formatQuantity } = useFormatter();
+  const swapPlan = usePlannerState((state) => state.swapPlan);
+  const formulaBatteries = usePlannerState((state) => selectProjection(state)?.batteries);
+  const threshold = formatQuantity(
+    "percent",
+    usePlannerState((state) => state.context.lowBatteryPct),
+  );
+  if (!swapPlan) return null;
+  if (!swapPlan.isFeasible) {
+    return <InlineAlert tone="warning" icon="battery-dead-outline" message={t("planner.warnings.outOfReach")} />;
+  }
+  if (swapPlan.batteries <= formulaBatteries) return null;
+  const message = t("planner.warnings.bringBatteries", { count: swapPlan.batteries, threshold });
+  return <InlineAlert icon="battery-half-outline" message={message} />;
+}
+
+/** What the pilot should know about a plan that can still be saved. */
+export function PlanWarnings() {
+  const { t } = useTranslation();
+  const { formatQuantity } = useFormatter();
+  const warnings = usePlannerState((state) => state.warnings);
+
+  function getAlertProps({ code, params }) {
+    if (code !== "speedCapped") {
+      return { message: t(`planner.warnings.${code}`, { limit: formatQuantity("length", params.limitM) }) };
+    }
+    const speed = formatQuantity("speed", params.speedMs);
+    return { icon: "speedometer-outline", message: t(`planner.warnings.speedCapped.${params.limitedBy}`, { speed }) };
+  }
+
+  return (
+    <>
+      {warnings.map((warning) => (
+        <InlineAlert key={warning.code} tone="warning" {...getAlertProps(warning)} />
+      ))}
+      <BatteryWarning />
+    </>
+  );
+}
+
+function selectIsGroundUnanswered({ editor, context }) {
+  return context.jobType !== "objectModel" && (editor.draft.highestGroundM ?? context.projectHighestGroundM) === null;
+}
+
+/** Asks for the height of the highest ground until the project or the mission has one. */
+export function HighestGroundPrompt({ onPress }) {
+  const { t } = useTranslation();
+  if (!usePlannerState(selectIsGroundUnanswered)) return null;
+  return (
+    <InlineAlert
+      tone="warning"
+      icon="trending-up-outline"
+      message={t("planner.ground.question")}
+      action={{ label: t("planner.ground.answer"), onPress }}
+    />
+  );
+}
