@@ -7,10 +7,20 @@ import { shadows } from "./theme.js";
 import { useLayout } from "./useLayout.js";
 
 /**
- * The surface of a dialog: icon, title, message, scrolling `children`, and pinned `actions`, each the props of a
- * Button, the main one first. Falsy actions are skipped.
+ * The surface of a dialog: icon, title, message, scrolling `children`, a pinned `footer`, and pinned `actions`, each
+ * the props of a Button, the main one first. Falsy actions are skipped.
  */
-export function DialogCard({ icon, tone = "info", title, message, actions = [], isWide = false, testID, children }) {
+export function DialogCard({
+  icon,
+  tone = "info",
+  title,
+  message,
+  actions = [],
+  isWide = false,
+  testID,
+  footer,
+  children,
+}) {
   const { isShort, isNarrow } = useLayout();
   const shownActions = actions.filter(Boolean);
   const hasActionRow = isShort || (isWide && !isNarrow);
@@ -40,6 +50,7 @@ export function DialogCard({ icon, tone = "info", title, message, actions = [], 
         </View>
         {children}
       </ScrollView>
+      {footer && <View className="px-5 pb-2">{footer}</View>}
       <View className={joinClassNames("gap-2 px-5 pb-5 pt-1", hasActionRow && "flex-row-reverse")}>
         {shownActions.map((action) => (
           <Button key={action.label} className={hasActionRow ? "flex-1" : undefined} {...action} />
