@@ -3,13 +3,13 @@ import { CALIBRATION_STEPS } from "../src/drone/droneLink.js";
 import { findDroneModel } from "../src/drone/droneModels.js";
 import { getDestination, getDistanceM } from "../src/planning/geodesy.js";
 
-const HOME = { lat: 51.45, lon: -0.97 };
-const SAFETY_SETTINGS = { rthAltM: 80, lowBatteryPct: 30, maxDistanceM: 3000, signalLossAction: "rth" };
-const CAMERA_SETTINGS = { mode: "photo", lens: "wide", aspectRatio: "4:3", shutterSpeedDenominator: 1000 };
+export const HOME = { lat: 51.45, lon: -0.97 };
+export const SAFETY_SETTINGS = { rthAltM: 80, lowBatteryPct: 30, maxDistanceM: 3000, signalLossAction: "rth" };
+export const CAMERA_SETTINGS = { mode: "photo", lens: "wide", aspectRatio: "4:3", shutterSpeedDenominator: 1000 };
 const PHOTO_SPACING_M = 10;
 
 /** Returns one line of `photoCount` photos that runs east from near home. */
-function createRoute(photoCount) {
+export function createRoute(photoCount) {
   const waypoints = Array.from({ length: photoCount }, (_, index) => ({
     index,
     ...getDestination(HOME, 90, 60 + index * PHOTO_SPACING_M),
