@@ -1,13 +1,14 @@
-/** Serves imagery.jpg as XYZ tiles for development. Usage: PORT=8790 node dev/tiles/server.mjs */
+/** Serves simulated imagery as XYZ tiles for development. Usage: PORT=8790 node dev/tiles/server.mjs */
 import { readFile } from "node:fs/promises";
 import { createServer } from "node:http";
 import sharp from "sharp";
 import { TILE_SIZE_DP as TILE_SIZE_PX } from "../../src/map/mercator.js";
 import { IMAGERY_SIZE_PX, IMAGERY_ZOOM } from "./imagery.js";
+import { renderWorldTile } from "./worldTiles.mjs";
 
 const MAX_ZOOM = 22;
-/** Lower zoom levels repeat the tile of this one, in which the image is 16 px wide. */
-const MIN_SCALED_ZOOM = 10;
+/** Up to this zoom the tiles show the continents, because the repeated image would be a fine pattern. */
+const MAX_WORLD_ZOOM = 12;
 const TILE_PATH_PATTERN = /^\/(\d+)\/(\d+)\/(\d+)\.jpg$/;
 
 const imageFile = await readFile(new URL("imagery.jpg", import.meta.url));
@@ -36,16 +37,20 @@ async function repeatImage(repeatCount) {
 
 const tileCache = new Map();
 
+function getCachedTile(cacheKey, renderTile) {
+  if (!tileCache.has(cacheKey)) tileCache.set(cacheKey, renderTile());
+  return tileCache.get(cacheKey);
+}
+
 function getTile(zoom, column, row) {
-  const sizePx = TILE_SIZE_PX * 2 ** (IMAGERY_ZOOM - Math.max(zoom, MIN_SCALED_ZOOM));
+  if (zoom <= MAX_WORLD_ZOOM)
+    return getCachedTile(`world/${zoom}/${column}/${row}`, () => renderWorldTile(zoom, column, row));
+  const sizePx = TILE_SIZE_PX * 2 ** (IMAGERY_ZOOM - zoom);
   const left = (column * sizePx) % IMAGERY_SIZE_PX;
   const top = (row * sizePx) % IMAGERY_SIZE_PX;
-  const cacheKey = `${sizePx}/${left}/${top}`;
-  if (!tileCache.has(cacheKey)) {
-    const tile = sizePx > IMAGERY_SIZE_PX ? repeatImage(sizePx / IMAGERY_SIZE_PX) : cropImage(left, top, sizePx);
-    tileCache.set(cacheKey, tile);
-  }
-  return tileCache.get(cacheKey);
+  return getCachedTile(`site/${zoom}/${left}/${top}`, () =>
+    sizePx > IMAGERY_SIZE_PX ? repeatImage(sizePx / IMAGERY_SIZE_PX) : cropImage(left, top, sizePx),
+  );
 }
 
 /** Returns the JPEG at `path`, or null when there is none. */

@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useMemo, useRef, useState } from "react";
+import { useImperativeHandle, useMemo, useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useMapInsets } from "../components/MapInsetsContext.js";
 import { MapContext } from "./MapContext.js";
@@ -6,6 +6,7 @@ import { MapControls } from "./MapControls.js";
 import { getWorldBounds, toPoint, toWorld, unwrapX } from "./mercator.js";
 import { useBaseMap } from "./useBaseMap.js";
 import { useMapCamera } from "./useMapCamera.js";
+import { useMapFraming } from "./useMapFraming.js";
 import { useStableCallback } from "../state/useStableCallback.js";
 import { alignCamera, fitCamera, fromScreen, getVisibleCenter, hasCameraMoved, SITE_ZOOM } from "./viewport.js";
 
@@ -53,7 +54,6 @@ export function SiteMap({
   const [imagery, setImagery] = useState(null);
   const { BaseMap, onReady } = useBaseMap(isGestureActive);
   const baseMapRef = useRef(null);
-  const fittedBoundsRef = useRef(frameBounds);
 
   const getViewport = () => ({ ...map.camera.get(), ...size });
 
@@ -64,14 +64,7 @@ export function SiteMap({
     baseMapRef.current.moveCamera(nearestTarget, isFar ? 0 : durationMs);
   }
 
-  function fitBounds(bounds, durationMs) {
-    fittedBoundsRef.current = bounds;
-    if (bounds) moveCamera(fitCamera(bounds, size, insets), durationMs);
-  }
-
-  function releaseFit() {
-    fittedBoundsRef.current = null;
-  }
+  const { fitBounds, releaseFit } = useMapFraming({ camera: map.camera, size, insets, frameBounds, moveCamera });
 
   const zoomAround = useStableCallback((screen, zoomChange = 1) => {
     const viewport = getViewport();
@@ -91,12 +84,6 @@ export function SiteMap({
     onUserMove?.();
   });
   const contextValue = useMemo(() => ({ ...map, reportGesture }), [map, reportGesture]);
-
-  const fitFrame = useStableCallback(() => fitBounds(frameBounds));
-  const restoreFit = useStableCallback(() => fitBounds(fittedBoundsRef.current, 0));
-  const frameKey = JSON.stringify(frameBounds);
-  useEffect(() => fitFrame(), [frameKey, fitFrame]);
-  useEffect(() => restoreFit(), [size, insets, restoreFit]);
 
   useImperativeHandle(ref, () => ({
     fitTo: (points) => fitBounds(getWorldBounds(points)),

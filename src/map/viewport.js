@@ -59,11 +59,25 @@ export function getVisibleCenter(size, insets) {
   return { x: (size.width + insets.left - insets.right) / 2, y: (size.height + insets.top - insets.bottom) / 2 };
 }
 
+function getVisibleSize(size, insets) {
+  return {
+    width: Math.max(MIN_VISIBLE_SIZE_DP, size.width - insets.left - insets.right),
+    height: Math.max(MIN_VISIBLE_SIZE_DP, size.height - insets.top - insets.bottom),
+  };
+}
+
+/** Returns the camera that shows in `nextLayout` the ground that `camera` shows in `layout`, each `{ size, insets }`. */
+export function adaptCamera(camera, layout, nextLayout) {
+  const getShorterSide = ({ size, insets }) => Math.min(...Object.values(getVisibleSize(size, insets)));
+  const center = fromScreen(getVisibleCenter(layout.size, layout.insets), { ...camera, ...layout.size });
+  const zoom = camera.zoom + Math.log2(getShorterSide(nextLayout) / getShorterSide(layout));
+  return alignCamera(center, getVisibleCenter(nextLayout.size, nextLayout.insets), zoom, nextLayout.size);
+}
+
 /** Returns the camera that fits world `bounds` inside `insets` on a map of `size`. Null bounds give the world view. */
 export function fitCamera(bounds, size, insets = NO_INSETS) {
   if (!bounds) return WORLD_CAMERA;
-  const visibleWidth = Math.max(MIN_VISIBLE_SIZE_DP, size.width - insets.left - insets.right);
-  const visibleHeight = Math.max(MIN_VISIBLE_SIZE_DP, size.height - insets.top - insets.bottom);
+  const { width: visibleWidth, height: visibleHeight } = getVisibleSize(size, insets);
   const paddingDp = 2 * FIT_PADDING_RATIO * Math.min(visibleWidth, visibleHeight);
   const worldSize = Math.min(
     (visibleWidth - paddingDp) / (bounds.maxX - bounds.minX),

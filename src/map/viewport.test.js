@@ -1,6 +1,7 @@
 import { getWorldBounds, toPoint, toWorld } from "./mercator.js";
 import { getScaleBar } from "./scaleBar.js";
 import {
+  adaptCamera,
   alignCamera,
   fitCamera,
   fromScreen,
@@ -61,6 +62,15 @@ test("a single point is framed at the site zoom", () => {
 test("insets larger than the map still give a finite camera", () => {
   const camera = fitCamera(getWorldBounds(SITE), { width: 100, height: 100 }, INSETS);
   expect(Object.values(camera).every(Number.isFinite)).toBe(true);
+});
+
+test("after a rotation the same ground is at the centre of the visible map", () => {
+  const portrait = { size: { width: 800, height: 1280 }, insets: { top: 60, right: 0, bottom: 620, left: 0 } };
+  const camera = adaptCamera(fitViewport([SITE[0]]), { size: SIZE, insets: INSETS }, portrait);
+  expect(toScreen(toWorld(SITE[0]), { ...camera, ...portrait.size })).toEqual({
+    x: expect.closeTo(400),
+    y: expect.closeTo(360),
+  });
 });
 
 test("zooming past the limit keeps the ground under the fingers", () => {
