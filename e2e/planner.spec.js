@@ -165,7 +165,7 @@ test.describe("a new grid mission", () => {
 
   test("high ground fails the capture standard until its one-tap fix is applied", async ({ page, t }) => {
     await planTenHectares(page, t);
-    await expect(page.getByTestId("capture-standard")).toHaveAccessibleName("Standard needs a height");
+    await expect(page.getByTestId("capture-standard")).toHaveAccessibleName("Capture standard: add height");
 
     await answerHighestGround(page, t, 20);
     await getButton(page, "Below capture standard").click();

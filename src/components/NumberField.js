@@ -8,7 +8,7 @@ import { joinClassNames } from "./joinClassNames.js";
 import { Text } from "./Text.js";
 import { colors, FONT_FAMILY } from "./theme.js";
 
-const INPUT_STYLE = { fontFamily: FONT_FAMILY, fontVariant: ["tabular-nums"], outlineWidth: 0 };
+const INPUT_STYLE = { fontFamily: FONT_FAMILY, fontVariant: ["tabular-nums"], outlineStyle: "solid", outlineWidth: 0 };
 
 /**
  * A label with a typed value in the user's units. `value`, `min` and `max` are SI values of `quantity`.

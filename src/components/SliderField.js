@@ -11,15 +11,21 @@ import { colors } from "./theme.js";
 export function SliderField({ step = 1, sliderMax, onSlideStart, ...fieldProps }) {
   const { label, quantity, value, min, onChange, onCommit, disabled = false } = fieldProps;
   const max = sliderMax ?? fieldProps.max;
-  const { siPerUnit } = useFormatter().getInputUnit(quantity);
+  const { getInputUnit, formatQuantity } = useFormatter();
+  const { siPerUnit } = getInputUnit(quantity);
   const clampValue = (siValue) => Math.min(max, Math.max(min, siValue));
   const snapValue = (siValue) => Number((Math.round(siValue / siPerUnit / step) * step * siPerUnit).toFixed(6));
+  const sliderValue = Number.isFinite(value) ? clampValue(value) : min;
   const color = disabled ? colors.outline : colors.primary;
   return (
     <NumberField {...fieldProps}>
       <Slider
         accessibilityLabel={label}
-        value={Number.isFinite(value) ? clampValue(value) : min}
+        aria-valuemin={Math.round(min)}
+        aria-valuemax={Math.round(max)}
+        aria-valuenow={Math.round(sliderValue)}
+        aria-valuetext={formatQuantity(quantity, sliderValue)}
+        value={sliderValue}
         minimumValue={min}
         maximumValue={max}
         disabled={disabled}

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ActionMenu } from "../../components/ActionMenu.js";
 import { FrostedPanel } from "../../components/FrostedPanel.js";
+import { joinClassNames } from "../../components/joinClassNames.js";
 import { MapScreen } from "../../components/MapScreen.js";
 import { MapTitle } from "../../components/MapTitle.js";
 import { useLayout } from "../../components/useLayout.js";
@@ -85,14 +86,14 @@ export function Planner({ project, projectMissions }) {
     <>
       <MapScreen
         topBar={
-          <View pointerEvents="box-none" className="shrink flex-row items-start gap-2">
+          <View pointerEvents="box-none" className="flex-1 flex-row items-start gap-2">
             <MapTitle
               title={name}
               subtitle={project.name}
               onBack={() => navigation.goBack()}
               titleAction={panelName === "review" ? undefined : renameAction}
             />
-            <FrostedPanel className="rounded-2xl">
+            <FrostedPanel className={joinClassNames("rounded-2xl", isNarrow && "ml-auto")}>
               <ActionMenu label={t("planner.moreActions")} items={menuItems} />
             </FrostedPanel>
           </View>
@@ -123,7 +124,7 @@ export function Planner({ project, projectMissions }) {
         }
         header={!hasSidePanel && <ProjectionsCard />}
         footer={<Footer onSaved={frameSite} />}
-        sheetFraction={isNarrow ? 0.46 : 0.44}
+        sheetFraction={isNarrow ? 0.49 : 0.44}
       >
         <Panel onOpenDialog={setDialogName} />
       </MapScreen>

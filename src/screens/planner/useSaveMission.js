@@ -23,8 +23,16 @@ export function useSaveMission() {
     const route = store.resolveRoute();
     if (!route) return;
     const { savedMission, editor } = store.getState();
-    const { id, projectId, planVersion } = savedMission;
-    const mission = { ...resetUnusedFields(editor.draft), id, projectId, planVersion, projection: route.projection };
+    // The repository compares `planVersion` and `state` with the stored ones, to detect changes from another device.
+    const { id, projectId, planVersion, state } = savedMission;
+    const mission = {
+      ...resetUnusedFields(editor.draft),
+      id,
+      projectId,
+      planVersion,
+      state,
+      projection: route.projection,
+    };
     mutation.mutate(
       { mission, waypoints: route.waypoints },
       {

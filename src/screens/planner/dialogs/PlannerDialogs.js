@@ -41,10 +41,10 @@ function ImportDialog({ visible, project, onDismiss, onImported }) {
   );
 }
 
-function MapDownloadDialog({ onDismiss }) {
+function MapDownloadDialog({ project, onDismiss }) {
   const draft = usePlannerState((state) => state.editor.draft);
   const points = useMemo(() => getMissionPoints(draft), [draft]);
-  return <OfflineMapDialog visible onDismiss={onDismiss} name={draft.name} points={points} />;
+  return <OfflineMapDialog visible onDismiss={onDismiss} name={`${project.name} · ${draft.name}`} points={points} />;
 }
 
 /** Exports the saved mission or, once its route is edited, the draft as a mission that has not been flown. */

@@ -35,8 +35,8 @@ export function routeDraft(draft) {
   }
 }
 
-/** Returns the swap plan of `route`. The transit is left out when an exclusion zone blocks it. */
-export function planDraftSwaps(draft, route, { home, lowBatteryPct }) {
+/** The transit is left out when an exclusion zone blocks it. */
+function planDraftSwaps(draft, route, { home, lowBatteryPct }) {
   const droneModel = findDroneModel(draft.droneModelId);
   const options = { mission: draft, waypoints: route.waypoints, droneModel, lowBatteryPct };
   try {
@@ -45,6 +45,14 @@ export function planDraftSwaps(draft, route, { home, lowBatteryPct }) {
     if (!(error instanceof PlanningError)) throw error;
     return planBatterySwaps(options);
   }
+}
+
+/** Returns the `swapPlan` of `route`, and `batteryAdvice`: null when the projection's battery count is enough. */
+export function planDraftBatteries(draft, route, context) {
+  const swapPlan = planDraftSwaps(draft, route, context);
+  const { batteries, isFeasible } = swapPlan;
+  const needsAdvice = !isFeasible || batteries > route.projection.batteries;
+  return { swapPlan, batteryAdvice: needsAdvice ? { batteries, isFeasible } : null };
 }
 
 export function computeDraftCoverage(draft, route) {

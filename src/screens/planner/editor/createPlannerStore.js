@@ -2,7 +2,7 @@ import { createStore } from "zustand/vanilla";
 import {
   checkDraftStandard,
   computeDraftCoverage,
-  planDraftSwaps,
+  planDraftBatteries,
   previewDraft,
   routeDraft,
   validateDraft,
@@ -19,6 +19,7 @@ const keepIfEqual = (previous, next) => (JSON.stringify(previous) === JSON.strin
 /**
  * Creates the planner's state: the editor, and what follows from its draft. `errors`, `warnings` and `preview` follow
  * each edit at once. `route`, `swapPlan`, `coverage` and `standard` follow one at a time, once editing pauses.
+ * `batteryAdvice` and `standard` keep their last value until then, so that the panel does not shift under a finger.
  *
  * @param {object} options
  * @param {object} options.mission A saved mission, or the fields of a new one, without an id.
@@ -27,7 +28,7 @@ const keepIfEqual = (previous, next) => (JSON.stringify(previous) === JSON.strin
  * @param {{ setTimeout: Function, clearTimeout: Function }} options.clock
  */
 export function createPlannerStore({ mission, waypoints, context, clock }) {
-  const store = createStore(() => ({ context, errors: [], warnings: [], standard: null }));
+  const store = createStore(() => ({ context, errors: [], warnings: [], batteryAdvice: null, standard: null }));
   const { getState, setState } = store;
   let analysisTimerId = null;
 
@@ -36,7 +37,7 @@ export function createPlannerStore({ mission, waypoints, context, clock }) {
     const { draft } = editor;
     if (editor.dragStartDraft || routeError) return null;
     if (!route) return errors.length === 0 ? () => routeDraft(draft) : null;
-    if (!swapPlan) return () => ({ swapPlan: planDraftSwaps(draft, route, context) });
+    if (!swapPlan) return () => planDraftBatteries(draft, route, context);
     if (!coverage) return () => ({ coverage: computeDraftCoverage(draft, route) });
     if (!isStandardStale) return null;
     return () => ({ standard: checkDraftStandard(draft, coverage, context), isStandardStale: false });

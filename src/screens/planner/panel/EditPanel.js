@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { OptionRow } from "../../../components/OptionRow.js";
 import { SegmentedControl } from "../../../components/SegmentedControl.js";
+import { useLayout } from "../../../components/useLayout.js";
 import { getModePatch } from "../../../planning/presets.js";
 import { describeCamera } from "../describeCamera.js";
 import { selectDroneModel } from "../editor/selectors.js";
@@ -12,7 +13,7 @@ import { DraftField } from "./DraftField.js";
 import { HighestGroundPrompt, PlanWarnings } from "./PlanWarnings.js";
 import { ZoneList } from "./ZoneList.js";
 
-export const MODE_ICONS = { grid: "reorder-four-outline", doubleGrid: "grid-outline", orbit: "sync-outline" };
+const MODE_ICONS = { grid: "reorder-four-outline", doubleGrid: "grid-outline", orbit: "sync-outline" };
 const RADIUS_SLIDER_MAX_M = 200;
 
 function OrbitFields() {
@@ -34,6 +35,7 @@ function OrbitFields() {
 /** The controls of edit mode. */
 export const EditPanel = memo(function EditPanel({ onOpenDialog }) {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   const store = usePlannerStore();
   const mode = useDraftField("mode");
   const droneModel = usePlannerState(selectDroneModel);
@@ -44,8 +46,20 @@ export const EditPanel = memo(function EditPanel({ onOpenDialog }) {
     store.dispatch({ type: "replaceArea", patch: getModePatch(editor.draft, nextMode, droneModel, context) });
   }
 
+  // A phone's sheet shows few rows at first, and the sliders are changed more often than the model.
+  const droneModelRow = (
+    <OptionRow
+      testID="drone-model"
+      icon="camera-outline"
+      title={droneModel?.name ?? t("planner.drone.title")}
+      description={droneModel && describeCamera(droneModel, t)}
+      onPress={() => onOpenDialog("droneModel")}
+    />
+  );
+
   return (
     <>
+      {" "}
       <SegmentedControl
         label={t("planner.fields.mode")}
         options={Object.entries(MODE_ICONS).map(([value, icon]) => ({
@@ -57,13 +71,7 @@ export const EditPanel = memo(function EditPanel({ onOpenDialog }) {
         onChange={changeMode}
         disabled={!droneModel}
       />
-      <OptionRow
-        testID="drone-model"
-        icon="camera-outline"
-        title={droneModel?.name ?? t("planner.drone.title")}
-        description={droneModel && describeCamera(droneModel, t)}
-        onPress={() => onOpenDialog("droneModel")}
-      />
+      {!(isNarrow && droneModel) && droneModelRow}
       {droneModel && (
         <>
           <View className="gap-0.5">
@@ -75,8 +83,9 @@ export const EditPanel = memo(function EditPanel({ onOpenDialog }) {
             <DraftField field="speedMs" sliderMax={droneModel.maxSpeedMs} />
           </View>
           <PlanWarnings />
-          <HighestGroundPrompt onPress={() => onOpenDialog("highestGround")} />
+          {isNarrow && droneModelRow}
           <AdvancedSettings />
+          <HighestGroundPrompt onPress={() => onOpenDialog("highestGround")} />
           <ZoneList />
         </>
       )}

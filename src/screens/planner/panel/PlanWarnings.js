@@ -1,24 +1,20 @@
 import { useTranslation } from "react-i18next";
 import { InlineAlert } from "../../../components/InlineAlert.js";
 import { useFormatter } from "../../../state/useFormatter.js";
-import { selectProjection } from "../editor/selectors.js";
+import { selectIsRoutable } from "../editor/selectors.js";
 import { usePlannerState } from "../PlannerContext.js";
 
 function BatteryWarning() {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
-  const swapPlan = usePlannerState((state) => state.swapPlan);
-  const formulaBatteries = usePlannerState((state) => selectProjection(state)?.batteries);
-  const threshold = formatQuantity(
-    "percent",
-    usePlannerState((state) => state.context.lowBatteryPct),
-  );
-  if (!swapPlan) return null;
-  if (!swapPlan.isFeasible) {
+  const advice = usePlannerState((state) => (selectIsRoutable(state) ? state.batteryAdvice : null));
+  const lowBatteryPct = usePlannerState((state) => state.context.lowBatteryPct);
+  if (!advice) return null;
+  if (!advice.isFeasible) {
     return <InlineAlert tone="warning" icon="battery-dead-outline" message={t("planner.warnings.outOfReach")} />;
   }
-  if (swapPlan.batteries <= formulaBatteries) return null;
-  const message = t("planner.warnings.bringBatteries", { count: swapPlan.batteries, threshold });
+  const threshold = formatQuantity("percent", lowBatteryPct);
+  const message = t("planner.warnings.bringBatteries", { count: advice.batteries, threshold });
   return <InlineAlert icon="battery-half-outline" message={message} />;
 }
 

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "../../../components/Button.js";
 import { IconTile } from "../../../components/IconTile.js";
+import { InlineAlert } from "../../../components/InlineAlert.js";
 import { NumberField } from "../../../components/NumberField.js";
 import { Text } from "../../../components/Text.js";
 import { EXCLUSION_CLEARANCE_M, LIMITS, MIN_VERTEX_COUNT } from "../../../planning/limits.js";
@@ -48,7 +49,10 @@ export function ZonePanel() {
           onCommit={() => dispatch({ type: "endGesture" })}
         />
       )}
-      <Text className="text-muted">{t(isComplete ? "planner.zone.editHelp" : "planner.zone.drawHelp")}</Text>
+      <InlineAlert
+        icon="finger-print-outline"
+        message={t(isComplete ? "planner.zone.editHelp" : "planner.zone.drawHelp")}
+      />
     </>
   );
 }
