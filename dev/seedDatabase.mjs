@@ -1,7 +1,10 @@
 // Creates the database of DATABASE_URL if it is missing, migrates it and seeds the dev logins. Safe to run again.
+// --no-demo leaves the demo account empty.
 import { isDatabaseUnavailable, unwrapQueryError } from "../server/src/database/errors.js";
 import { prepareDatabase } from "../server/test/databases.js";
 import { DEFAULT_DATABASE_URL } from "./defaults.mjs";
+import { DEMO_PROJECTS } from "./demo/demoProjects.js";
+import { seedDemoAccount } from "./demo/seedDemoAccount.js";
 import { DEV_LOGINS } from "./logins.js";
 import { createAccount } from "./seedAccounts.mjs";
 
@@ -24,3 +27,4 @@ try {
 }
 
 for (const login of Object.values(DEV_LOGINS)) await createAccount(databaseUrl, login);
+if (!process.argv.includes("--no-demo")) await seedDemoAccount(databaseUrl, DEV_LOGINS.demo, DEMO_PROJECTS);

@@ -1,3 +1,4 @@
+import { AnalyticsScreen } from "../screens/analytics/AnalyticsScreen.js";
 import { MissionPlannerScreen } from "../screens/planner/MissionPlannerScreen.js";
 import { ProjectDetailScreen } from "../screens/projectDetail/ProjectDetailScreen.js";
 import { ProjectFormScreen } from "../screens/projectForm/ProjectFormScreen.js";
@@ -12,6 +13,7 @@ const MAP_OPTIONS = { gestureEnabled: false };
 /** The routes of a signed-in user. The first is the initial route. */
 export const ACCOUNT_SCREENS = [
   { name: "Projects", component: ProjectsScreen, options: TAB_OPTIONS },
+  { name: "Analytics", component: AnalyticsScreen, options: TAB_OPTIONS },
   { name: "Settings", component: SettingsScreen, options: TAB_OPTIONS },
   { name: "ProjectForm", component: ProjectFormScreen },
   { name: "ProjectDetail", component: ProjectDetailScreen, options: MAP_OPTIONS },

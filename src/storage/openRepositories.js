@@ -1,3 +1,4 @@
+import { createAnalyticsRepository } from "./analyticsRepository.js";
 import { createDatabase } from "./database.js";
 import { createChecklistResultRepository, createFlightRepository } from "./flightRepository.js";
 import { createLocalValueRepository } from "./localValueRepository.js";
@@ -31,6 +32,7 @@ export async function openRepositories({ openDatabase, userId, clock, createId }
     safetyProfiles: createSafetyProfileRepository(dependencies),
     settings: createSettingsRepository(dependencies),
     localValues: createLocalValueRepository(dependencies),
+    analytics: createAnalyticsRepository(dependencies),
     outbox: createOutboxRepository(dependencies),
   };
 }

@@ -1,0 +1,97 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { EmptyState } from "../../components/EmptyState.js";
+import { QueryState } from "../../components/QueryState.js";
+import { SegmentedControl } from "../../components/SegmentedControl.js";
+import { SyncNotice } from "../../components/sync/SyncNotice.js";
+import { TabScreen, useScreenPadding } from "../../components/TabScreen.js";
+import { useLayout } from "../../components/useLayout.js";
+import { useFormatter } from "../../state/useFormatter.js";
+import { AnalyticsDashboard } from "./AnalyticsDashboard.js";
+import { PERIODS } from "./periods.js";
+import { ProjectFilter } from "./ProjectFilter.js";
+import { useAnalytics } from "./useAnalytics.js";
+
+const MIN_WIDTH_FOR_HEADER_FILTERS_DP = 1100;
+
+function describeTotals({ flightCount, missionCount }, t) {
+  return `${t("analytics.flightCount", { count: flightCount })} · ${t("analytics.missionCount", { count: missionCount })}`;
+}
+
+export function AnalyticsScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { formatDay } = useFormatter();
+  const { width, isNarrow } = useLayout();
+  const padding = useScreenPadding();
+  const [projectId, setProjectId] = useState(route.params?.projectId ?? null);
+  const [period, setPeriod] = useState("all");
+  const analyticsQuery = useAnalytics({ projectId, period });
+  const totals = analyticsQuery.data?.totals;
+
+  const hasHeaderFilters = width >= MIN_WIDTH_FOR_HEADER_FILTERS_DP;
+  const filters = (projectId !== null || totals !== undefined) && (
+    <View className={isNarrow ? "gap-2" : "flex-row gap-3"}>
+      <ProjectFilter
+        projectId={projectId}
+        onChange={setProjectId}
+        className={hasHeaderFilters ? "w-64" : "sm:flex-1"}
+      />
+      <SegmentedControl
+        label={t("analytics.period")}
+        options={PERIODS.map((value) => ({ value, label: t(`analytics.periods.${value}`) }))}
+        value={period}
+        onChange={setPeriod}
+        className="sm:w-[390px]"
+      />
+    </View>
+  );
+
+  function renderAnalytics(analytics) {
+    if (!analytics.hasFlights) {
+      const action = projectId
+        ? { label: t("analytics.openProject"), onPress: () => navigation.popTo("ProjectDetail", { projectId }) }
+        : { label: t("analytics.openProjects"), onPress: () => navigation.popTo("Projects") };
+      return (
+        <EmptyState
+          icon="stats-chart"
+          title={t("analytics.emptyTitle")}
+          message={t("analytics.emptyHelp")}
+          action={action}
+        />
+      );
+    }
+    if (analytics.totals.flightCount === 0) {
+      const action = { label: t("analytics.showAllTime"), variant: "tinted", onPress: () => setPeriod("all") };
+      const message = t("analytics.emptyPeriodHelp", { day: formatDay(analytics.lastAt) });
+      return (
+        <EmptyState
+          icon="calendar-outline"
+          tone="neutral"
+          title={t("analytics.emptyPeriodTitle")}
+          message={message}
+          action={action}
+        />
+      );
+    }
+    const openMission = (missionId) => navigation.navigate("FlightSummary", { missionId });
+    return <AnalyticsDashboard analytics={analytics} onSelectRow={analytics.projectId ? openMission : setProjectId} />;
+  }
+
+  return (
+    <TabScreen
+      title={t("analytics.title")}
+      subtitle={totals && describeTotals(totals, t)}
+      actions={hasHeaderFilters && filters}
+      onBack={route.params?.projectId && navigation.goBack}
+    >
+      <ScrollView contentContainerClassName="grow">
+        <View className="grow gap-3 pb-4" style={{ paddingHorizontal: padding }}>
+          <SyncNotice />
+          {!hasHeaderFilters && filters}
+          <QueryState queries={[analyticsQuery]}>{renderAnalytics}</QueryState>
+        </View>
+      </ScrollView>
+    </TabScreen>
+  );
+}
