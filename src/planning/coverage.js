@@ -56,12 +56,7 @@ function samplePhotoCounts(mission, photos, droneModel) {
   const boundary = site.boundary.map(rotate);
   const zoneRegion = site.zoneRegion.map((ring) => ring.map(rotate));
   const ground = subtractRegion([boundary], zoneRegion);
-  const footprints = photos
-    .filter((photo) => photo.takePhoto !== false && photo.altM > 0)
-    .map((photo) => {
-      const camera = site.projection.toLocal(photo);
-      return getFootprintOffsets(photo, droneModel).map(({ x, y }) => rotate({ x: camera.x + x, y: camera.y + y }));
-    });
+  const footprints = projectFootprints(photos, droneModel, site.projection, rotate);
   const raster = createRaster(getBounds(boundary), CELL_COUNT);
   return {
     raster,
@@ -70,6 +65,26 @@ function samplePhotoCounts(mission, photos, droneModel) {
     ground,
     toGeographic: (point) => site.projection.toGeographic(unrotate(point)),
   };
+}
+
+/** Returns each photo's footprint in the raster's frame. The photos of a planned line share one shape. */
+function projectFootprints(photos, droneModel, projection, rotate) {
+  const footprints = [];
+  let previous = null;
+  let offsets = null;
+  for (const photo of photos) {
+    if (photo.takePhoto === false || !(photo.altM > 0)) continue;
+    if (!previous || !hasSamePose(photo, previous)) offsets = getFootprintOffsets(photo, droneModel).map(rotate);
+    const camera = rotate(projection.toLocal(photo));
+    footprints.push(offsets.map(({ x, y }) => ({ x: camera.x + x, y: camera.y + y })));
+    previous = photo;
+  }
+  return footprints;
+}
+
+function hasSamePose(photo, other) {
+  const hasSamePitch = photo.gimbalPitchDeg === other.gimbalPitchDeg && photo.pitchDeg === other.pitchDeg;
+  return hasSamePitch && photo.altM === other.altM && photo.headingDeg === other.headingDeg;
 }
 
 /** Returns each band's percentage of the ground. */

@@ -1,5 +1,12 @@
 import { createLocalProjection, getCenter, getPathLengthM } from "./geodesy.js";
-import { getAltitudeLimits, LIMITS, MAX_AREA_M2, MAX_VERTEX_COUNT, MIN_VERTEX_COUNT } from "./limits.js";
+import {
+  getAltitudeLimits,
+  isWithinLimits,
+  LIMITS,
+  MAX_AREA_M2,
+  MAX_VERTEX_COUNT,
+  MIN_VERTEX_COUNT,
+} from "./limits.js";
 import { getOrbitRings } from "./orbit.js";
 import { getOrbitCenter, getPolygonAreaM2, getRingPoints } from "./polygons.js";
 import { findSelfIntersection } from "./selfIntersection.js";
@@ -37,10 +44,9 @@ export function createIssue(code, field, params = {}) {
 function findRangeErrors(mission, { required, optional }, altitudeLimitM) {
   const answeredFields = [...optional, "highestGroundM"].filter((field) => (mission[field] ?? null) !== null);
   return [...required, ...answeredFields].map((field) => {
-    const { min, max, unit } = field === "altitudeM" ? getAltitudeLimits(altitudeLimitM) : LIMITS[field];
-    const value = mission[field];
-    const isInRange = Number.isFinite(value) && value >= min && value <= max;
-    return isInRange ? null : createIssue("outOfRange", field, { min, max, unit });
+    const limits = field === "altitudeM" ? getAltitudeLimits(altitudeLimitM) : LIMITS[field];
+    const { min, max, unit } = limits;
+    return isWithinLimits(mission[field], limits) ? null : createIssue("outOfRange", field, { min, max, unit });
   });
 }
 

@@ -10,7 +10,7 @@ const OBSTACLE_PADDING_M = 0.1;
 /**
  * Returns `findDetour(from, to)` for legs that are free to leave the boundary: the intermediate points, in the site's
  * plane, of a route around the zones' clearance and an orbit's interior, or null when there is none. An end that lies
- * in either leaves it by the shortest way that crosses no zone.
+ * in either leaves it by the shortest way that enters no clearance, or no zone when it starts within a clearance.
  */
 export function createObstacleRouter(mission, site) {
   const obstacles =
@@ -18,16 +18,17 @@ export function createObstacleRouter(mission, site) {
       ? uniteRegions(site.clearanceRegion, [createOrbitInterior(mission.radiusM)])
       : site.clearanceRegion;
   const findPath = createPathFinder(obstacles.map((ring) => [...ring].reverse()));
-  const avoidsZones = createLineOfSightTest(site.zoneRegion);
 
   function findFreePoint(point) {
     if (!isInsideRings(point, obstacles)) return point;
+    const isWithinClearance = isInsideRings(point, site.clearanceRegion);
+    const isExitClear = createLineOfSightTest(isWithinClearance ? site.zoneRegion : site.clearanceRegion);
     return obstacles
       .flatMap(getEdges)
       .map(({ from, to }) => getNearestPointOnSegment(from, to, point))
       .map((exit) => interpolate(point, exit, 1 + OBSTACLE_PADDING_M / getLength(point, exit)))
       .sort((left, right) => getLength(point, left) - getLength(point, right))
-      .find((exit) => !isInsideRings(exit, obstacles) && avoidsZones(point, exit));
+      .find((exit) => !isInsideRings(exit, obstacles) && isExitClear(point, exit));
   }
 
   return function findDetour(from, to) {

@@ -45,8 +45,9 @@ export function countRings(raster, rings) {
 
 function markEdge({ minX, minY, cellSizeM, columnCount, rowCount }, counts, low, high, change) {
   const lowRow = (low.y - minY) / cellSizeM - 0.5;
-  const firstRow = Math.max(0, Math.ceil(lowRow));
-  const endRow = Math.min(rowCount, Math.ceil((high.y - minY) / cellSizeM - 0.5));
+  const highRow = (high.y - minY) / cellSizeM - 0.5;
+  const firstRow = lowRow > 0 ? Math.ceil(lowRow) : 0;
+  const endRow = highRow < rowCount ? highRow : rowCount;
   const slope = (high.x - low.x) / (high.y - low.y);
   // Adding 0.5 makes the truncation below give the first cell whose centre is right of the edge.
   let column = (low.x - minX) / cellSizeM + 0.5 + (firstRow - lowRow) * slope;

@@ -64,6 +64,12 @@ test("a transit from inside an orbit leaves it outward", () => {
   expect(getClosestApproachToCenterM(getTransitRoute(createOrbitMission(), [0, -30], [0, 60]))).toBeCloseTo(30);
 });
 
+test("a transit from inside an orbit keeps 10 m from a zone on its way out", () => {
+  const zone = createRectangle(10, 5, [3, -38]);
+  const mission = createOrbitMission({ exclusionZones: [toPolygon(zone)] });
+  expect(getDistanceRange(getTransitRoute(mission, [0, -15], [0, 60]), zone).minM).toBeGreaterThanOrEqual(10);
+});
+
 describe("planFlightPath", () => {
   const { waypoints } = planMission(missionWithZone, PHANTOM);
   const findPhotoNear = ([eastM, northM]) =>
