@@ -84,13 +84,14 @@ function renderFigures({ mission, review, coverage, t, formatter }) {
   return html`<div class="metrics">${figures.map(renderFigure)}</div>`;
 }
 
-function renderFindings({ mission, review: { gaps, unflownPhotoCount }, coverage, t }) {
+function renderFindings({ mission, review: { gaps, pendingPhotoCount, summary, unflownPhotoCount }, coverage, t }) {
   const renderFinding = (tone, title, text) => html`<p class="finding ${tone}"><b>${title}</b>${text}</p>`;
   const gapText = gaps.length > 0 && describeGaps(gaps, { mission, t });
   return html`
     ${gapText && renderFinding("warning", gapText.title, gapText.lines.join(" · "))}
     ${unflownPhotoCount > 0 && renderFinding("warning", t("summary.unflown", { count: unflownPhotoCount }))}
-    ${!gapText && unflownPhotoCount === 0 && renderFinding("success", t("summary.noGaps"), t("summary.noGapsHelp"))}
+    ${pendingPhotoCount > 0 && renderFinding("warning", t("summary.photosPending", { count: pendingPhotoCount }))}
+    ${summary.gapCount === 0 && renderFinding("success", t("summary.noGaps"), t("summary.noGapsHelp"))}
     <p class="note">${coverage && t("report.coverageNote")} ${t("report.positionNote")}</p>
   `;
 }

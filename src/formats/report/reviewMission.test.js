@@ -39,3 +39,9 @@ test("photos ahead of a paused mission are unflown, not gaps", () => {
 test("missed last photos of a completed mission are a gap", () => {
   expect(getGapSizes(reviewFlight({ resumeWaypointIndex: 348 }))).toEqual([[9, 2]]);
 });
+
+test("photos that have not synced yet are pending, not gaps", () => {
+  const record = createFlownMission();
+  const review = reviewMission({ ...record, photos: record.photos.slice(0, 300) });
+  expect(review).toMatchObject({ pendingPhotoCount: 50, gaps: [], unflownPhotoCount: 0 });
+});

@@ -12,11 +12,9 @@ import { CLIMB_DURATION_S, estimateRouteDurationS } from "../../planning/duratio
 import { useFormatter } from "../../state/useFormatter.js";
 
 /** What the pilot should know before leaving the site: gaps, photos still to fly, or that nothing is missing. */
-export function Findings({ record: { mission, flights, photos }, review, coverageQuery, onRefly }) {
+export function Findings({ mission, review, coverageQuery, onRefly }) {
   const { t } = useTranslation();
-  const { gaps, summary, unflownPhotoCount } = review;
-  const pendingPhotoCount = flights.reduce((count, flight) => count + flight.photosTaken, 0) - photos.length;
-  // On a second device, photos that have not arrived yet would look like gaps.
+  const { gaps, pendingPhotoCount, summary, unflownPhotoCount } = review;
   if (pendingPhotoCount > 0) {
     return <InlineAlert icon="sync" message={t("summary.photosPending", { count: pendingPhotoCount })} />;
   }
@@ -36,7 +34,12 @@ export function Findings({ record: { mission, flights, photos }, review, coverag
         <InlineAlert icon="camera-outline" message={t("summary.unflown", { count: unflownPhotoCount })} />
       )}
       {gaps.length > 0 && (
-        <GapCard mission={mission} review={review} onRefly={canReflyGaps(mission, summary) ? onRefly : null} />
+        <GapCard
+          isCovered={coverageQuery.data?.isCovered}
+          mission={mission}
+          review={review}
+          onRefly={canReflyGaps(mission, summary) ? onRefly : null}
+        />
       )}
       {hasEveryPhoto && !isThin && (
         <InlineAlert tone="success" title={t("summary.noGaps")} message={t("summary.noGapsHelp")} />
@@ -55,11 +58,12 @@ export function Findings({ record: { mission, flights, photos }, review, coverag
   );
 }
 
-function GapCard({ mission, review: { gaps, missedWaypoints }, onRefly }) {
+function GapCard({ mission, review: { gaps, missedWaypoints }, isCovered, onRefly }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
   const { title, lines } = describeGaps(gaps, { mission, t });
   if (mission.state === "paused") lines.push(t("summary.reflyLater"));
+  else if (isCovered) lines.push(t("summary.stillCovered"));
   const reflyDurationS = estimateRouteDurationS(missedWaypoints, mission.projection.speedMs) + CLIMB_DURATION_S;
   return (
     <View testID="summary-gaps" className="gap-3 rounded-card bg-warning-tint p-4">

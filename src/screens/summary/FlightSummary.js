@@ -65,7 +65,7 @@ export function FlightSummary({ record, onLeave }) {
         )}
       </Card>
       <Findings
-        record={record}
+        mission={mission}
         review={review}
         coverageQuery={coverageQuery}
         onRefly={mission.deletedAt === null ? () => openPreflight({ isGapReflight: true }) : null}

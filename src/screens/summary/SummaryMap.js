@@ -14,6 +14,8 @@ import { HomeMarker } from "../../map/overlay/markers.js";
 import { PhotoPoints } from "../../map/overlay/PhotoPoints.js";
 import { useSpacedIndexes } from "../../map/overlay/useSpacedIndexes.js";
 import { SiteMap } from "../../map/SiteMap.js";
+import { getCenter } from "../../planning/geodesy.js";
+import { getExclusionRings } from "../../planning/polygons.js";
 
 /** Each outline is a native view on Google's map. Smaller gaps still show as dots. */
 const MAX_OUTLINED_GAP_COUNT = 60;
@@ -47,6 +49,7 @@ export const SummaryMap = memo(function SummaryMap({ mission, waypoints, photos,
       <PhotoPoints points={photos} />
       <PhotoPoints points={missedWaypoints} tone="warning" />
       <HomeMarker point={home} />
+      <ZoneLabels mission={mission} />
       <GapLabels gaps={largestGaps} />
       {mission.state === "paused" && unflownWaypoints.length > 0 && (
         <MapLabel point={unflownWaypoints[0]} icon="play" text={t("summary.resumePoint")} />
@@ -54,6 +57,15 @@ export const SummaryMap = memo(function SummaryMap({ mission, waypoints, photos,
     </SiteMap>
   );
 });
+
+/** Tells an exclusion zone from uncovered ground, which is also red. */
+function ZoneLabels({ mission }) {
+  const { t } = useTranslation();
+  const centers = useMemo(() => getExclusionRings(mission).map(getCenter), [mission]);
+  return useSpacedIndexes(centers).map((index) => (
+    <MapLabel key={index} point={centers[index]} tone="dark" icon="ban" label={t("report.key.zone")} />
+  ));
+}
 
 function GapLabels({ gaps }) {
   const { t } = useTranslation();

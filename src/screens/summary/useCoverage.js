@@ -10,7 +10,7 @@ export function useCoverage({ mission, photos, droneModel }) {
     return computeCoverage({ mission, photos, droneModel });
   }
   // Photos are only ever added, so their count identifies them.
-  return useLocalQuery(["coverage", mission.id, mission.planRevision, photos.length], readCoverage, {
+  return useLocalQuery(["coverage", mission.id, mission.planVersion, photos.length], readCoverage, {
     structuralSharing: false,
     placeholderData: (previousCoverage) => previousCoverage,
   });

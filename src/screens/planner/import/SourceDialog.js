@@ -4,8 +4,6 @@ import { InlineAlert } from "../../../components/InlineAlert.js";
 import { OptionRow } from "../../../components/OptionRow.js";
 import { TextField } from "../../../components/TextField.js";
 
-const EXAMPLE_COORDINATES = "51.45430, -0.97810\n51.45441, -0.97521\n51.45220, -0.97501";
-
 /** The first step of an import: pick a file or paste coordinates. `error.source` says which of them failed. */
 export function SourceDialog({ text, error, fileName, busySource, onChangeText, onPickFile, onSubmitText, onDismiss }) {
   const { t } = useTranslation();
@@ -43,7 +41,7 @@ export function SourceDialog({ text, error, fileName, busySource, onChangeText, 
         label={t("import.coordinates")}
         value={text}
         onChangeText={onChangeText}
-        placeholder={EXAMPLE_COORDINATES}
+        placeholder={t("import.example")}
         autoCapitalize="none"
         autoCorrect={false}
         hint={t("import.coordinatesHint")}
