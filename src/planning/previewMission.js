@@ -9,7 +9,11 @@ import { estimatePassLengthM } from "./siteParts.js";
  * @returns {{ lines: { lat: number, lon: number }[][], projection: object } | null}
  */
 export function previewMission(mission, droneModel) {
-  const { errors, site, passes, photoCount } = layOutMission(mission, droneModel);
+  return previewLayout(mission, droneModel, layOutMission(mission, droneModel));
+}
+
+/** `previewMission` for a mission that is already laid out. */
+export function previewLayout(mission, droneModel, { errors, site, passes, photoCount }) {
   if (errors.length > 0) return null;
   const { lines, lineCount, distanceM } = passes ? previewGrid(passes) : previewOrbit(mission, droneModel, site);
   return {

@@ -11,7 +11,11 @@ const SPEED_CAP_FIELDS = ["droneModelId", "altitudeM", "frontOverlapPct", "speed
  * @returns {{ isValid: boolean, errors: object[], warnings: object[] }}
  */
 export function validateMission(mission, droneModel, { altitudeLimitM = LIMITS.altitudeLimitM.default } = {}) {
-  const { errors } = layOutMission(mission, droneModel, altitudeLimitM);
+  return validateLayout(mission, droneModel, layOutMission(mission, droneModel, altitudeLimitM), altitudeLimitM);
+}
+
+/** `validateMission` for a mission that is already laid out. */
+export function validateLayout(mission, droneModel, { errors }, altitudeLimitM) {
   const isValid = errors.length === 0;
   const warnings = [];
 
