@@ -2,6 +2,7 @@ import { expect, test } from "./support/fixtures.js";
 import { getButton, getTextbox, getVisibleText } from "./support/locators.js";
 import {
   chooseDroneModel,
+  chooseImperialUnits,
   chooseMenuItem,
   createRectangle,
   createSitePolygon,
@@ -193,6 +194,14 @@ test.describe("a new grid mission", () => {
     await expect(page.getByText("Swap 1")).toBeVisible();
   });
 
+  test("the card says how many batteries to bring when the return threshold needs more", async ({ page, t }) => {
+    await planTenHectares(page, t);
+
+    await setField(page, t, "speedMs", 4);
+
+    await expect(getProjection(page, "batteries")).toHaveText("Batteries1 bring 2");
+  });
+
   test("leaving with unsaved edits asks first", async ({ page, t }) => {
     await importBoundary(page, t, createRectangle(400, 250));
 
@@ -265,6 +274,17 @@ test("a saved mission ignores a tap on the map until Edit is pressed", async ({ 
 
   await expect(getVertices(page)).toHaveCount(4);
   await expect(getButton(page, "Undo")).toBeDisabled();
+});
+
+test("in imperial units, 400 ft is over the altitude limit", async ({ page, t }) => {
+  await chooseImperialUnits(page, t);
+  await createProject(page, t);
+  await startMission(page, t);
+  await expect(getTextbox(page, "Altitude")).toHaveValue("262");
+
+  await setField(page, t, "altitudeM", 400);
+
+  await expect(page.getByText("Enter a value from 66 ft to 394 ft.")).toBeVisible();
 });
 
 test("a first valid mission takes 12 taps or fewer from Projects", async ({ page, t }) => {

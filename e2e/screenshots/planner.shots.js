@@ -3,6 +3,7 @@ import { test } from "../support/fixtures.js";
 import { getButton, getTextbox } from "../support/locators.js";
 import {
   chooseDroneModel,
+  chooseImperialUnits,
   chooseMenuItem,
   createRectangle,
   importBoundary,
@@ -63,6 +64,7 @@ test("editing", async ({ page, t }) => {
     [390, 380],
   ]);
   await getTextbox(page, t("planner.zone.height")).fill("45");
+  await chooseMenuItem(page, t, "frameSite");
   await captureScreen(page, "planner-zone");
   await getButton(page, t("common.done")).click();
   await page.getByRole("switch", { name: t("planner.tools.coverage") }).click();
@@ -104,9 +106,7 @@ test("orbit", async ({ page, t }) => {
 });
 
 test("long text, offline, imperial", async ({ page, context, t }) => {
-  await page.getByRole("tab", { name: t("common.tabs.settings") }).click();
-  await page.getByRole("radio", { name: t("settings.general.imperial") }).click();
-  await page.getByRole("tab", { name: t("common.tabs.projects") }).click();
+  await chooseImperialUnits(page, t);
   await createProject(page, t, { name: LONG_NAME, jobType: "constructionProgress" });
   await startMission(page, t);
   await context.setOffline(true);

@@ -23,6 +23,13 @@ export function createRectangle(widthM, heightM) {
   ]);
 }
 
+/** Switches to imperial units from the Projects screen and returns there. */
+export async function chooseImperialUnits(page, t) {
+  await page.getByRole("tab", { name: t("common.tabs.settings") }).click();
+  await page.getByRole("radio", { name: t("settings.general.imperial") }).click();
+  await page.getByRole("tab", { name: t("common.tabs.projects") }).click();
+}
+
 /** Opens the planner from Project detail. */
 export async function startMission(page, t) {
   await getButton(page, t("projects.detail.newMission")).click();

@@ -64,7 +64,7 @@ export function Planner({ project, projectMissions }) {
   function frameSite() {
     const points = getCurrentSitePoints();
     setFrame(points);
-    mapRef.current.fitTo(points);
+    mapRef.current?.fitTo(points);
   }
 
   async function locateOperator() {

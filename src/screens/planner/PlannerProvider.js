@@ -40,8 +40,10 @@ export function PlannerProvider({ project, projectMissions, mission, waypoints =
   );
 
   const { id: missionId, homeLat = null, homeLon } = useStore(store, (state) => state.savedMission);
-  const storedMission = useMission(missionId).data;
-  const storedWaypoints = useWaypoints(missionId).data;
+  const { data: storedMission, isFetching: isMissionLoading } = useMission(missionId);
+  const { data: storedWaypoints, isFetching: areWaypointsLoading } = useWaypoints(missionId);
+  // Until both have reloaded, the mission and the waypoints may be of different versions.
+  const isReloading = isMissionLoading || areWaypointsLoading;
   const lowBatteryPct = useSafetyProfile(missionId).data?.lowBatteryPct ?? DEFAULT_LOW_BATTERY_PCT;
 
   useEffect(() => {
@@ -55,9 +57,9 @@ export function PlannerProvider({ project, projectMissions, mission, waypoints =
   }, [store, jobType, projectHighestGroundM, altitudeLimitM, lowBatteryPct, homeLat, homeLon]);
 
   useEffect(() => {
-    if (!storedMission || !storedWaypoints?.length || store.getState().isEditing) return;
+    if (isReloading || !storedMission || !storedWaypoints?.length || store.getState().isEditing) return;
     store.showSavedMission(storedMission, storedWaypoints);
-  }, [store, storedMission, storedWaypoints]);
+  }, [store, isReloading, storedMission, storedWaypoints]);
 
   return <PlannerContext value={store}>{children}</PlannerContext>;
 }

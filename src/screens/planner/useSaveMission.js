@@ -14,10 +14,20 @@ export function useSaveMission() {
   const store = usePlannerStore();
   const { lastDroneModelId } = useSettings();
   const updateSettings = useUpdateSettings();
-  const mutation = useLocalMutation(async ({ missions }, { mission, waypoints }) => {
-    if (mission.droneModelId !== lastDroneModelId) await updateSettings({ lastDroneModelId: mission.droneModelId });
-    return missions.save(mission, waypoints);
-  });
+  const mutation = useLocalMutation(
+    async ({ missions }, { mission, waypoints }) => {
+      if (mission.droneModelId !== lastDroneModelId) await updateSettings({ lastDroneModelId: mission.droneModelId });
+      return missions.save(mission, waypoints);
+    },
+    {
+      onSuccess(storedMission, { waypoints, onSaved }) {
+        playOutcomeHaptic("success");
+        store.showSavedMission(storedMission, waypoints);
+        onSaved(storedMission);
+      },
+      onError: () => playOutcomeHaptic("error"),
+    },
+  );
 
   function saveMission(onSaved) {
     const route = store.resolveRoute();
@@ -33,17 +43,7 @@ export function useSaveMission() {
       state,
       projection: route.projection,
     };
-    mutation.mutate(
-      { mission, waypoints: route.waypoints },
-      {
-        onSuccess(storedMission) {
-          playOutcomeHaptic("success");
-          store.showSavedMission(storedMission, route.waypoints);
-          onSaved(storedMission);
-        },
-        onError: () => playOutcomeHaptic("error"),
-      },
-    );
+    mutation.mutate({ mission, waypoints: route.waypoints, onSaved });
   }
 
   return { saveMission, isSaving: mutation.isPending, saveError: mutation.isError ? t("common.saveFailed") : null };

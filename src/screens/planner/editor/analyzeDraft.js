@@ -2,27 +2,32 @@ import { findDroneModel } from "../../../drone/droneModels.js";
 import { checkCaptureStandard } from "../../../planning/captureStandard.js";
 import { computeCoverage } from "../../../planning/coverage.js";
 import { createIssue } from "../../../planning/inputErrors.js";
+import { inspectMission } from "../../../planning/inspectMission.js";
 import { isWithinLimits, LIMITS, MIN_VERTEX_COUNT } from "../../../planning/limits.js";
 import { planMission } from "../../../planning/planMission.js";
 import { PlanningError } from "../../../planning/PlanningError.js";
 import { getRingPoints } from "../../../planning/polygons.js";
 import { previewMission } from "../../../planning/previewMission.js";
 import { planBatterySwaps } from "../../../planning/swapPlan.js";
-import { validateMission } from "../../../planning/validateMission.js";
 
-/** Returns the lines and estimates of `draft`, or null when it is invalid. A zone still being drawn is left out. */
-export function previewDraft(draft) {
-  const isComplete = (zone) => getRingPoints(zone.coordinates[0]).length >= MIN_VERTEX_COUNT;
-  const exclusionZones = draft.exclusionZones.filter(isComplete);
-  return previewMission({ ...draft, exclusionZones }, findDroneModel(draft.droneModelId));
-}
+const isCompleteZone = (zone) => getRingPoints(zone.coordinates[0]).length >= MIN_VERTEX_COUNT;
+const hasValidHeight = (zone) => isWithinLimits(zone.heightM ?? 0, LIMITS.zoneHeightM);
 
-/** Returns the `{ errors, warnings }` of `draft`. */
-export function validateDraft(draft, { altitudeLimitM }) {
-  const { errors, warnings } = validateMission(draft, findDroneModel(draft.droneModelId), { altitudeLimitM });
-  const hasValidHeight = ({ heightM }) => isWithinLimits(heightM ?? 0, LIMITS.zoneHeightM);
-  const zoneErrors = draft.exclusionZones.every(hasValidHeight) ? [] : [createIssue("outOfRange", "zoneHeightM")];
-  return { errors: [...errors, ...zoneErrors], warnings };
+/**
+ * Returns `{ errors, warnings, preview }`: all that is computed during an edit. The preview leaves out a zone that is
+ * still being drawn, so that the lines stay on the map.
+ */
+export function inspectDraft(draft, { altitudeLimitM }) {
+  const droneModel = findDroneModel(draft.droneModelId);
+  const { errors, warnings, preview } = inspectMission(draft, droneModel, { altitudeLimitM });
+  const zones = draft.exclusionZones;
+  return {
+    errors: zones.every(hasValidHeight) ? errors : [...errors, createIssue("outOfRange", "zoneHeightM")],
+    warnings,
+    preview: zones.every(isCompleteZone)
+      ? preview
+      : previewMission({ ...draft, exclusionZones: zones.filter(isCompleteZone) }, droneModel),
+  };
 }
 
 /** Returns `{ route, routeError }` for a valid `draft`. One of them is null. */

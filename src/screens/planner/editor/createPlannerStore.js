@@ -2,13 +2,13 @@ import { createStore } from "zustand/vanilla";
 import {
   checkDraftStandard,
   computeDraftCoverage,
+  inspectDraft,
   planDraftBatteries,
-  previewDraft,
   routeDraft,
-  validateDraft,
 } from "./analyzeDraft.js";
 import { createEditorState, reduceEditor } from "./editorReducer.js";
 import { createDraft, hasSameRouteFields } from "./missionDraft.js";
+import { selectDroneModel } from "./selectors.js";
 
 /** The pause before each slow step. An edit or a drag that starts within it cancels the step. */
 export const ANALYSIS_DELAY_MS = 150;
@@ -35,7 +35,7 @@ export function createPlannerStore({ mission, waypoints, context, clock }) {
   function getNextAnalysisStep() {
     const { editor, context, errors, route, routeError, swapPlan, coverage, isStandardStale } = getState();
     const { draft } = editor;
-    if (editor.dragStartDraft || routeError) return null;
+    if (editor.dragStartDraft || routeError || !selectDroneModel(getState())) return null;
     if (!route) return errors.length === 0 ? () => routeDraft(draft) : null;
     if (!swapPlan) return () => planDraftBatteries(draft, route, context);
     if (!coverage) return () => ({ coverage: computeDraftCoverage(draft, route) });
@@ -57,20 +57,19 @@ export function createPlannerStore({ mission, waypoints, context, clock }) {
     }, delayMs);
   }
 
-  function deriveIssues(draft, context) {
-    const { errors, warnings } = validateDraft(draft, context);
-    return { errors: keepIfEqual(getState().errors, errors), warnings: keepIfEqual(getState().warnings, warnings) };
+  function inspect(draft, context) {
+    const { errors, warnings, preview } = inspectDraft(draft, context);
+    return {
+      errors: keepIfEqual(getState().errors, errors),
+      warnings: keepIfEqual(getState().warnings, warnings),
+      preview,
+    };
   }
 
   /** Returns the state that replaces all that was derived from the previous draft. */
   function deriveState({ editor, savedDraft, savedRoute, context }) {
-    const preview = previewDraft(editor.draft);
-    // Validation lays out the lines a second time, so a drag runs it only to explain a missing preview.
-    const isValidDrag = editor.dragStartDraft !== null && preview !== null;
-    const issues = isValidDrag ? { errors: keepIfEqual(getState().errors, []) } : deriveIssues(editor.draft, context);
     return {
-      ...issues,
-      preview,
+      ...inspect(editor.draft, context),
       // The stored waypoints stand until the route is edited, so renaming a paused mission cannot shift them.
       route: hasSameRouteFields(editor.draft, savedDraft) ? savedRoute : null,
       routeError: null,
@@ -86,13 +85,8 @@ export function createPlannerStore({ mission, waypoints, context, clock }) {
     if (!hasSameRouteFields(editor.draft, state.editor.draft)) {
       setState({ editor, ...deriveState({ ...state, editor }) });
     } else {
-      const isReleased = state.editor.dragStartDraft !== null && editor.dragStartDraft === null;
       const isGroundChanged = editor.draft.highestGroundM !== state.editor.draft.highestGroundM;
-      setState({
-        editor,
-        ...(isReleased && deriveIssues(editor.draft, state.context)),
-        isStandardStale: state.isStandardStale || isGroundChanged,
-      });
+      setState({ editor, isStandardStale: state.isStandardStale || isGroundChanged });
     }
     scheduleAnalysis();
   }
@@ -127,8 +121,8 @@ export function createPlannerStore({ mission, waypoints, context, clock }) {
 
     setContext(nextContext) {
       if (keepIfEqual(getState().context, nextContext) !== nextContext) return;
-      const issues = deriveIssues(getState().editor.draft, nextContext);
-      setState({ context: nextContext, ...issues, swapPlan: null, isStandardStale: true });
+      const inspection = inspect(getState().editor.draft, nextContext);
+      setState({ context: nextContext, ...inspection, swapPlan: null, isStandardStale: true });
       scheduleAnalysis();
     },
 

@@ -62,11 +62,9 @@ test("a drag that makes edges cross reports it at once", () => {
   expect(selectBlockingError(store.getState()).code).toBe("selfIntersection");
 });
 
-test("the speed cap of a slide is reported on release", () => {
+test("a speed that the camera cannot follow gives a warning", () => {
   const { store, change } = openSavedMission();
-  store.dispatch({ type: "startDrag" });
   change({ speedMs: 12 });
-  store.dispatch({ type: "endGesture" });
   expect(store.getState().warnings).toMatchObject([{ code: "speedCapped" }]);
 });
 
@@ -121,6 +119,13 @@ test("the mission's highest ground overrides the project's", async () => {
   change({ highestGroundM: 20 });
   await finishAnalysis();
   expect(store.getState().standard.status).toBe("fail");
+});
+
+test("a route that outlasts the return threshold but not the formula's battery gets advice", async () => {
+  const { store, change, finishAnalysis } = openSavedMission();
+  change({ speedMs: 4 });
+  await finishAnalysis();
+  expect(store.getState()).toMatchObject({ route: { projection: { batteries: 1 } }, batteryAdvice: { batteries: 2 } });
 });
 
 test("a lower altitude limit makes the draft invalid", () => {
