@@ -22,6 +22,7 @@ function useMeasuredHeight(initialHeight = 0) {
  * The panel, at the side or as a bottom sheet, has a pinned `header`, scrolling `children` and a pinned `footer`.
  * A virtualised `list` replaces `children`.
  * Over the visible map are the title (or `topBar`), `badge`, `notice`, `tools` (IconButton props) and `legend`.
+ * `corner` lies at the bottom left without changing the map's framing.
  * `overlay` covers everything except the footer. `sheetFraction` is the sheet's default share of the height.
  */
 export function MapScreen({
@@ -33,6 +34,7 @@ export function MapScreen({
   notice,
   tools = [],
   legend,
+  corner,
   map,
   header,
   footer,
@@ -126,6 +128,7 @@ export function MapScreen({
               )}
             </View>
           </View>
+          {corner && <View className="absolute bottom-0 left-0">{corner}</View>}
           {legend && (
             <View pointerEvents="box-none" onLayout={handleLegendLayout} className="items-start gap-2">
               {legend}

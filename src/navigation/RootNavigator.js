@@ -12,6 +12,7 @@ import { colors } from "../components/theme.js";
 import { SignInScreen } from "../screens/signIn/SignInScreen.js";
 import { FlightProvider } from "../state/FlightContext.js";
 import { useSession } from "../state/SessionContext.js";
+import { FlightRecovery } from "./FlightRecovery.js";
 import { ACCOUNT_SCREENS } from "./screens.js";
 
 const Stack = createNativeStackNavigator();
@@ -22,7 +23,7 @@ function renderScreenLayout({ children }) {
   return <ErrorBoundary>{children}</ErrorBoundary>;
 }
 
-function ScreenStack({ screens, navigationRef }) {
+function ScreenStack({ screens, navigationRef, children }) {
   const animation = useReducedMotion() ? "none" : "default";
   return (
     <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEME} documentTitle={DOCUMENT_TITLE}>
@@ -35,6 +36,7 @@ function ScreenStack({ screens, navigationRef }) {
           </Stack.Navigator>
         </Portal.Host>
       </SnackbarProvider>
+      {children}
     </NavigationContainer>
   );
 }
@@ -47,7 +49,9 @@ export function RootNavigator({ navigationRef }) {
   if (status === "signedIn") {
     return (
       <FlightProvider key={user.id}>
-        <ScreenStack screens={ACCOUNT_SCREENS} navigationRef={navigationRef} />
+        <ScreenStack screens={ACCOUNT_SCREENS} navigationRef={navigationRef}>
+          <FlightRecovery />
+        </ScreenStack>
       </FlightProvider>
     );
   }

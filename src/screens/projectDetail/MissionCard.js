@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { ActionMenu } from "../../components/ActionMenu.js";
 import { Button } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";
+import { MISSION_STATE_APPEARANCES } from "../../components/missionStateAppearances.js";
 import { ProgressBar } from "../../components/ProgressBar.js";
 import { StatusBadge } from "../../components/StatusBadge.js";
 import { SyncBadge } from "../../components/sync/SyncBadge.js";
@@ -11,15 +12,6 @@ import { Text } from "../../components/Text.js";
 import { Touchable } from "../../components/Touchable.js";
 import { useFormatter } from "../../state/useFormatter.js";
 import { useMissionActions } from "./useMissionActions.js";
-
-const STATE_APPEARANCES = {
-  draft: { tone: "neutral", icon: "pencil" },
-  ready: { tone: "info", icon: "checkmark" },
-  inProgress: { tone: "info", icon: "navigate" },
-  paused: { tone: "warning", icon: "pause" },
-  completed: { tone: "success", icon: "checkmark-circle" },
-  aborted: { tone: "error", icon: "stop-circle" },
-};
 
 export const MissionCard = memo(function MissionCard({ mission, onExport, onDelete }) {
   const { t } = useTranslation();
@@ -68,7 +60,7 @@ export const MissionCard = memo(function MissionCard({ mission, onExport, onDele
           <ProgressBar
             label={progressText}
             fraction={capturedPhotoCount / projection.photoCount}
-            tone={STATE_APPEARANCES[state].tone}
+            tone={MISSION_STATE_APPEARANCES[state].tone}
           />
           <Text variant="caption" className="text-muted">
             {progressText}
@@ -76,7 +68,7 @@ export const MissionCard = memo(function MissionCard({ mission, onExport, onDele
         </View>
       )}
       <View className="flex-row flex-wrap items-center gap-x-1 pl-4 pr-3">
-        <StatusBadge {...STATE_APPEARANCES[state]} label={t(`common.missionStates.${state}`)} />
+        <StatusBadge {...MISSION_STATE_APPEARANCES[state]} label={t(`common.missionStates.${state}`)} />
         {mission.syncState !== "synced" && <SyncBadge mission={mission} isCompact />}
         <Button isCompact variant="tinted" className="ml-auto min-w-24" {...nextAction} />
       </View>

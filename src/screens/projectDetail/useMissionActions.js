@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useSnackbar } from "../../components/Snackbar.js";
+import { useFlightStore } from "../../state/FlightContext.js";
 import { useFlyAgain } from "../../state/useFlyAgain.js";
 import { useSaveMutation } from "../../state/useSaveMutation.js";
 import { appendNameSuffix } from "../../utils/missionNames.js";
@@ -12,6 +13,8 @@ export function useMissionActions(mission) {
   const showSnackbar = useSnackbar();
   const flyAgain = useFlyAgain(mission);
   const { id: missionId, projectId } = mission;
+
+  const isAirborneHere = useFlightStore((state) => state.isAirborne && state.mission.id === missionId);
 
   const duplicate = useSaveMutation(
     ({ missions }) =>
@@ -30,6 +33,10 @@ export function useMissionActions(mission) {
     isLoading: flyAgain.isPending,
     onPress: () => flyAgain.mutate(),
   };
+  const returnToFlightAction = {
+    label: t("preflight.returnToFlight"),
+    onPress: () => navigation.navigate("Flight", { missionId }),
+  };
   const nextActionsByState = {
     draft: { label: t("projects.detail.plan"), icon: "pencil", onPress: openPlanner },
     ready: { label: t("projects.detail.fly"), icon: "navigate", onPress: openPreflight },
@@ -42,6 +49,6 @@ export function useMissionActions(mission) {
     openPlanner,
     openSummary,
     duplicateMission: () => duplicate.mutate(),
-    nextAction: nextActionsByState[mission.state],
+    nextAction: isAirborneHere ? returnToFlightAction : nextActionsByState[mission.state],
   };
 }

@@ -1,0 +1,73 @@
+import { usePreventRemove } from "@react-navigation/native";
+import { useKeepAwake } from "expo-keep-awake";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { EmptyState } from "../../components/EmptyState.js";
+import { ErrorBoundary } from "../../components/ErrorBoundary.js";
+import { playOutcomeHaptic } from "../../components/haptics.js";
+import { LoadingState } from "../../components/LoadingState.js";
+import { ScreenBackground } from "../../components/ScreenBackground.js";
+import { useFlightStore, useMissionExecutor } from "../../state/FlightContext.js";
+import { FlightButtons } from "./FlightButtons.js";
+import { selectIsOnGround } from "./flightSelectors.js";
+import { FlightView } from "./FlightView.js";
+
+/** What remains if the map or the panel crashes: the pilot keeps the flight buttons. */
+function CrashFallback({ onReload }) {
+  const { t } = useTranslation();
+  const executor = useMissionExecutor();
+  const reloadAction = { label: t("common.crashReload"), icon: "refresh", onPress: onReload };
+  return (
+    <ScreenBackground>
+      <EmptyState
+        icon="bug-outline"
+        tone="error"
+        title={t("common.crashTitle")}
+        message={t("common.crashHelp")}
+        action={reloadAction}
+      />
+      <View className="w-full max-w-md gap-2 self-center p-4">
+        <FlightButtons onRequestLand={() => executor.emergencyLand()} />
+      </View>
+    </ScreenBackground>
+  );
+}
+
+/** The route that shows the flight of the executor's open mission: `{ missionId }`. */
+export function FlightScreen({ navigation, route }) {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const { missionId } = route.params;
+  const executor = useMissionExecutor();
+  const isMissionOpen = useFlightStore((state) => state.mission?.id === missionId);
+  const isOnGround = useFlightStore(selectIsOnGround);
+  const outcome = useFlightStore((state) => state.outcome);
+  // The question that the pilot has raised: "leave", "abort", "land" or null.
+  const [question, setQuestion] = useState(null);
+  if (isOnGround && (question === "leave" || question === "land")) setQuestion(null);
+
+  usePreventRemove(isMissionOpen, async ({ data }) => {
+    if (!isOnGround) return setQuestion("leave");
+    await executor.close();
+    navigation.dispatch(data.action);
+  });
+
+  useEffect(() => {
+    if (!isOnGround || outcome === null) return;
+    playOutcomeHaptic(outcome === "completed" ? "success" : "warning");
+    navigation.replace("FlightSummary", { missionId });
+  }, [isOnGround, outcome, navigation, missionId]);
+
+  if (!isMissionOpen) {
+    return (
+      <ScreenBackground>
+        <LoadingState />
+      </ScreenBackground>
+    );
+  }
+  return (
+    <ErrorBoundary renderFallback={(reload) => <CrashFallback onReload={reload} />}>
+      <FlightView question={question} onQuestionChange={setQuestion} />
+    </ErrorBoundary>
+  );
+}

@@ -1,0 +1,87 @@
+import { useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "../../components/Button.js";
+import { MapScreen } from "../../components/MapScreen.js";
+import { Text } from "../../components/Text.js";
+import { useLayout } from "../../components/useLayout.js";
+import { useFlightStore } from "../../state/FlightContext.js";
+import { useServices } from "../../state/ServicesContext.js";
+import { FlightButtons } from "./FlightButtons.js";
+import { FlightMap, useFlightFrame } from "./FlightMap.js";
+import { FlightNotices } from "./FlightNotices.js";
+import { FlightStatusBar } from "./FlightStatusBar.js";
+import { Instruments } from "./Instruments.js";
+import { PictureInPicture } from "./PictureInPicture.js";
+import { useFlightDialog } from "./useFlightDialog.js";
+
+/** Fits the compact instruments and the flight buttons, in dp. */
+const SHEET_HEIGHT = 410;
+
+/** The layout of the Flight screen. Only its children subscribe to telemetry, so it does not render at 10 Hz. */
+export function FlightView({ question, onQuestionChange }) {
+  const { t } = useTranslation();
+  const { CameraView } = useServices();
+  const { hasSidePanel, isShort, height } = useLayout();
+  const mapRef = useRef(null);
+  const missionName = useFlightStore((state) => state.mission.name);
+  const canAbort = useFlightStore((state) => state.isAirborne && state.pauseReason !== null && state.outcome === null);
+  const frame = useFlightFrame();
+  const dialog = useFlightDialog(question, onQuestionChange);
+  const [isFollowing, setIsFollowing] = useState(false);
+  const [isCameraMain, setIsCameraMain] = useState(false);
+
+  function showWholeRoute() {
+    setIsFollowing(false);
+    mapRef.current.fitTo(frame);
+  }
+
+  const mapTools = [
+    {
+      icon: "navigate-outline",
+      label: t("flight.follow"),
+      isActive: isFollowing,
+      onPress: () => setIsFollowing(!isFollowing),
+    },
+    { icon: "scan-outline", label: t("flight.fitRoute"), onPress: showWholeRoute },
+  ];
+  const title = (
+    <Text variant="heading" role="heading" numberOfLines={1}>
+      {missionName}
+    </Text>
+  );
+
+  return (
+    <MapScreen
+      topBar={<FlightStatusBar />}
+      notice={<FlightNotices />}
+      tools={isCameraMain ? [] : mapTools}
+      map={
+        isCameraMain ? (
+          <CameraView />
+        ) : (
+          <FlightMap mapRef={mapRef} isFollowing={isFollowing} onUserMove={() => setIsFollowing(false)} />
+        )
+      }
+      corner={
+        <PictureInPicture isCamera={!isCameraMain} onPress={() => setIsCameraMain(!isCameraMain)}>
+          {isCameraMain ? <FlightMap isThumbnail /> : <CameraView />}
+        </PictureInPicture>
+      }
+      header={hasSidePanel && !isShort && title}
+      footer={<FlightButtons onRequestLand={() => onQuestionChange("land")} />}
+      overlay={dialog}
+      sheetFraction={SHEET_HEIGHT / height}
+    >
+      <Instruments />
+      {canAbort && (
+        <Button
+          isCompact
+          variant="secondary"
+          icon="stop-circle-outline"
+          label={t("flight.abort")}
+          onPress={() => onQuestionChange("abort")}
+        />
+      )}
+    </MapScreen>
+  );
+}

@@ -1,0 +1,168 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
+import { Card } from "../../components/Card.js";
+import { Metric } from "../../components/Metric.js";
+import { ProgressBar } from "../../components/ProgressBar.js";
+import { StatusBadge } from "../../components/StatusBadge.js";
+import { Text } from "../../components/Text.js";
+import { tones } from "../../components/theme.js";
+import { useLayout } from "../../components/useLayout.js";
+import { useFlightStore } from "../../state/FlightContext.js";
+import { useFormatter } from "../../state/useFormatter.js";
+import { selectIsLive } from "./flightSelectors.js";
+
+/** The battery's bar turns amber this many points above the level at which the drone returns. */
+const BATTERY_WARNING_MARGIN_PCT = 10;
+
+/** A Metric that renders again only when its displayed text changes. */
+function Reading({ label, quantity, selectValue, isCompact }) {
+  const { getQuantityParts } = useFormatter();
+  const parts = useFlightStore(useShallow((state) => getQuantityParts(quantity, selectValue(state))));
+  return <Metric label={label} isCompact={isCompact} {...parts} />;
+}
+
+function TimeLeft() {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatter();
+  const duration = useFlightStore((state) => formatDuration(state.timeLeftS));
+  return (
+    <Text variant="caption" className="text-muted">
+      {t("flight.timeLeft", { duration })}
+    </Text>
+  );
+}
+
+function PhotoProgress({ isCompact }) {
+  const { t } = useTranslation();
+  const { formatNumber, formatQuantity } = useFormatter();
+  const photoCount = useFlightStore((state) => state.photoCount);
+  const total = useFlightStore((state) => state.plannedPhotoCount);
+  return (
+    <Card className={isCompact ? "flex-1 justify-between gap-1.5 p-3" : "gap-2"}>
+      <View className="flex-row flex-wrap items-baseline gap-x-1">
+        <Text testID="photo-count" variant={isCompact ? "metric" : "display"} isNumeric>
+          {formatNumber(photoCount)}
+        </Text>
+        <Text variant={isCompact ? "caption" : "label"} className="grow text-muted">
+          {t("flight.ofPhotos", { total })}
+        </Text>
+        {!isCompact && (
+          <Text variant="label" isNumeric className="font-bold text-success">
+            {formatQuantity("percent", Math.floor((photoCount / total) * 100))}
+          </Text>
+        )}
+      </View>
+      <ProgressBar label={t("flight.photoProgress")} fraction={photoCount / total} tone="success" />
+      <TimeLeft />
+    </Card>
+  );
+}
+
+function getBatteryTone(batteryPct, returnAtPct) {
+  if (batteryPct <= returnAtPct) return "error";
+  return batteryPct <= returnAtPct + BATTERY_WARNING_MARGIN_PCT ? "warning" : "success";
+}
+
+function BatteryLevel({ isCompact }) {
+  const { t } = useTranslation();
+  const { formatQuantity, getQuantityParts } = useFormatter();
+  const [batteryPct, number, returnAtPct, willFinish] = useFlightStore(
+    useShallow((state) => [
+      state.telemetry?.batteryPct,
+      state.batteryIndex,
+      state.returnAtPct,
+      state.willBatteryFinish,
+    ]),
+  );
+  const label = t("flight.battery", { number });
+  const forecast = willFinish
+    ? { tone: "success", label: t("flight.enoughBattery") }
+    : { tone: "warning", icon: "swap-horizontal", label: t("flight.swapNeeded") };
+  const hasForecast = willFinish !== null;
+  const returnText = t("flight.returnsAt", { percent: formatQuantity("percent", returnAtPct) });
+  const bar = (
+    <ProgressBar
+      label={label}
+      fraction={(batteryPct ?? 0) / 100}
+      tone={getBatteryTone(batteryPct, returnAtPct)}
+      markerFraction={returnAtPct / 100}
+    />
+  );
+
+  if (isCompact) {
+    return (
+      <Card testID="battery-level" className="flex-1 justify-between gap-1.5 p-3">
+        <View className="flex-row flex-wrap items-baseline gap-x-1">
+          <Text variant="metric" isNumeric>
+            {formatQuantity("percent", batteryPct)}
+          </Text>
+          <Text variant="caption" className="text-muted">
+            {label}
+          </Text>
+        </View>
+        {bar}
+        <Text
+          variant="caption"
+          className="font-semibold"
+          style={{ color: tones[hasForecast ? forecast.tone : "neutral"].text }}
+        >
+          {hasForecast ? forecast.label : returnText}
+        </Text>
+      </Card>
+    );
+  }
+  return (
+    <Card testID="battery-level" className="gap-2">
+      <View className="flex-row items-start justify-between gap-2">
+        <Metric label={label} {...getQuantityParts("percent", batteryPct)} />
+        {hasForecast && <StatusBadge {...forecast} />}
+      </View>
+      {bar}
+      <Text variant="caption" className="text-muted">
+        {returnText}
+      </Text>
+    </Card>
+  );
+}
+
+/** Photos, time left, battery, altitude, speed and distance. */
+export function Instruments() {
+  const { t } = useTranslation();
+  const { hasSidePanel, isShort } = useLayout();
+  const isStale = useFlightStore((state) => state.isAirborne && !selectIsLive(state));
+  const isCompact = !hasSidePanel || isShort;
+  return (
+    <View className="gap-2">
+      {isStale && (
+        <View className="flex-row">
+          <StatusBadge tone="warning" icon="time" label={t("flight.staleValues")} />
+        </View>
+      )}
+      <View className={isCompact ? "flex-row gap-2" : "gap-2"}>
+        <PhotoProgress isCompact={isCompact} />
+        <BatteryLevel isCompact={isCompact} />
+      </View>
+      <Card className={isCompact ? "flex-row justify-between px-3 py-2" : "flex-row justify-between"}>
+        <Reading
+          label={t("flight.altitude")}
+          quantity="length"
+          selectValue={(state) => state.telemetry?.altM}
+          isCompact={isCompact}
+        />
+        <Reading
+          label={t("flight.speed")}
+          quantity="speed"
+          selectValue={(state) => state.telemetry?.speedMs}
+          isCompact={isCompact}
+        />
+        <Reading
+          label={t("flight.fromHome")}
+          quantity="distance"
+          selectValue={(state) => state.distanceFromHomeM}
+          isCompact={isCompact}
+        />
+      </Card>
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "../../components/Button.js";
+import { Card } from "../../components/Card.js";
+import { IconTile } from "../../components/IconTile.js";
+import { MissionExportDialog } from "../../components/missionExport/MissionExportDialog.js";
+import { Text } from "../../components/Text.js";
+import { useFlightStore, useMissionExecutor } from "../../state/FlightContext.js";
+import { getConnectionKey } from "./describeItem.js";
+
+const PERMANENT_STATUSES = ["unsupportedPlatform", "missingAppKey"];
+
+/** Explains why the drone is not connected, and offers a retry and the mission export. */
+export function ConnectionHelp() {
+  const { t } = useTranslation();
+  const executor = useMissionExecutor();
+  const status = useFlightStore((state) => state.connection.status);
+  const mission = useFlightStore((state) => state.mission);
+  const waypoints = useFlightStore((state) => state.waypoints);
+  const [isExporting, setIsExporting] = useState(false);
+  const isPermanent = PERMANENT_STATUSES.includes(status);
+  return (
+    <Card className="gap-3">
+      <View className="flex-row gap-3">
+        <IconTile icon={isPermanent ? "share-outline" : "game-controller-outline"} tone="warning" />
+        <View className="flex-1 gap-0.5">
+          <Text variant="subheading">{t(`${getConnectionKey(status)}.title`)}</Text>
+          <Text variant="caption" className="text-muted">
+            {t(`${getConnectionKey(status)}.help`)}
+          </Text>
+        </View>
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        {!isPermanent && (
+          <Button
+            isCompact
+            variant="secondary"
+            className="grow"
+            label={t("common.retry")}
+            onPress={() => executor.connect()}
+          />
+        )}
+        <Button
+          isCompact
+          variant={isPermanent ? "primary" : "tinted"}
+          className="grow"
+          label={t("preflight.exportInstead")}
+          onPress={() => setIsExporting(true)}
+        />
+      </View>
+      {isExporting && (
+        <MissionExportDialog visible mission={mission} waypoints={waypoints} onDismiss={() => setIsExporting(false)} />
+      )}
+    </Card>
+  );
+}

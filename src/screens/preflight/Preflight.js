@@ -1,0 +1,77 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "../../components/Button.js";
+import { Card } from "../../components/Card.js";
+import { Checkbox } from "../../components/Checkbox.js";
+import { InlineAlert } from "../../components/InlineAlert.js";
+import { Text } from "../../components/Text.js";
+import { getFailedItems, MANUAL_CHECK_KEYS } from "../../flight/preflight.js";
+import { resetToMission } from "../../navigation/resetToMission.js";
+import { useFlightStore, useMissionExecutor } from "../../state/FlightContext.js";
+import { CalibrationDialog } from "./CalibrationDialog.js";
+import { Checklist, ItemAdvice } from "./Checklist.js";
+import { ConnectionHelp } from "./ConnectionHelp.js";
+import { LaunchMap } from "./LaunchMap.js";
+import { LaunchStepScreen } from "./LaunchStepScreen.js";
+
+export function Preflight() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const executor = useMissionExecutor();
+  const mission = useFlightStore((state) => state.mission);
+  const isConnected = useFlightStore((state) => state.connection.status === "connected");
+  const items = useFlightStore((state) => state.preflightItems);
+  const manualChecks = useFlightStore((state) => state.manualChecks);
+  const [calibratedSensor, setCalibratedSensor] = useState(null);
+
+  const [failedItem] = getFailedItems(items);
+  const isTicked = MANUAL_CHECK_KEYS.every((key) => manualChecks[key]);
+  const openPlanAction = {
+    label: t("preflight.openPlan"),
+    onPress: () => resetToMission(navigation, "MissionPlanner", mission),
+  };
+
+  function renderBlockingReason() {
+    if (failedItem)
+      return <ItemAdvice item={failedItem} action={failedItem.code === "modelMismatch" ? openPlanAction : undefined} />;
+    return isTicked ? null : <InlineAlert message={t("preflight.tickAll")} />;
+  }
+
+  return (
+    <>
+      <LaunchStepScreen
+        stepTitle={t("preflight.title")}
+        stepNumber={1}
+        map={<LaunchMap />}
+        footer={
+          <>
+            {renderBlockingReason()}
+            <Button
+              label={t("common.continue")}
+              disabled={Boolean(failedItem) || !isTicked}
+              onPress={() => navigation.navigate("SafetyWizard")}
+            />
+          </>
+        }
+      >
+        {!isConnected && <ConnectionHelp />}
+        <Checklist items={items} explainedItem={failedItem} onCalibrate={setCalibratedSensor} />
+        <Text variant="caption" className="-mb-1 font-semibold text-muted">
+          {t("preflight.byEye")}
+        </Text>
+        <Card className="py-1">
+          {MANUAL_CHECK_KEYS.map((key) => (
+            <Checkbox
+              key={key}
+              label={t(`preflight.manual.${key}`)}
+              isChecked={manualChecks[key]}
+              onChange={(isChecked) => executor.setManualCheck(key, isChecked)}
+            />
+          ))}
+        </Card>
+      </LaunchStepScreen>
+      {calibratedSensor && <CalibrationDialog sensor={calibratedSensor} onClose={() => setCalibratedSensor(null)} />}
+    </>
+  );
+}
