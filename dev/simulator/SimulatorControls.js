@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { joinClassNames } from "../../src/components/joinClassNames.js";
 import { Text } from "../../src/components/Text.js";
 import { shadows } from "../../src/components/theme.js";
 import { Touchable } from "../../src/components/Touchable.js";
@@ -8,7 +9,7 @@ import { SimulatorPanel } from "./SimulatorPanel.js";
 const MIN_TABLET_SIZE_DP = 900;
 const TAB_LENGTH_DP = 84;
 /** On a phone the tab fits within the margin that every screen leaves at its edge. */
-const TAB_THICKNESS_DP = { phone: 14, tablet: 24 };
+const TAB_THICKNESS_DP = { phone: 11, tablet: 24 };
 const TAB_HIT_SLOP = { right: 8 };
 /** Leaves the flight buttons uncovered where they lie across the bottom of the screen. */
 const PORTRAIT_PANEL_HEIGHT_FRACTION = 0.6;
@@ -44,7 +45,10 @@ export function SimulatorControls({ simulator }) {
       >
         <Text
           allowFontScaling={false}
-          className="text-center text-[11px] font-semibold leading-[14px] text-white"
+          className={joinClassNames(
+            "text-center font-semibold text-white",
+            isTablet ? "text-caption" : "text-[9px] leading-[11px]",
+          )}
           style={{ width: TAB_LENGTH_DP, maxWidth: TAB_LENGTH_DP, transform: [{ rotate: "-90deg" }] }}
         >
           Simulator

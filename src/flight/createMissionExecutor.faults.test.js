@@ -175,6 +175,17 @@ describe("an app restart", () => {
     expect(await rig.readMission()).toMatchObject({ state: "paused", resumeWaypointIndex: 5 });
   });
 
+  test("recovers nothing after a start that was refused", async () => {
+    const rig = await createFlightRig();
+    await rig.passWizard();
+    const takingOff = rig.executor.takeOff();
+    await rig.waitForPhase("uploading");
+    rig.simulator.injectFault("refusedCommand");
+    await rig.clock.settle(takingOff);
+    await rig.restartApp();
+    expect(rig.getState().recoveredMissionId).toBeNull();
+  });
+
   test("recovers nothing after a landing", async () => {
     const rig = await createFlyingRig();
     await rig.flyToEnd();

@@ -147,6 +147,14 @@ describe("take-off", () => {
     expect(getCommandLog(rig)).not.toContain("start");
   });
 
+  test("does not start after the mission is closed during its preparation", async () => {
+    const rig = await createFlightRig();
+    await rig.passWizard();
+    const takingOff = rig.executor.takeOff();
+    await rig.getErrorCode(rig.executor.close());
+    expect(await rig.getErrorCode(takingOff)).toBe("cancelled");
+  });
+
   test("starts once when it is requested twice", async () => {
     const rig = await createFlightRig();
     await rig.passWizard();
@@ -231,6 +239,15 @@ describe("pilot commands", () => {
     await rig.clock.advance(500);
     expect(await rig.getErrorCode(rig.executor.returnToHome())).toBeNull();
     expect(await rig.getErrorCode(resuming)).toBe("cancelled");
+  });
+
+  test("RTH keeps its reason when the drone hovers before it turns back", async () => {
+    const rig = await createFlyingRig();
+    const { pause, returnToHome } = rig.droneLink;
+    rig.droneLink.returnToHome = async () => void pause().then(() => rig.clock.setTimeout(returnToHome, 500));
+    await rig.getErrorCode(rig.executor.returnToHome());
+    await rig.waitForPhase("returning");
+    expect(rig.getState().pauseReason).toBe("rth");
   });
 
   test("Abort in a hover brings the drone home", async () => {

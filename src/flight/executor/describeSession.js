@@ -107,6 +107,7 @@ export function describeSession(session, state) {
     droneModel: session.droneModel,
     isGapReflight: session.isGapReflight,
     isResume: hasMissionStarted(session.mission),
+    recoveredMissionId: session.isRecovered && phase !== "idle" ? session.mission.id : null,
     safetyProfile: session.safetyProfile,
     preflightItems: getPreflightItems(session, state),
 

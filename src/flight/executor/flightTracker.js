@@ -19,7 +19,10 @@ export const isRouteMode = (flightMode) => flightMode === "takingOff" || flightM
 
 /** Returns why the aircraft has entered `flightMode`, or null when the reason for its earlier pause still holds. */
 function getPauseReason(session, flightMode) {
-  if (session.commandIntent?.flightModes.includes(flightMode)) return session.commandIntent.pauseReason;
+  const intent = session.commandIntent;
+  if (intent?.flightModes.includes(flightMode)) return intent.pauseReason;
+  // An aircraft may stop for a moment before it returns or lands. The mission is not aborted until it does land.
+  if (intent && flightMode === "hovering") return intent.pauseReason === "emergency" ? "userPause" : intent.pauseReason;
   if (flightMode === "manual") return "takeOver";
   if (session.isReconciling) return session.isOnRoute ? "linkLost" : null;
   if (flightMode === "returning") return "controllerRth";
@@ -36,7 +39,10 @@ function trackModeChange(context, sample) {
   const pauseReason = getPauseReason(session, sample.flightMode);
   if (pauseReason === "emergency") recordEmergencyLanding(context);
   else if (pauseReason !== null && session.outcome === null) pauseFlight(context, pauseReason);
-  if (session.commandIntent?.isAccepted) session.commandIntent = null;
+  const intent = session.commandIntent;
+  const isIntentSpent =
+    intent?.isAccepted && (sample.flightMode !== "hovering" || intent.flightModes.includes("hovering"));
+  if (isIntentSpent) session.commandIntent = null;
 }
 
 /** Completes a mission whose last photo was not confirmed. A lagging route index stops short of the route's end. */
@@ -51,6 +57,8 @@ export function trackSample(context, sample) {
   const { session, store } = context;
   const isAirborne = sample.flightMode !== "onGround";
   if (session.flight === null) {
+    // A take-off on the sticks, after a start that failed, is not a flight of this mission.
+    if (sample.flightMode === "manual") session.isRouteLoaded = false;
     if (!isAirborne || !session.isRouteLoaded) return;
     beginFlight(context, sample);
   }

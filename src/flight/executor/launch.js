@@ -170,12 +170,14 @@ export async function launchMission(context, { isFromWizard, isHomeConfirmed = f
     const hasNeverFlown = session.pauseReason === null && session.mission.state !== "paused";
     if (isFromWizard || hasNeverFlown) requireWizardSteps(context);
     const manualCheckKeys = isFromWizard ? MANUAL_CHECK_KEYS : [];
-    if (session.launch.isFromGround) await launchFromGround(context, { isHomeConfirmed, manualCheckKeys });
-    else await launchFromAir(context);
+    // The mission can be closed during a launch, which must then find its own session cancelled.
+    const launchContext = { ...context };
+    if (session.launch.isFromGround) await launchFromGround(launchContext, { isHomeConfirmed, manualCheckKeys });
+    else await launchFromAir(launchContext);
   } catch (error) {
     launchError = context.describeError(error instanceof PlanningError ? new FlightError("noTransitRoute") : error);
   }
   session.launch = null;
-  context.publish({ launchError });
+  if (context.session === session) context.publish({ launchError });
   if (launchError !== null) throw new FlightError(launchError.code, launchError.params);
 }

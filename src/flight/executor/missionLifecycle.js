@@ -7,9 +7,9 @@ import { CLOSED_MISSION_STATE } from "./flightStore.js";
 import { loadInterruptedSession } from "./recovery.js";
 import { getRemainingPhotoCount, loadSession, RECOVERY_KEY, ROUTE_KEY } from "./session.js";
 
-function replaceSession(context, session, changes = {}) {
+function replaceSession(context, session) {
   context.session = session;
-  context.publish({ ...CLOSED_MISSION_STATE, ...changes });
+  context.publish(CLOSED_MISSION_STATE);
 }
 
 export async function connectDrone({ session, callLink }) {
@@ -45,7 +45,7 @@ export async function recoverMission(context) {
   if (context.session !== null) return;
   const session = await loadInterruptedSession(context.repositories);
   if (session === null) return;
-  replaceSession(context, session, { recoveredMissionId: session.mission.id });
+  replaceSession(context, session);
   await connectDrone(context);
 }
 

@@ -32,6 +32,7 @@ export async function loadInterruptedSession(repositories) {
   const record = await repositories.localValues.get(RECOVERY_KEY);
   if (record === null || (await repositories.missions.get(record.missionId)) === null) return null;
   const session = await loadSession(repositories, record);
+  session.isRecovered = true;
   const flight = record.flightId === null ? null : await repositories.flights.get(record.flightId);
   const routeRecord = await repositories.localValues.get(ROUTE_KEY);
   if (flight?.endedAt === null) restoreFlight(session, flight, record);

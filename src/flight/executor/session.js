@@ -29,6 +29,7 @@ export async function loadSession(repositories, { missionId, isGapReflight }) {
     waypoints,
     droneModel: findDroneModel(mission.droneModelId),
     isGapReflight,
+    isRecovered: false,
     safetyProfile,
     photoCountsBefore: countPhotosBefore(waypoints),
 
@@ -41,7 +42,7 @@ export async function loadSession(repositories, { missionId, isGapReflight }) {
     storedPhotoCount: capturedIndexes.size,
     lastStoredWaypointIndex: mission.resumeWaypointIndex - 1,
 
-    batteryIndex: flights.at(-1)?.batteryIndex ?? 0,
+    batteryIndex: Math.max(0, ...flights.map((flight) => flight.batteryIndex)),
     lastFlownBattery: battery?.missionId === missionId ? battery : null,
 
     // `route` outlives its flight for late photo events. `isRouteLoaded` is true while the aircraft may be flying it.
