@@ -75,6 +75,13 @@ describe("the fault table", () => {
     expect((await rig.readMission()).state).toBe("inProgress");
   });
 
+  test("a missed photo is published as a gap once the next one is stored", async () => {
+    const rig = await createFlyingRig({ photoCount: 5 });
+    rig.simulator.injectFault("missedPhoto");
+    await rig.waitForPhotos(6);
+    expect(rig.getState().gapWaypoints).toEqual([rig.waypoints[5]]);
+  });
+
   test("a missed last photo still completes the mission", async () => {
     const rig = await createFlyingRig({ photoCount: PLANNED_PHOTO_COUNT - 1 });
     rig.simulator.injectFault("missedPhoto");
@@ -210,6 +217,12 @@ describe("a gap re-flight", () => {
     await rig.flyToEnd();
     expect((await rig.readFlights())[1]).toMatchObject({ isGapReflight: true, photosTaken: 2, endReason: "completed" });
     expect((await rig.readSummary()).gapCount).toBe(0);
+  });
+
+  test("removes each gap from the store as it is captured", async () => {
+    const rig = await reflyTwoGaps();
+    await rig.waitForPhotos(PLANNED_PHOTO_COUNT - 1);
+    expect(rig.getState().gapWaypoints).toEqual([rig.waypoints[21]]);
   });
 
   test("leaves the mission completed after an emergency landing", async () => {

@@ -124,6 +124,7 @@ export function describeSession(session, state) {
     remainingPhotoCount,
     nextPhotoNumber: remainingPhotoCount > 0 ? session.photoCountsBefore[getNextWaypointIndex(session)] + 1 : null,
     lastCapturedWaypointIndex: session.lastStoredWaypointIndex,
+    gapWaypoints: session.gapWaypoints,
     lineNumber: getLineNumber(session, telemetry),
     lineCount: session.mission.projection.lineCount,
 

@@ -1,6 +1,7 @@
 /** Changes to a session that are also written to the database. Each write is one transaction, in the write queue. */
 import { isDifferentBattery } from "../battery.js";
 import { canTransition } from "../missionState.js";
+import { findGapWaypoints } from "../summarizeMission.js";
 import { BATTERY_KEY, getNextWaypointIndex, getPlannedPhotoCount, RECOVERY_KEY, ROUTE_KEY } from "./session.js";
 
 const END_REASONS = {
@@ -141,6 +142,19 @@ function captureWaypoint(session, waypointIndex) {
   if (waypointIndex === session.route.waypoints[session.route.lastPhotoIndex].index) setOutcome(session, "completed");
 }
 
+/** Replaces `gapWaypoints` only when it changes, because the map redraws it by identity. */
+function countStoredPhoto(session, waypointIndex) {
+  session.storedPhotoCount++;
+  if (session.isGapReflight) {
+    session.gapWaypoints = session.gapWaypoints.filter((waypoint) => waypoint.index !== waypointIndex);
+    return;
+  }
+  const skippedWaypoints = session.waypoints.slice(session.lastStoredWaypointIndex + 1, waypointIndex);
+  const newGaps = findGapWaypoints(skippedWaypoints, session.capturedIndexes);
+  if (newGaps.length > 0) session.gapWaypoints = session.gapWaypoints.concat(newGaps);
+  session.lastStoredWaypointIndex = Math.max(session.lastStoredWaypointIndex, waypointIndex);
+}
+
 /** Stores a photo of the open flight, and counts it for the screen once it is committed. */
 export function recordPhoto(context, photoFields) {
   const { session, repositories, writeQueue } = context;
@@ -154,8 +168,7 @@ export function recordPhoto(context, photoFields) {
     await repositories.flights.confirmPhoto(photo, flight, relatedWrites);
     session.storedPhotos.push(photo);
     if (photo.waypointIndex === null) return;
-    session.storedPhotoCount++;
-    session.lastStoredWaypointIndex = Math.max(session.lastStoredWaypointIndex, photo.waypointIndex);
+    countStoredPhoto(session, photo.waypointIndex);
     context.publish();
   });
 }

@@ -34,6 +34,7 @@ export const CLOSED_MISSION_STATE = {
   remainingPhotoCount: 0,
   nextPhotoNumber: null,
   lastCapturedWaypointIndex: -1,
+  gapWaypoints: [],
   trail: [],
   lineNumber: null,
   lineCount: 0,

@@ -23,6 +23,7 @@ export async function loadSession(repositories, { missionId, isGapReflight }) {
     repositories.localValues.get(BATTERY_KEY),
   ]);
   const capturedIndexes = getCapturedIndexes(photos);
+  const flownWaypoints = isGapReflight ? waypoints : waypoints.slice(0, mission.resumeWaypointIndex);
 
   return {
     mission: { ...mission, highestGroundM: mission.highestGroundM ?? project?.highestGroundM ?? null },
@@ -41,6 +42,7 @@ export async function loadSession(repositories, { missionId, isGapReflight }) {
     storedPhotos: photos,
     storedPhotoCount: capturedIndexes.size,
     lastStoredWaypointIndex: mission.resumeWaypointIndex - 1,
+    gapWaypoints: findGapWaypoints(flownWaypoints, capturedIndexes),
 
     batteryIndex: Math.max(0, ...flights.map((flight) => flight.batteryIndex)),
     lastFlownBattery: battery?.missionId === missionId ? battery : null,
