@@ -8,6 +8,7 @@ import {
   readFlightLog,
   readPhotoCount,
   takeOff,
+  waitForPhoto,
 } from "./support/flight.js";
 import { getButton, getVisibleText } from "./support/locators.js";
 import { downloadPhotoPositions, openPhotoPositions } from "./support/summary.js";
@@ -16,8 +17,7 @@ let plannedPhotoCount;
 
 test.beforeEach(async ({ page, t }) => {
   ({ photoCount: plannedPhotoCount } = await prepareMission(page, t));
-  await takeOff(page, t);
-  await flyUntilPhoto(page, 3);
+  await flyUntilPhoto(page, t, 3);
 });
 
 async function landOnLowBattery(page) {
@@ -62,8 +62,9 @@ test("acceptance check 8: Resume after a swap starts battery 2 at the saved wayp
 }) => {
   await landOnLowBattery(page);
   const firstPhotoCount = await readPhotoCount(page);
+  await callSimulator(page, "setSpeed", 3);
   await getButton(page, `Resume from photo ${firstPhotoCount + 1}`).click();
-  await flyUntilPhoto(page, firstPhotoCount + 2);
+  await waitForPhoto(page, firstPhotoCount + 2);
   await expect
     .poll(async () => (await readFlightLog(account)).flights)
     .toMatchObject([
@@ -84,7 +85,7 @@ test("acceptance check 9: holding Emergency land for 1 s sends land and aborts t
 
 test("a hold of Emergency land shorter than 1 s sends nothing", async ({ page, t }) => {
   await pressEmergencyLand(page, t, 300);
-  await flyUntilPhoto(page, (await readPhotoCount(page)) + 2);
+  await waitForPhoto(page, (await readPhotoCount(page)) + 2);
   expect(await listCommands(page)).not.toContain("land");
 });
 

@@ -7,7 +7,6 @@ import {
   flyUntilPhoto,
   passPreflight,
   prepareMission,
-  takeOff,
 } from "../support/flight.js";
 import { getButton, getTextbox } from "../support/locators.js";
 import { SITE } from "../support/planner.js";
@@ -55,8 +54,7 @@ test("safety wizard", async ({ page, t, language }) => {
 
 test("flight", async ({ page, t, language }) => {
   await prepareMission(page, t, { polygon: SITE.polygon, name: NAMES[language] });
-  await takeOff(page, t);
-  await flyUntilPhoto(page, 70);
+  await flyUntilPhoto(page, t, 60);
   await captureScreen(page, "flight-capturing");
   await getButton(page, t("flight.showCamera")).click();
   await captureScreen(page, "flight-camera");

@@ -36,7 +36,7 @@ export const test = baseTest.extend({
   errorMessages: async ({ browserName: _browserName }, use) => {
     const errorMessages = [];
     await use(errorMessages);
-    expect(errorMessages, "console errors").toEqual([]);
+    expect([...new Set(errorMessages)], "console errors").toEqual([]);
   },
 
   page: async ({ page, t, account, isSignedIn, errorMessages }, use) => {

@@ -51,12 +51,24 @@ export async function readPhotoCount(page) {
   return Number((await page.getByTestId("photo-count").textContent()).replaceAll(",", ""));
 }
 
-/** Waits until `photoCount` photos are confirmed, then slows the drone to real time. */
-export async function flyUntilPhoto(page, photoCount) {
-  await expect
-    .poll(() => readPhotoCount(page), { ...FLIGHT_TIMEOUT, intervals: [100] })
-    .toBeGreaterThanOrEqual(photoCount);
-  await callSimulator(page, "setSpeed", 1);
+/** Waits until `photoCount` photos are confirmed. */
+export function waitForPhoto(page, photoCount) {
+  return expect.poll(() => readPhotoCount(page), FLIGHT_TIMEOUT).toBeGreaterThanOrEqual(photoCount);
+}
+
+/** Takes off, flies fast until `photoCount` photos are taken, and continues in real time. */
+export async function flyUntilPhoto(page, t, photoCount) {
+  // The page itself slows the drone, because a busy machine could finish the mission between two polls.
+  await page.evaluate((targetCount) => {
+    const { simulator } = globalThis.swathlineDev;
+    const unsubscribe = simulator.store.subscribe(() => {
+      if (simulator.getState().photoCount < targetCount) return;
+      unsubscribe();
+      simulator.setSpeed(1);
+    });
+  }, photoCount);
+  await takeOff(page, t);
+  await waitForPhoto(page, photoCount);
 }
 
 export function pressEmergencyLand(page, t, durationMs) {

@@ -11,6 +11,7 @@ import { useLayout } from "./useLayout.js";
 const TOOLBAR_WIDTH = 50;
 const CAPTIONED_TOOLBAR_WIDTH = 74;
 const TOP_BAR_HEIGHT = 50;
+const BADGE_ROW_HEIGHT = 32;
 
 function useMeasuredHeight(initialHeight = 0) {
   const [height, setHeight] = useState(initialHeight);
@@ -66,10 +67,11 @@ export function MapScreen({
   const bottom = gap + (hasSidePanel ? safeArea.bottom : snapHeights[Math.min(snapIndex, 1)]);
   const toolbarWidth = shownTools.some((tool) => tool.caption) ? CAPTIONED_TOOLBAR_WIDTH : TOOLBAR_WIDTH;
   const leftInset = left + (shownTools.length > 0 ? toolbarWidth : 0);
+  const topInset = top + TOP_BAR_HEIGHT + (isNarrow && badge ? BADGE_ROW_HEIGHT : 0);
   const bottomInset = bottom + (legend ? legendHeight : 0);
   const mapInsets = useMemo(
-    () => ({ top: top + TOP_BAR_HEIGHT, right, bottom: bottomInset, left: leftInset }),
-    [top, right, bottomInset, leftInset],
+    () => ({ top: topInset, right, bottom: bottomInset, left: leftInset }),
+    [topInset, right, bottomInset, leftInset],
   );
 
   const panelContent = (
@@ -107,7 +109,7 @@ export function MapScreen({
         <View pointerEvents="box-none" className="absolute gap-2" style={{ top, right, bottom, left }}>
           <View pointerEvents="box-none" className="flex-row items-center justify-between gap-2">
             {topBar ?? <MapTitle title={title} subtitle={subtitle} onBack={onBack} />}
-            {!isNarrow && badge}
+            {!isNarrow && badge && <View className="max-w-[55%]">{badge}</View>}
           </View>
           <View pointerEvents="box-none" className="flex-1 flex-row items-start gap-2">
             {shownTools.length > 0 && (
