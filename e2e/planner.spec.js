@@ -13,6 +13,7 @@ import {
   renameMission,
   saveMission,
   setField,
+  SITE,
   startHandleDrag,
   startMission,
   tapCorners,
@@ -171,7 +172,7 @@ test.describe("a new grid mission", () => {
     await answerHighestGround(page, t, 20);
     await getButton(page, "Below capture standard").click();
     await expect(page.getByTestId("check-overlap")).toContainText("turns 80/70 into 70/55");
-    await getButton(page.getByTestId("check-overlap"), /^Fix: /).click();
+    await getButton(page.getByTestId("check-overlap"), "Apply fix").click();
 
     await expect(page.getByRole("dialog", { name: "Meets capture standard" })).toBeVisible();
   });
@@ -244,6 +245,24 @@ test.describe("a new grid mission", () => {
     await expect(page.getByRole("dialog")).toContainText("350 photos");
   });
 
+  test("Locate me shows the operator's position", async ({ page, context, t }) => {
+    await context.grantPermissions(["geolocation"]);
+    await context.setGeolocation({ latitude: SITE.lat, longitude: SITE.lon });
+
+    await getButton(page, "Locate me").click();
+
+    await expect(page.getByLabel(t("map.operator"))).toBeVisible();
+  });
+
+  test("the double grid mode adds a second, oblique pass", async ({ page, t }) => {
+    await planTenHectares(page, t);
+
+    await page.getByRole("radio", { name: "Double grid" }).click();
+
+    await expect(getProjection(page, "lineCount")).toHaveText("Lines25");
+    await expect(getTextbox(page, "Gimbal pitch")).toHaveValue("-60");
+  });
+
   test("a denied location is explained", async ({ page, t }) => {
     await getButton(page, "Locate me").click();
 
@@ -251,17 +270,43 @@ test.describe("a new grid mission", () => {
   });
 });
 
-test("an orbit is placed by a tap, sized by a drag, and framed by the object's height", async ({ page, t }) => {
-  await createProject(page, t, { jobType: "objectModel" });
-  await startMission(page, t);
+test.describe("a new orbit", () => {
+  test.beforeEach(async ({ page, t }) => {
+    await createProject(page, t, { jobType: "objectModel" });
+    await startMission(page, t);
+    await page.mouse.click(450, 400);
+    await page.getByTestId("orbit-center").waitFor();
+  });
 
-  await page.mouse.click(450, 400);
-  await dragHandle(page, "orbit-radius", [40, 0]);
-  await setField(page, t, "objectHeightM", 60);
+  test("dragging the radius handle changes the radius", async ({ page }) => {
+    await dragHandle(page, "orbit-radius", [40, 0]);
 
-  expect(Number(await getTextbox(page, "Radius").inputValue())).toBeGreaterThan(50);
-  await expect.poll(() => readProjection(page, "lineCount")).toBeGreaterThan(1);
-  await expect(page.getByTestId("capture-standard")).toHaveAccessibleName("Meets capture standard");
+    await expect.poll(async () => Number(await getTextbox(page, "Radius").inputValue())).toBeGreaterThan(60);
+  });
+
+  test("dragging the centre moves the whole circle", async ({ page }) => {
+    const getRadiusHandleY = async () => (await page.getByTestId("orbit-radius").boundingBox()).y;
+    const initialY = await getRadiusHandleY();
+
+    await dragHandle(page, "orbit-center", [0, 100]);
+
+    await expect.poll(getRadiusHandleY).toBeCloseTo(initialY + 100, -1);
+  });
+
+  test("a tall object adds a ring and meets the standard", async ({ page, t }) => {
+    await setField(page, t, "objectHeightM", 60);
+
+    await expect(getProjection(page, "lineCount")).toHaveText("Lines2");
+    await expect(page.getByTestId("capture-standard")).toHaveAccessibleName("Meets capture standard");
+  });
+
+  test("a saved orbit keeps its radius", async ({ page, t }) => {
+    await setField(page, t, "radiusM", 35);
+
+    await saveMission(page, t);
+
+    await expect(page.getByTestId("mission-settings")).toContainText("Radius35 m");
+  });
 });
 
 test("a saved mission ignores a tap on the map until Edit is pressed", async ({ page, t }) => {

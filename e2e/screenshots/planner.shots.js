@@ -34,6 +34,11 @@ test("drawing", async ({ page, t }) => {
   await createProject(page, t);
   await startMission(page, t);
   await captureScreen(page, "planner-empty");
+  await getButton(page, t("planner.tools.locate")).click();
+  await getButton(page, t("common.openSystemSettings")).waitFor();
+  await captureScreen(page, "planner-location-denied");
+  await getButton(page, t("common.back")).click();
+  await startMission(page, t);
   await tapCorners(page, [
     [250, 250],
     [650, 250],
@@ -114,6 +119,12 @@ test("long text, offline, imperial", async ({ page, context, t }) => {
   await renameMission(page, t, LONG_NAME);
   await page.getByTestId("capture-standard").waitFor();
   await captureScreen(page, "planner-offline-long-text-imperial");
+});
+
+test("not found", async ({ page, t }) => {
+  await page.evaluate(() => globalThis.swathlineDev.navigationRef.navigate("MissionPlanner", { projectId: "unknown" }));
+  await page.getByText(t("common.notFound")).waitFor();
+  await captureScreen(page, "planner-not-found");
 });
 
 test.describe("flown", () => {

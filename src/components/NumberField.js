@@ -92,7 +92,7 @@ export function NumberField({
               keyboardType={min < 0 ? "numbers-and-punctuation" : "decimal-pad"}
               returnKeyType="done"
               maxFontSizeMultiplier={1.2}
-              className="h-9 w-[52px] p-0 text-right text-[16px] font-bold text-ink"
+              className="h-9 w-[52px] p-0 text-right text-[16px] font-bold text-ink placeholder:text-muted"
               style={INPUT_STYLE}
             />
             {unit.label ? (

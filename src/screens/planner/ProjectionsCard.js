@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { joinClassNames } from "../../components/joinClassNames.js";
@@ -21,6 +22,9 @@ const METRICS = [
   { field: "durationS", quantity: "duration" },
   { field: "batteries", quantity: "count" },
 ];
+
+/** The card renders on each frame of a drag, in which most rounded figures do not change. */
+const MemoizedMetric = memo(Metric);
 
 /** The GSD does not depend on the area, so it shows before one is drawn. */
 function selectGsdCm(state) {
@@ -58,7 +62,7 @@ export function ProjectionsCard({ isOnDark = false }) {
     >
       <View className="flex-row flex-wrap justify-between gap-x-2">
         {METRICS.filter((metric) => !(isCompact && metric.isSecondary)).map((metric) => (
-          <Metric
+          <MemoizedMetric
             key={metric.field}
             testID={`projection-${metric.field}`}
             label={t(`planner.projections.${metric.field}`)}

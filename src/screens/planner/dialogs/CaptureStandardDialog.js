@@ -11,7 +11,7 @@ import { selectIsEditable } from "../editor/selectors.js";
 import { usePlannerState, usePlannerStore } from "../PlannerContext.js";
 import { describeCheck, describeFix } from "./describeCheck.js";
 
-function CheckRow({ tone, title, message, action, testID }) {
+function CheckRow({ tone, title, message, fixText, action, testID }) {
   return (
     <View testID={testID} className="gap-2 rounded-card bg-white p-3">
       <View className="flex-row gap-3">
@@ -23,6 +23,11 @@ function CheckRow({ tone, title, message, action, testID }) {
           <Text variant="caption" className="text-muted">
             {message}
           </Text>
+          {fixText ? (
+            <Text variant="caption" className="pt-1 font-bold text-primary-text">
+              {fixText}
+            </Text>
+          ) : null}
         </View>
       </View>
       {action && <Button isCompact variant="tinted" {...action} />}
@@ -43,11 +48,8 @@ export function CaptureStandardDialog({ project, onDismiss, onOpenDialog }) {
 
   function getAction({ code, status: checkStatus, fix }) {
     if (isEditing && fix) {
-      const label = isStale
-        ? t("planner.standard.checking")
-        : t("planner.standard.fix", { changes: describeFix(fix, draft, t, formatter) });
       const onPress = () => dispatch({ type: "replaceArea", patch: fix });
-      return { icon: "color-wand-outline", label, isLoading: isStale, onPress };
+      return { icon: "color-wand-outline", label: t("planner.standard.fix"), isLoading: isStale, onPress };
     }
     if (code !== "highestGround") return undefined;
     const onPress = () => onOpenDialog("highestGround");
@@ -75,6 +77,7 @@ export function CaptureStandardDialog({ project, onDismiss, onOpenDialog }) {
               title: t(`planner.standard.checks.${check.code}.title`),
             })}
             message={describeCheck(check, t, formatter)}
+            fixText={check.fix && !isStale ? describeFix(check.fix, draft, t, formatter) : undefined}
             action={getAction(check)}
           />
         ))}

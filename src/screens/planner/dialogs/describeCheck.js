@@ -13,7 +13,7 @@ export function describeCheck({ code, status, params }, t, { formatQuantity }) {
   });
 }
 
-/** Returns the settings that `fix` changes in `draft`, such as "Front overlap 84%, Side overlap 74%". */
+/** Returns the settings that `fix` changes in `draft`, such as "Front overlap 84% · Side overlap 74%". */
 export function describeFix(fix, draft, t, { formatQuantity }) {
   if (fix.mode && fix.mode !== draft.mode) return t(`common.modes.${fix.mode}`);
   const formatValue = (field) =>
@@ -21,5 +21,5 @@ export function describeFix(fix, draft, t, { formatQuantity }) {
   return Object.keys(fix)
     .filter((field) => field in DRAFT_FIELDS && fix[field] !== draft[field])
     .map((field) => `${t(`planner.fields.${field}`)} ${formatValue(field)}`)
-    .join(t("planner.standard.listSeparator"));
+    .join(" · ");
 }

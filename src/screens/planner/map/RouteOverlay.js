@@ -9,7 +9,9 @@ import { usePlannerState } from "../PlannerContext.js";
 
 const ABOVE_POINT = { x: 0, y: -26 };
 const BELOW_POINT = { x: 0, y: 26 };
-const SWAP_LABEL_SPACING_DP = 72;
+const SWAP_LABEL_SPACING_DP = 88;
+/** With more swaps than this, each label is only its icon and number. */
+const MAX_WORDED_SWAP_COUNT = 4;
 
 function SwapLabels({ swapPoints }) {
   const { t } = useTranslation();
@@ -19,7 +21,10 @@ function SwapLabels({ swapPoints }) {
       point={swapPoints[index]}
       tone="warning"
       icon="battery-half"
-      text={t("planner.map.swap", { number: index + 1 })}
+      label={t("planner.map.swap", { number: index + 1 })}
+      text={
+        swapPoints.length > MAX_WORDED_SWAP_COUNT ? String(index + 1) : t("planner.map.swap", { number: index + 1 })
+      }
     />
   ));
 }
@@ -36,13 +41,14 @@ export const RouteOverlay = memo(function RouteOverlay() {
       {waypoints && (
         <>
           <PhotoPoints points={waypoints} />
+          {swapPoints && <SwapLabels swapPoints={swapPoints} />}
           <MapLabel point={waypoints[0]} tone="success" text={t("planner.map.start")} offset={ABOVE_POINT} />
           {!isOrbit && (
             <MapLabel point={waypoints.at(-1)} tone="dark" text={t("planner.map.end")} offset={BELOW_POINT} />
           )}
         </>
       )}
-      {swapPoints && <SwapLabels swapPoints={swapPoints} />}
+
       <HomeMarker point={home ?? null} />
     </>
   );
