@@ -85,7 +85,9 @@ export function createMissionRepository({ database, clock, createId }) {
 
     // Photos refer to waypoints by index, so a flown route is never replaced.
     if (isNewRoute && !isUnflown(storedMission)) {
-      if (storedMission.state === "paused") {
+      // An editor that loaded the mission before another device flew it has not asked the user to end it.
+      const loadedState = edits.state ?? storedMission.state;
+      if (storedMission.state === "paused" && loadedState === "paused") {
         const changes = { state: "aborted" };
         await saveProgress(transaction, { missionId: storedMission.id, changes, changeId: createId() });
       }
@@ -120,7 +122,7 @@ export function createMissionRepository({ database, clock, createId }) {
 
     /**
      * Creates or updates a mission and resolves to the saved one. Omitting `waypoints` keeps the stored ones.
-     * `mission.planVersion` is the version that the editor loaded. A new route for a flown mission is saved as a new
+     * `planVersion` and `state` are those that the editor loaded. A new route for a flown mission is saved as a new
      * mission, and the flown one can no longer be resumed.
      */
     save: (mission, waypoints) =>

@@ -51,8 +51,9 @@ describe("a paused mission", () => {
   let mission;
 
   beforeEach(async () => {
-    mission = await createSampleMission(repositories);
-    await flySamplePhotos(repositories, mission, 3);
+    const unflownMission = await createSampleMission(repositories);
+    await flySamplePhotos(repositories, unflownMission, 3);
+    mission = await missions.get(unflownMission.id);
   });
 
   test("can still be resumed after a rename", async () => {
@@ -70,6 +71,12 @@ describe("a paused mission", () => {
     await changeAltitude(repositories, mission, 80);
 
     expect(await missions.get(mission.id)).toMatchObject({ state: "aborted", altitudeM: 60, capturedPhotoCount: 3 });
+  });
+
+  test("is not aborted by an editor that loaded it before the flight", async () => {
+    await changeAltitude(repositories, { ...mission, state: "ready" }, 80);
+
+    expect(await missions.get(mission.id)).toMatchObject({ state: "paused", altitudeM: 60 });
   });
 
   test("passes a new route to a new, unflown mission", async () => {
