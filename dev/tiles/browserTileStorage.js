@@ -11,7 +11,7 @@ export function createBrowserTileStorage() {
     },
 
     async getTileUri(areaId, tileName) {
-      const response = await (await openCache(areaId)).match(`/${tileName}`);
+      const response = await caches.match(`/${tileName}`, { cacheName: getCacheName(areaId) });
       if (!response) return null;
       const tilePath = `${areaId}/${tileName}`;
       if (!objectUrls.has(tilePath)) objectUrls.set(tilePath, URL.createObjectURL(await response.blob()));

@@ -55,21 +55,25 @@ export function SiteMap({
   const { BaseMap, onReady } = useBaseMap(isGestureActive);
   const baseMapRef = useRef(null);
 
+  // The zoom that the latest move is heading for, so that a move which interrupts it does not stop halfway.
+  const targetZoomRef = useRef(null);
+
   const getViewport = () => ({ ...map.camera.get(), ...size });
+  const getTargetZoom = () => targetZoomRef.current ?? map.camera.get().zoom;
 
   function moveCamera(target, durationMs = MOVE_DURATION_MS) {
     const current = map.camera.get();
     const nearestTarget = { ...target, x: unwrapX(target.x, current.x) };
     const isFar = hasCameraMoved(nearestTarget, current, MAX_ANIMATED_OFFSET_DP, MAX_ANIMATED_ZOOM_CHANGE);
+    targetZoomRef.current = target.zoom;
     baseMapRef.current.moveCamera(nearestTarget, isFar ? 0 : durationMs);
   }
 
   const { fitBounds, releaseFit } = useMapFraming({ camera: map.camera, size, insets, frameBounds, moveCamera });
 
   const zoomAround = useStableCallback((screen, zoomChange = 1) => {
-    const viewport = getViewport();
     releaseFit();
-    moveCamera(alignCamera(fromScreen(screen, viewport), screen, viewport.zoom + zoomChange, size));
+    moveCamera(alignCamera(fromScreen(screen, getViewport()), screen, getTargetZoom() + zoomChange, size));
   });
   const handlePress = useStableCallback((point) => {
     releaseFit();
@@ -77,6 +81,7 @@ export function SiteMap({
   });
   const reportGesture = useStableCallback((isActive) => {
     if (isActive) releaseFit();
+    targetZoomRef.current = null;
     setIsGestureActive(isActive);
   });
   const handleUserMove = useStableCallback(() => {
@@ -88,7 +93,7 @@ export function SiteMap({
   useImperativeHandle(ref, () => ({
     fitTo: (points) => fitBounds(getWorldBounds(points)),
     centerOn(point) {
-      const { zoom } = map.camera.get();
+      const zoom = getTargetZoom();
       releaseFit();
       moveCamera(
         alignCamera(toWorld(point), getVisibleCenter(size, insets), zoom < MIN_CENTERED_ZOOM ? SITE_ZOOM : zoom, size),

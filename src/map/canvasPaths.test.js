@@ -71,6 +71,15 @@ describe("photo dots", () => {
     expect(countDots(tracePhotoDots(route, 120, viewport, OVERSCAN_DP))).toBe(120);
   });
 
+  test("a photo appended to the same array gets its dot", () => {
+    const photos = route.slice(0, 20);
+    tracePhotoDots(photos, Infinity, viewport, OVERSCAN_DP);
+    photos.push(route[100]);
+    expect(tracePhotoDots(photos, Infinity, viewport, OVERSCAN_DP)).toEqual(
+      tracePhotoDots([...photos], Infinity, viewport, OVERSCAN_DP),
+    );
+  });
+
   test("50,000 photos are too dense when the whole site is shown", () => {
     const largeRoute = createRoute(200, 250);
     expect(arePointsTooDense(largeRoute, createViewport(largeRoute))).toBe(true);

@@ -38,29 +38,31 @@ export function getMetersPerWorldUnit(lat) {
   return EQUATOR_LENGTH_M * Math.cos((lat * Math.PI) / 180);
 }
 
+const EMPTY_BOUNDS = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
 const projectedPathCache = new WeakMap();
 
 /**
  * Returns `{ xs, ys, bounds }`, the world coordinates of the non-empty array `points`, continuous across 180°. The
- * result is cached by the identity of `points`, which must not be mutated afterwards.
+ * result is cached by the identity of `points`. Points may be appended to it later, but not changed or removed.
  */
 export function projectPath(points) {
-  if (!projectedPathCache.has(points)) {
-    const xs = new Float64Array(points.length);
-    const ys = new Float64Array(points.length);
-    const bounds = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
-    for (let index = 0; index < points.length; index++) {
-      const { x, y } = toWorld(points[index]);
-      xs[index] = index === 0 ? x : unwrapX(x, xs[0]);
-      ys[index] = y;
-      bounds.minX = Math.min(bounds.minX, xs[index]);
-      bounds.maxX = Math.max(bounds.maxX, xs[index]);
-      bounds.minY = Math.min(bounds.minY, y);
-      bounds.maxY = Math.max(bounds.maxY, y);
-    }
-    projectedPathCache.set(points, { xs, ys, bounds });
+  if (!projectedPathCache.has(points)) projectedPathCache.set(points, { xs: [], ys: [], bounds: EMPTY_BOUNDS });
+  const path = projectedPathCache.get(points);
+  const { xs, ys } = path;
+  if (xs.length === points.length) return path;
+
+  let { minX, minY, maxX, maxY } = path.bounds;
+  for (let index = xs.length; index < points.length; index++) {
+    const { x, y } = toWorld(points[index]);
+    xs.push(unwrapX(x, xs[0] ?? x));
+    ys.push(y);
+    minX = Math.min(minX, xs[index]);
+    maxX = Math.max(maxX, xs[index]);
+    minY = Math.min(minY, y);
+    maxY = Math.max(maxY, y);
   }
-  return projectedPathCache.get(points);
+  path.bounds = { minX, minY, maxX, maxY };
+  return path;
 }
 
 /** Returns `{ minX, minY, maxX, maxY }` of `points` in world coordinates, or null when there are none. */

@@ -23,10 +23,10 @@ function simplifyPath({ xs, ys }, tolerance) {
 
 /**
  * Returns the ascending indexes of the ends and turns of the non-empty array `points`. A line through them alone stays
- * within 0.2 m of every point. The result is cached by the identity of `points`.
+ * within 0.2 m of every point. The result is cached by the identity and length of `points`.
  */
 export function getTurnIndexes(points) {
-  if (!turnIndexCache.has(points)) {
+  if (turnIndexCache.get(points)?.at(-1) !== points.length - 1) {
     turnIndexCache.set(points, simplifyPath(projectPath(points), TOLERANCE_M / getMetersPerWorldUnit(points[0].lat)));
   }
   return turnIndexCache.get(points);

@@ -7,6 +7,8 @@ import { layOutEdgeLabels } from "./overlayLayout.js";
 import { useSpacedIndexes } from "./useSpacedIndexes.js";
 
 const LABEL_SPACING_DP = 64;
+/** A longer edge is labelled in kilometres or miles. */
+const MAX_EXACT_LENGTH_M = 10_000;
 
 /** Labels each edge of `points` that is long enough on the screen with its length, outside the shape. */
 export function EdgeLengthLabels({ points, isClosed = true, tone }) {
@@ -17,6 +19,7 @@ export function EdgeLengthLabels({ points, isClosed = true, tone }) {
   return useSpacedIndexes(labelPoints, LABEL_SPACING_DP).map((labelIndex) => {
     const { index, point, offset } = labels[labelIndex];
     const lengthM = getDistanceM(points[index], points[(index + 1) % points.length]);
-    return <MapLabel key={index} point={point} offset={offset} tone={tone} text={formatQuantity("length", lengthM)} />;
+    const quantity = lengthM < MAX_EXACT_LENGTH_M ? "length" : "distance";
+    return <MapLabel key={index} point={point} offset={offset} tone={tone} text={formatQuantity(quantity, lengthM)} />;
   });
 }

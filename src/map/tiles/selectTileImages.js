@@ -55,10 +55,11 @@ export function selectTileImages({ viewport, overscanDp, sources, loadStates }) 
     }
     imagesByKey.set(image.key, image);
     if (isLoaded(image)) continue;
-    // Until the image has loaded, those of the previous zoom level stay on the screen.
+    // Until the image has loaded, which on a weak signal may be never, the previous zoom level and stored tiles show.
+    const storedImage = findImage(tile, sources, (candidate) => candidate.source.area && isUsable(candidate));
     const loadedChildren = getChildTiles(tile).map((child) => listImages(child, sources).find(isLoaded));
-    for (const previousImage of [findImage(tile, sources, isLoaded), ...loadedChildren]) {
-      if (previousImage) imagesByKey.set(previousImage.key, previousImage);
+    for (const fallbackImage of [storedImage, findImage(tile, sources, isLoaded), ...loadedChildren]) {
+      if (fallbackImage) imagesByKey.set(fallbackImage.key, fallbackImage);
     }
   }
   const images = [...imagesByKey.values()].sort((left, right) => left.tile.zoom - right.tile.zoom);
