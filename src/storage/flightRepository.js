@@ -8,7 +8,7 @@ import {
 } from "./flightRows.js";
 import { writeLocalValue } from "./localValueRepository.js";
 import { requireMissionRow, saveProgress } from "./missionRows.js";
-import { enqueueChange } from "./outbox.js";
+import { enqueueChange, MAX_PHOTOS_PER_CHANGE } from "./outbox.js";
 import { PHOTO_FIELDS, writePhotos } from "./photoRepository.js";
 import { pickDefinedFields, pickFields } from "./rows.js";
 
@@ -45,6 +45,25 @@ export function createFlightRepository({ database, clock, createId }) {
       transaction.markChanged("photos");
     }
     return toFlight(flight);
+  }
+
+  /**
+   * Stores `photos`, all of one flight, and changes that flight atomically. Resolves to false, writing nothing, if the
+   * flight already has a photo with each `index`.
+   * @param {RelatedWrites} [relatedWrites]
+   */
+  function confirmPhotos(photos, flightChanges, relatedWrites = {}) {
+    return database.transact(async (transaction) => {
+      const flight = await requireFlight(transaction, photos[0].flightId);
+      const photoData = photos.map((photo) => pickFields(photo, PHOTO_FIELDS));
+      if ((await writePhotos(transaction, flight.id, photoData)) === 0) return false;
+      await saveFlight(transaction, flight, flightChanges, relatedWrites);
+      for (let start = 0; start < photoData.length; start += MAX_PHOTOS_PER_CHANGE) {
+        const fields = { photos: photoData.slice(start, start + MAX_PHOTOS_PER_CHANGE) };
+        await enqueueFlightChange(transaction, "photos", flight, fields);
+      }
+      return true;
+    });
   }
 
   return {
@@ -94,20 +113,10 @@ export function createFlightRepository({ database, clock, createId }) {
         saveFlight(transaction, await requireFlight(transaction, id), changes, relatedWrites),
       ),
 
-    /**
-     * Stores `photo` and changes its flight atomically. Resolves to false, writing nothing, if the flight already has
-     * a photo with that `index`.
-     * @param {RelatedWrites} [relatedWrites]
-     */
-    confirmPhoto: (photo, flightChanges, relatedWrites = {}) =>
-      database.transact(async (transaction) => {
-        const flight = await requireFlight(transaction, photo.flightId);
-        const photos = [pickFields(photo, PHOTO_FIELDS)];
-        if ((await writePhotos(transaction, flight.id, photos)) === 0) return false;
-        await saveFlight(transaction, flight, flightChanges, relatedWrites);
-        await enqueueFlightChange(transaction, "photos", flight, { photos });
-        return true;
-      }),
+    confirmPhotos,
+
+    /** `confirmPhotos` for one photo. */
+    confirmPhoto: (photo, flightChanges, relatedWrites) => confirmPhotos([photo], flightChanges, relatedWrites),
 
     /** Resolves to whether a flight that this device started has not ended. */
     async hasOpenFlight() {

@@ -1,3 +1,6 @@
+/** The server's limit. */
+export const MAX_PHOTOS_PER_CHANGE = 1000;
+
 /** Types whose payload is the target's whole state, so that a later change can replace a queued one. */
 const REPLACEABLE_TYPES = ["progress", "flight"];
 

@@ -1,6 +1,7 @@
+import { MAX_PHOTOS_PER_CHANGE } from "../storage/outbox.js";
 import { toWaypointTuples } from "./wireWaypoints.js";
 
-/** The server's limit of changes in a push. It also keeps a merged change under the limit of 1,000 photos. */
+/** The server's limit of changes in a push. */
 const MAX_BATCH_ENTRIES = 500;
 
 /** Small enough to finish on a weak connection. A single larger entry is pushed alone. */
@@ -37,7 +38,7 @@ function toChange({ id, deviceId, baseVersion, type, payloadJson, waypointBytes 
 }
 
 /**
- * Reads the oldest pending changes. The photos of each flight are merged into one change.
+ * Reads the oldest pending changes. The photos of each flight are merged into as few changes as the server's limit allows.
  * @returns {Promise<BatchItem[]>}
  */
 export async function readPushBatch({ database, createId }) {
@@ -46,7 +47,7 @@ export async function readPushBatch({ database, createId }) {
   for (const entry of await database.transact(readPendingEntries)) {
     const change = toChange(entry);
     const photoItem = change.type === "photos" && photoItemsByFlightId.get(change.flightId);
-    if (photoItem) {
+    if (photoItem && photoItem.change.photos.length + change.photos.length <= MAX_PHOTOS_PER_CHANGE) {
       // The server applies an id once, and a retry may merge other photos.
       photoItem.change.id = createId();
       photoItem.change.photos.push(...change.photos);

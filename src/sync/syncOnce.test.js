@@ -2,6 +2,7 @@ import {
   changeAltitude,
   confirmSamplePhoto,
   createSampleMission,
+  createSamplePhoto,
   createSampleProject,
   flySamplePhotos,
   SAMPLE_SAFETY_PROFILE,
@@ -104,8 +105,10 @@ describe("another device receives", () => {
     expect(await office.photos.listByFlight(flight.id)).toEqual([]);
   });
 
-  test("more photos than fit in one push or one page, with progress", async () => {
-    const flight = await flySamplePhotos(tablet, await createSampleMission(tablet), 2100);
+  test("more photos than fit in one change or one page, with progress", async () => {
+    const flight = await startSampleFlight(tablet, await createSampleMission(tablet));
+    const photos = Array.from({ length: 2100 }, (_, index) => createSamplePhoto(flight.id, index));
+    await tablet.flights.confirmPhotos(photos, { photosTaken: photos.length });
     await tablet.sync();
     const onPullProgress = jest.fn();
 
@@ -131,6 +134,14 @@ describe("pushing", () => {
     await flySamplePhotos(tablet, mission, 10);
 
     expect((await listPushedChanges(tablet)).map((change) => change.type)).toEqual(["flight", "progress", "photos"]);
+  });
+
+  test("more changes than fit in one request sends them all", async () => {
+    await flySamplePhotos(tablet, await createSampleMission(tablet), 600);
+
+    await tablet.sync();
+
+    expect(await tablet.outbox.getSummary()).toMatchObject({ unsentCount: 0 });
   });
 
   test("keeps the changes queued when the server is unreachable", async () => {
