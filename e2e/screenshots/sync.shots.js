@@ -19,7 +19,7 @@ async function captureBadgeDialog(page, t, projectName, state) {
   await expect(getProjectBadge(page)).toHaveAccessibleName(t(`sync.states.${state}`));
   await getProjectBadge(page).click();
   await captureScreen(page, `sync-dialog-${state}`);
-  await getButton(page, t("common.close")).click();
+  await getButton(page, t(state === "conflict" ? "sync.later" : "common.close")).click();
   await getButton(page, t("common.back")).click();
 }
 

@@ -50,7 +50,7 @@ function OpenSignOutDialog({ onDismiss }) {
         />
       )}
       {hasUnsentChanges && blockingReason !== null && !isOffline && (
-        <InlineAlert tone="neutral" message={t(`sync.reasons.${blockingReason}`)} />
+        <InlineAlert tone="neutral" icon="information-circle-outline" message={t(`sync.reasons.${blockingReason}`)} />
       )}
       {isInFlight && <InlineAlert tone="error" message={t("sync.signOut.inFlight")} />}
       {signOutMutation.isError && <InlineAlert tone="error" message={t("sync.signOut.failed")} />}

@@ -57,7 +57,7 @@ export function SyncDetailsDialog({ state, rowId, onDismiss }) {
           label: t("sync.acknowledge"),
           onPress: () => acknowledgement.mutate(conflicts.map((conflict) => conflict.id)),
         },
-        { label: t("common.close"), variant: "secondary", onPress: onDismiss },
+        { label: t(conflicts.length > 0 ? "sync.later" : "common.close"), variant: "secondary", onPress: onDismiss },
       ]}
     >
       {items.map(({ id, title, message }) => (
