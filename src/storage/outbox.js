@@ -51,14 +51,19 @@ export async function listRejectedChanges(transaction, type, targetId) {
   return entries.map(({ id, payloadJson }) => ({ id, ...JSON.parse(payloadJson) }));
 }
 
+/** True for a rejected outbox entry, unless the user has since deleted its mission or project. */
+export const IS_SHOWN_REJECTION_SQL = `outbox.rejectionCode IS NOT NULL
+  AND NOT EXISTS (SELECT 1 FROM missions AS owner WHERE owner.id = outbox.missionId AND owner.deletedAt IS NOT NULL)
+  AND NOT EXISTS (SELECT 1 FROM projects AS owner WHERE owner.id = outbox.projectId AND owner.deletedAt IS NOT NULL)`;
+
 /** Returns the SQL expression for the `syncState` of a row of `table`, which is "projects" or "missions". */
 export function buildSyncStateSql(table) {
   const isProject = table === "projects";
   const changeFilter = `outbox.${isProject ? "projectId" : "missionId"} = ${table}.id`;
   const conflictColumns = isProject ? "conflicts.projectId" : "conflicts.missionId, conflicts.copyMissionId";
   return `CASE
-    WHEN EXISTS (SELECT 1 FROM outbox WHERE ${changeFilter} AND rejectionCode IS NOT NULL) THEN 'failed'
+    WHEN EXISTS (SELECT 1 FROM outbox WHERE ${changeFilter} AND ${IS_SHOWN_REJECTION_SQL}) THEN 'failed'
     WHEN EXISTS (SELECT 1 FROM conflicts WHERE ${table}.id IN (${conflictColumns})) THEN 'conflict'
-    WHEN EXISTS (SELECT 1 FROM outbox WHERE ${changeFilter}) THEN 'local'
+    WHEN EXISTS (SELECT 1 FROM outbox WHERE ${changeFilter} AND rejectionCode IS NULL) THEN 'local'
     ELSE 'synced' END`;
 }

@@ -1,3 +1,4 @@
+import { IS_SHOWN_REJECTION_SQL } from "./outbox.js";
 import { buildPlaceholders } from "./rows.js";
 
 /** A mission with its flights and photos counts as one item, as it does to the user. */
@@ -15,7 +16,7 @@ export function createOutboxRepository({ database }) {
         ...(await transaction.getFirst(
           `SELECT COUNT(DISTINCT CASE WHEN rejectionCode IS NULL THEN ${ITEM_ID_SQL} END) AS pendingCount,
              COUNT(DISTINCT ${ITEM_ID_SQL}) AS unsentCount
-           FROM outbox`,
+           FROM outbox WHERE rejectionCode IS NULL OR ${IS_SHOWN_REJECTION_SQL}`,
         )),
         rejections: await transaction.getAll(
           `SELECT ${ITEM_ID_SQL} AS id, MIN(position) AS position, rejectionCode AS code, outbox.projectId, missionId,
@@ -23,7 +24,7 @@ export function createOutboxRepository({ database }) {
            FROM outbox
            LEFT JOIN projects ON projects.id = outbox.projectId
            LEFT JOIN missions ON missions.id = outbox.missionId
-           WHERE rejectionCode IS NOT NULL
+           WHERE ${IS_SHOWN_REJECTION_SQL}
            GROUP BY ${ITEM_ID_SQL} ORDER BY position`,
         ),
         conflicts: await transaction.getAll(

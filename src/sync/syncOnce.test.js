@@ -249,6 +249,17 @@ describe("a rejected change", () => {
     expect(await tablet.outbox.getSummary()).toMatchObject({ unsentCount: 0 });
   });
 
+  test("is no longer shown once its mission is deleted", async () => {
+    const { id, projectId } = await createSampleMission(tablet, { name: INVALID_NAME });
+    await tablet.sync();
+
+    await tablet.missions.remove(id);
+    await tablet.sync();
+
+    expect(await tablet.outbox.getSummary()).toMatchObject({ unsentCount: 0, rejections: [] });
+    expect(await tablet.projects.get(projectId)).toMatchObject({ syncState: "synced" });
+  });
+
   test("of a project loses none of its other edits when it is corrected", async () => {
     const { id } = await createSampleProject(tablet);
     await tablet.projects.update(id, { name: INVALID_NAME, notes: "Gate code 12" });
