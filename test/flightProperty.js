@@ -61,9 +61,10 @@ const EVENTS = {
   emergencyLand: (rig) => void rig.executor.emergencyLand(),
   abort: (rig) => void rig.executor.abort(),
   async restartApp(rig, durationMs) {
-    rig.countedPhotos.push(...rig.getState().photos);
+    const countedPhotoCount = rig.getState().photoCount;
     rig.database.launchCount++;
     await rig.restartApp(durationMs);
+    assert.ok((await rig.readSummary()).capturedPhotoCount >= countedPhotoCount, "a counted photo is not stored");
   },
 };
 
@@ -148,7 +149,7 @@ function createUnreliableDatabase(writeDelayMs) {
         ...flights,
         start: wrapWrite(flights.start),
         update: wrapWrite(flights.update),
-        confirmPhoto: wrapWrite(flights.confirmPhoto),
+        confirmPhotos: wrapWrite(flights.confirmPhotos),
       },
       missions: { ...missions, updateProgress: wrapWrite(missions.updateProgress, (parameters) => parameters[1]) },
     };
@@ -195,10 +196,6 @@ async function checkRecords(rig) {
 
   assert.equal(storedFileNumbers.size, photos.length, "a photo is stored twice");
   assert.ok(
-    rig.countedPhotos.every((photo) => storedFileNumbers.has(photo.fileNumber)),
-    "a counted photo is not stored",
-  );
-  assert.ok(
     matchedPhotos.every((photo) => photo.waypointIndex === rig.waypointIndexesByFileNumber.get(photo.fileNumber)),
     "a photo has the wrong waypoint",
   );
@@ -232,7 +229,7 @@ async function flyScenario({ plan, signalLossAction, speedFactor, writeDelayMs, 
   const rig = await createFlightRig({ plan, speedFactor, wrapRepositories: database.wrapRepositories });
   const hasEvent = (...names) => events.some((event) => names.includes(event.name));
   const reportedFileNumbers = new Set();
-  Object.assign(rig, { database, countedPhotos: [] });
+  rig.database = database;
   rig.droneLink.subscribe("photo", (event) => reportedFileNumbers.add(event.fileNumber));
   try {
     await rig.passWizard({ signalLossAction });

@@ -122,9 +122,9 @@ describe("a failing database", () => {
   async function createRigWithFailingWrites() {
     const database = { isFailing: false };
     function wrapRepositories(repositories) {
-      const confirmPhoto = (...parameters) =>
-        database.isFailing ? Promise.reject(new Error("Disk full")) : repositories.flights.confirmPhoto(...parameters);
-      return { ...repositories, flights: { ...repositories.flights, confirmPhoto } };
+      const confirmPhotos = (...parameters) =>
+        database.isFailing ? Promise.reject(new Error("Disk full")) : repositories.flights.confirmPhotos(...parameters);
+      return { ...repositories, flights: { ...repositories.flights, confirmPhotos } };
     }
     const rig = await createFlyingRig({ photoCount: 2, wrapRepositories });
     database.isFailing = true;
@@ -148,6 +148,18 @@ describe("a failing database", () => {
     await rig.flyToEnd();
     expect(await rig.readPhotos()).toHaveLength(PLANNED_PHOTO_COUNT);
   });
+});
+
+test("the photo count keeps up with a database that is slower than the camera", async () => {
+  function wrapRepositories(repositories, clock) {
+    async function confirmPhotos(...parameters) {
+      await new Promise((resolve) => clock.setTimeout(resolve, 6000));
+      await repositories.flights.confirmPhotos(...parameters);
+    }
+    return { ...repositories, flights: { ...repositories.flights, confirmPhotos } };
+  }
+  const rig = await createFlyingRig({ photoCount: 20, wrapRepositories });
+  expect(rig.simulator.getState().photoCount - rig.getState().photoCount).toBeLessThanOrEqual(3);
 });
 
 describe("an app restart", () => {

@@ -155,20 +155,34 @@ function countStoredPhoto(session, waypointIndex) {
   session.lastStoredWaypointIndex = Math.max(session.lastStoredWaypointIndex, waypointIndex);
 }
 
-/** Stores a photo of the open flight, and counts it for the screen once it is committed. */
+function createPhotoBatch({ session, repositories, publish }) {
+  const batch = { photos: [], flight: null, relatedWrites: null, write };
+  async function write() {
+    await repositories.flights.confirmPhotos(batch.photos, batch.flight, batch.relatedWrites);
+    for (const photo of batch.photos) {
+      session.storedPhotos.push(photo);
+      if (photo.waypointIndex !== null) countStoredPhoto(session, photo.waypointIndex);
+    }
+    publish();
+  }
+  return batch;
+}
+
+/**
+ * Stores a photo of the open flight, and counts it for the screen once it is committed. Photos that arrive while the
+ * database is busy share one transaction, so that a slow database does not fall further and further behind.
+ */
 export function recordPhoto(context, photoFields) {
-  const { session, repositories, writeQueue } = context;
+  const { session, writeQueue } = context;
   const photo = { ...photoFields, flightId: session.flight.id, index: session.flight.photosTaken };
   session.flight = { ...session.flight, photosTaken: photo.index + 1 };
   if (photo.waypointIndex !== null) captureWaypoint(session, photo.waypointIndex);
 
-  const { flight } = session;
-  const relatedWrites = getRelatedWrites(session);
-  writeQueue.enqueue(async () => {
-    await repositories.flights.confirmPhoto(photo, flight, relatedWrites);
-    session.storedPhotos.push(photo);
-    if (photo.waypointIndex === null) return;
-    countStoredPhoto(session, photo.waypointIndex);
-    context.publish();
-  });
+  const lastBatch = session.photoBatch;
+  const canJoin = lastBatch !== null && writeQueue.isLastWaiting(lastBatch.write);
+  const batch = canJoin ? lastBatch : createPhotoBatch(context);
+  batch.photos.push(photo);
+  Object.assign(batch, { flight: session.flight, relatedWrites: getRelatedWrites(session) });
+  session.photoBatch = batch;
+  if (!canJoin) writeQueue.enqueue(batch.write);
 }

@@ -12,8 +12,7 @@ function restoreRoute(session, { waypoints, checklistResults }) {
   if (session.flight === null) session.checklistResults = checklistResults;
 }
 
-function restoreFlight(session, flight, { pauseReason, outcome }) {
-  const photos = session.storedPhotos.filter((photo) => photo.flightId === flight.id);
+function restoreFlight(session, flight, photos, { pauseReason, outcome }) {
   const isOnRoute = pauseReason === null && outcome === null;
   Object.assign(session, {
     flight,
@@ -35,7 +34,8 @@ export async function loadInterruptedSession(repositories) {
   session.isRecovered = true;
   const flight = record.flightId === null ? null : await repositories.flights.get(record.flightId);
   const routeRecord = await repositories.localValues.get(ROUTE_KEY);
-  if (flight?.endedAt === null) restoreFlight(session, flight, record);
+  if (flight?.endedAt === null)
+    restoreFlight(session, flight, await repositories.photos.listByFlight(flight.id), record);
   if (routeRecord !== null) restoreRoute(session, routeRecord);
   return session;
 }

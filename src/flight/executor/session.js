@@ -38,6 +38,7 @@ export async function loadSession(repositories, { missionId, isGapReflight }) {
     resumeWaypointIndex: mission.resumeWaypointIndex,
     firstGapIndex: 0,
     recentFileNumbers: [],
+    photoBatch: null,
     // These three follow the database, and so trail `capturedIndexes` while a write is pending.
     storedPhotos: photos,
     storedPhotoCount: capturedIndexes.size,

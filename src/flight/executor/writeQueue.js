@@ -51,6 +51,8 @@ export function createWriteQueue({ clock, isStopped, onStatusChange }) {
       writes.push(write);
       if (!isFailing) runWrites();
     },
+    /** Returns whether `write` is at the end of the queue and has not been attempted yet. */
+    isLastWaiting: (write) => writes.length > 1 && writes.at(-1) === write,
     /** Resolves when every write is committed. Rejects with "storageFailed" if one fails; it stays queued. */
     flush() {
       const request = new Promise((resolve, reject) => flushRequests.push({ resolve, reject }));
