@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView } from "react-native";
+import { KeyboardAvoidingView, Pressable } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 import { DialogCard } from "./DialogCard.js";
 
@@ -18,6 +18,8 @@ export function Dialog({ visible, onDismiss, ...cardProps }) {
         overlayAccessibilityLabel={t("common.dismissDialog")}
         contentContainerStyle={CONTAINER_STYLE}
       >
+        {/* The full-size container covers Paper's backdrop, which therefore receives no tap. */}
+        <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} className="absolute inset-0" />
         <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="flex-1 justify-center">
           <DialogCard {...cardProps} />
         </KeyboardAvoidingView>

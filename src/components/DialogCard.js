@@ -50,7 +50,7 @@ export function DialogCard({
         </View>
         {children}
       </ScrollView>
-      {footer && <View className="px-5 pb-2">{footer}</View>}
+      {footer && <View className="px-5 py-2">{footer}</View>}
       <View className={joinClassNames("gap-2 px-5 pb-5 pt-1", hasActionRow && "flex-row-reverse")}>
         {shownActions.map((action) => (
           <Button key={action.label} className={hasActionRow ? "flex-1" : undefined} {...action} />
