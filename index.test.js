@@ -7,6 +7,7 @@ jest.mock("expo-constants", () => ({
   default: { expoConfig: jest.requireActual("./app.config.js") },
 }));
 jest.mock("expo-secure-store", () => ({ getItemAsync: async () => null }));
+jest.mock("react-native-maps", () => ({}));
 jest.mock("@react-native-community/netinfo", () =>
   jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock.js"),
 );

@@ -8,7 +8,7 @@ import { createBrowserTileStorage } from "../tiles/browserTileStorage.js";
 import { files, printing, secureStorage, sharing } from "./browserServices.js";
 import { loadFonts } from "./loadFonts.js";
 
-const { droneLink, CameraView, clock, Controls, simulator } = createSimulatorServices({ storage: sessionStorage });
+const { droneLink, CameraView, clock, Controls, simulator } = createSimulatorServices({ storage: localStorage });
 const services = {
   ...createCoreServices(),
   droneLink,

@@ -130,7 +130,11 @@ export function MapScreen({
               )}
             </View>
           </View>
-          {corner && <View className="absolute bottom-0 left-0">{corner}</View>}
+          {corner && (
+            <View className={isNarrow || isShort ? "absolute bottom-7 left-0" : "absolute bottom-0 left-0"}>
+              {corner}
+            </View>
+          )}
           {legend && (
             <View pointerEvents="box-none" onLayout={handleLegendLayout} className="items-start gap-2">
               {legend}

@@ -16,7 +16,6 @@ import { SiteMap } from "../../map/SiteMap.js";
 import { getFootprintSize } from "../../planning/camera.js";
 import { useFlightStore, useMissionExecutor } from "../../state/FlightContext.js";
 import { selectIsLive } from "./flightSelectors.js";
-import { useGapWaypoints } from "./useGapWaypoints.js";
 
 /** At a shallower pitch the footprint is not a rectangle under the drone. */
 const MAX_NADIR_PITCH_DEG = -85;
@@ -69,21 +68,16 @@ function LiveDrone({ onMove }) {
   );
 }
 
-function CapturedPoints() {
-  const photos = useFlightStore((state) => state.photos);
-  // The array grows in place, so only its length signals a new photo.
-  const count = useFlightStore((state) => state.photos.length);
-  return <PhotoPoints points={photos} count={count} />;
-}
-
 /** The route flown and remaining, and the drone. `isFollowing` keeps the drone in the centre. */
 export function FlightMap({ mapRef, isFollowing = false, isThumbnail = false, onUserMove }) {
   const mission = useOpenedMission();
   const frame = useFlightFrame();
-  const gapWaypoints = useGapWaypoints();
+  const gapWaypoints = useFlightStore((state) => state.gapWaypoints);
   const waypoints = useFlightStore((state) => state.waypoints);
   const home = useFlightStore((state) => state.health?.home ?? null);
-  const lastCapturedIndex = useFlightStore((state) => state.lastCapturedWaypointIndex);
+  const flownEndIndex = useFlightStore((state) =>
+    state.isGapReflight ? state.waypoints.length - 1 : state.lastCapturedWaypointIndex,
+  );
   // On the route, the flown layer already shows where the drone has been.
   const trail = useFlightStore((state) => (state.phase === "capturing" ? null : state.trail));
 
@@ -91,7 +85,6 @@ export function FlightMap({ mapRef, isFollowing = false, isThumbnail = false, on
     () => [buildBoundaryLayer(mission), buildZonesLayer(mission), buildRouteLayer(waypoints, "remaining")],
     [mission, waypoints],
   );
-  const flownEndIndex = gapWaypoints ? waypoints.length : lastCapturedIndex;
   const flownLayer = useMemo(() => buildFlownLayer(waypoints, flownEndIndex), [waypoints, flownEndIndex]);
   const trailLayer = useMemo(() => trail?.length > 1 && buildLinesLayer("trail", [trail], "transit"), [trail]);
 
@@ -104,8 +97,8 @@ export function FlightMap({ mapRef, isFollowing = false, isThumbnail = false, on
       isInteractive={!isThumbnail}
       onUserMove={onUserMove}
     >
-      {gapWaypoints && <PhotoPoints points={gapWaypoints} tone="warning" />}
-      {!isThumbnail && <CapturedPoints />}
+      {!isThumbnail && <PhotoPoints points={waypoints} count={flownEndIndex + 1} />}
+      {gapWaypoints.length > 0 && <PhotoPoints points={gapWaypoints} tone="warning" />}
       <HomeMarker point={home} />
       <LiveDrone onMove={isFollowing ? (point) => mapRef.current.centerOn(point) : undefined} />
     </SiteMap>

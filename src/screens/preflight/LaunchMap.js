@@ -12,7 +12,6 @@ import { PhotoPoints } from "../../map/overlay/PhotoPoints.js";
 import { SiteMap } from "../../map/SiteMap.js";
 import { getDestination } from "../../planning/geodesy.js";
 import { useFlightStore } from "../../state/FlightContext.js";
-import { useGapWaypoints } from "../flight/useGapWaypoints.js";
 
 const CARDINAL_BEARINGS_DEG = [0, 90, 180, 270];
 
@@ -21,7 +20,7 @@ export function LaunchMap({ geofenceRadiusM, framedRadiusM, children }) {
   const mission = useFlightStore((state) => state.mission);
   const waypoints = useFlightStore((state) => state.waypoints);
   const home = useFlightStore((state) => state.health?.home ?? null);
-  const gapWaypoints = useGapWaypoints();
+  const gapWaypoints = useFlightStore((state) => (state.isGapReflight ? state.gapWaypoints : null));
 
   const planLayers = useMemo(
     () => [

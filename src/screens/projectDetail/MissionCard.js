@@ -69,7 +69,7 @@ export const MissionCard = memo(function MissionCard({ mission, onExport, onDele
       )}
       <View className="flex-row flex-wrap items-center gap-x-1 pl-4 pr-3">
         <StatusBadge {...MISSION_STATE_APPEARANCES[state]} label={t(`common.missionStates.${state}`)} />
-        {mission.syncState !== "synced" && <SyncBadge mission={mission} isCompact />}
+        {mission.syncState !== "synced" && <SyncBadge mission={mission} />}
         <Button isCompact variant="tinted" className="ml-auto min-w-24" {...nextAction} />
       </View>
     </Card>

@@ -6,7 +6,11 @@ import { splitRows } from "../../formats/boundary/splitRows.js";
  * Returns `{ lat, lon, isInRange }`, or null when `text` is not a pair of angles.
  */
 export function parseSiteCoordinates(text) {
-  const [cells = []] = splitRows([normalizeAngleSymbols(text)]);
+  const line = normalizeAngleSymbols(text).trim();
+  // `splitRows` takes whole numbers for point numbers, so they are split here.
+  const [cells = []] = /^-?[\d.]+(, |[ ;] ?)-?[\d.]+$|^-?\d+\.\d+,-?\d+$/.test(line)
+    ? [line.split(/[ ,;]+/)]
+    : splitRows([line]);
   const angles = cells.map((cell) => parseAngle(cell)).filter(Boolean);
   if (angles.length !== 2 || cells.some((cell) => !parseAngle(cell) && !/^[NSEW]$/i.test(cell))) return null;
   const [lat, lon] = (angles[0].axis === "lon" ? angles.reverse() : angles).map(({ degrees }) => degrees);

@@ -19,6 +19,10 @@ test("whole degrees are a position", () => {
   expect(parseSiteCoordinates("51, -1")).toEqual({ lat: 51, lon: -1, isInRange: true });
 });
 
+test("a whole longitude may follow a fractional latitude", () => {
+  expect(parseSiteCoordinates("-16.8, 180")).toEqual({ lat: -16.8, lon: 180, isInRange: true });
+});
+
 test("longitude first is out of range where it exceeds 90°", () => {
   expect(parseSiteCoordinates("114.06, 22.54").isInRange).toBe(false);
 });
