@@ -196,6 +196,7 @@ export function createFakeAircraft({ home, droneModelId }) {
       isHomeSet: true,
       homeLocation: body.home,
       batteryPct: Math.ceil(body.batteryPct),
+      combinedBatteryPct: null,
       batterySerial: "FAKE-1",
       returnBatteryPct: 5,
       satelliteCount: 18,

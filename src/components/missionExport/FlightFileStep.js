@@ -90,9 +90,9 @@ function ShareStep({ request, storedProfile, isRemainder, onBack, onDismiss }) {
       {format === "litchi" && droneModel.flightMethod !== "litchi" && (
         <InlineAlert tone="warning" message={t("missionExport.litchi.supportWarning", { model: droneModel.name })} />
       )}
-      {isRemainder && <InlineAlert message={t("missionExport.sameHeight")} />}
-      <FlightSettings format={format} mission={mission} droneModel={droneModel} profile={profile} />
       {!Number.isFinite(profile.obstacleHeightM) && <InlineAlert message={t("missionExport.defaultProfile")} />}
+      <FlightSettings format={format} mission={mission} droneModel={droneModel} profile={profile} />
+      {isRemainder && <InlineAlert message={t("missionExport.sameHeight")} />}
     </Dialog>
   );
 }

@@ -1,12 +1,12 @@
 import { useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { SAFETY_LIMITS } from "../../flight/safety.js";
 import { buildBoundaryLayer, buildLinesLayer, buildZonesLayer, getMissionPoints } from "../../map/layers.js";
 import { LocationAlert } from "../../map/LocationAlert.js";
 import { HomeMarker } from "../../map/overlay/markers.js";
 import { SiteMap } from "../../map/SiteMap.js";
 import { useOperatorPosition } from "../../map/useOperatorPosition.js";
-import { SAFETY_LIMITS } from "../../flight/safety.js";
 import { getDistanceM } from "../../planning/geodesy.js";
 import { PlanningError } from "../../planning/PlanningError.js";
 import { createTransitPlanner } from "../../planning/transit.js";
@@ -14,7 +14,10 @@ import { useFormatter } from "../../state/useFormatter.js";
 import { Button } from "../Button.js";
 import { Dialog } from "../Dialog.js";
 import { InlineAlert } from "../InlineAlert.js";
+import { MapInsetsContext } from "../MapInsetsContext.js";
 import { useLayout } from "../useLayout.js";
+
+const MAP_INSETS = { top: 8, right: 8, bottom: 8, left: 8 };
 
 /** Returns the map `layer` of the way from `home` and back, or the `errorCode` that says why there is none. */
 function previewTransit(planTransit, waypoints, home) {
@@ -78,10 +81,12 @@ export function TakeOffPointStep({ mission, waypoints, home, onHomeChange, onCon
         { label: t("common.back"), variant: "secondary", onPress: onBack },
       ]}
     >
-      <View testID="take-off-map" className={`overflow-hidden rounded-card ${isShort ? "h-40" : "h-80"}`}>
-        <SiteMap ref={mapRef} frame={frame} layers={[...siteLayers, layer]} onPress={onHomeChange}>
-          <HomeMarker point={home} />
-        </SiteMap>
+      <View testID="take-off-map" className={`overflow-hidden rounded-card ${isShort ? "h-32" : "h-80"}`}>
+        <MapInsetsContext value={MAP_INSETS}>
+          <SiteMap ref={mapRef} frame={frame} layers={[...siteLayers, layer]} onPress={onHomeChange}>
+            <HomeMarker point={home} />
+          </SiteMap>
+        </MapInsetsContext>
       </View>
       <Button
         label={t("missionExport.takeOff.useMyPosition")}

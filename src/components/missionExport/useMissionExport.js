@@ -5,7 +5,7 @@ import { PlanningError } from "../../planning/PlanningError.js";
 import { useServices } from "../../state/ServicesContext.js";
 
 /** Rendering every slice's progress would take longer than the export. */
-const PROGRESS_STEP_COUNT = 50;
+const PROGRESS_INTERVAL_MS = 250;
 
 /**
  * Returns `shareExport(request)`, which builds a file and opens the share sheet, and its state: `status` (idle,
@@ -21,11 +21,13 @@ export function useMissionExport() {
     cancellationRef.current?.abort();
     cancellationRef.current = new AbortController();
     const { signal } = cancellationRef.current;
+    let reportedAtMs = clock.now();
 
-    function reportProgress(exactFraction) {
+    function reportProgress(fraction) {
       if (signal.aborted) throw new Error("The mission export was cancelled.");
-      const fraction = Math.floor(exactFraction * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT;
-      setState((previous) => (previous.fraction === fraction ? previous : { status: "building", fraction }));
+      if (clock.now() - reportedAtMs < PROGRESS_INTERVAL_MS) return;
+      reportedAtMs = clock.now();
+      setState({ status: "building", fraction });
     }
 
     setState({ status: "building", fraction: 0 });

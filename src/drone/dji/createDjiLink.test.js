@@ -26,6 +26,11 @@ describe("telemetry", () => {
     expect(latest.telemetry).toBeUndefined();
   });
 
+  it("has the combined charge of an aircraft with two batteries", async () => {
+    const { latest } = await setUpDjiLink({ prepare: ({ aircraft }) => (aircraft.overrides.combinedBatteryPct = 72) });
+    expect(latest.telemetry.batteryPct).toBe(72);
+  });
+
   it("has no position while the SDK reports 0, 0", async () => {
     const { latest } = await setUpDjiLink({
       prepare: ({ aircraft }) => (aircraft.overrides.location = { lat: 0, lon: 0 }),

@@ -41,7 +41,8 @@ export function readTelemetry(values, { t, flightMode, routeIndex }) {
     speedMs: Math.hypot(values.velocity?.northMs ?? 0, values.velocity?.eastMs ?? 0),
     headingDeg: normalizeBearing(values.headingDeg ?? 0),
     gimbalPitchDeg: values.gimbalPitchDeg ?? 0,
-    batteryPct: values.batteryPct,
+    // Only an aircraft with two batteries has a combined charge.
+    batteryPct: values.combinedBatteryPct || values.batteryPct,
     returnBatteryPct: values.returnBatteryPct || null,
     satellites: values.satelliteCount ?? 0,
     signalPct: values.signalPct ?? 0,

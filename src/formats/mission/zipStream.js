@@ -26,7 +26,7 @@ export function* generateZip(files, expectedFragmentCount) {
   });
   let fragmentCount = 0;
   for (const { name, fragments } of files) {
-    const entry = new ZipDeflate(name, { level: 1 });
+    const entry = new ZipDeflate(name);
     zip.add(entry);
     let buffer = "";
     for (const fragment of fragments) {
