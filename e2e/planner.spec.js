@@ -251,7 +251,7 @@ test.describe("a new grid mission", () => {
 
     await getButton(page, "Locate me").click();
 
-    await expect(page.getByLabel(t("map.operator"))).toBeVisible();
+    await expect(page.getByLabel(t("map.markers.operator"))).toBeVisible();
   });
 
   test("the double grid mode adds a second, oblique pass", async ({ page, t }) => {

@@ -37,8 +37,7 @@ test("drawing", async ({ page, t }) => {
   await getButton(page, t("planner.tools.locate")).click();
   await getButton(page, t("common.openSystemSettings")).waitFor();
   await captureScreen(page, "planner-location-denied");
-  await getButton(page, t("common.back")).click();
-  await startMission(page, t);
+
   await tapCorners(page, [
     [250, 250],
     [650, 250],

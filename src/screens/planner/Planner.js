@@ -101,7 +101,7 @@ export function Planner({ project, projectMissions }) {
         badge={<CaptureStandardBadge onPress={() => setDialogName("standard")} />}
         notice={
           <>
-            <LocationAlert operator={operator} />
+            {hasSidePanel && <LocationAlert operator={operator} />}
             <EditingHint hasSite={frame.length > 0} onImport={() => setDialogName("import")} />
           </>
         }
@@ -114,15 +114,15 @@ export function Planner({ project, projectMissions }) {
             </>
           )
         }
-        map={
-          <PlannerMap
-            ref={mapRef}
-            frame={frame}
-            isCoverageShown={isCoverageShown}
-            operatorPosition={operator.position}
-          />
+        map={<PlannerMap ref={mapRef} frame={frame} isCoverageShown={isCoverageShown} operator={operator} />}
+        header={
+          !hasSidePanel && (
+            <>
+              <LocationAlert operator={operator} />
+              <ProjectionsCard />
+            </>
+          )
         }
-        header={!hasSidePanel && <ProjectionsCard />}
         footer={<Footer onSaved={frameSite} />}
         sheetFraction={isNarrow ? 0.49 : 0.44}
       >

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { InlineAlert } from "../../../components/InlineAlert.js";
+import { useLayout } from "../../../components/useLayout.js";
 import { MIN_VERTEX_COUNT } from "../../../planning/limits.js";
 import { selectIsAreaUndrawn, selectIsOrbit, selectIsZoneActive } from "../editor/selectors.js";
 import { getShapeVertices } from "../editor/shapes.js";
@@ -24,7 +25,9 @@ export function EditingHint({ hasSite, onImport }) {
   const { dispatch } = usePlannerStore();
   const hintName = usePlannerState(selectHintName);
   const selectedIndex = usePlannerState((state) => state.editor.selectedVertexIndex);
-  if (!hintName) return null;
+  const { isNarrow, isShort } = useLayout();
+  // On a phone this hint would cover the corners that it describes.
+  if (!hintName || (hintName === "drawn" && (isNarrow || isShort))) return null;
 
   const hints = {
     empty: {

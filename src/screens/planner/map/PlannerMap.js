@@ -36,8 +36,11 @@ function useBoundaryLayer() {
   );
 }
 
-/** The mission on the map. The preview's lines stand in for the route during an edit. */
-export function PlannerMap({ ref, frame, isCoverageShown, operatorPosition }) {
+/**
+ * The mission on the map. The preview's lines stand in for the route during an edit. `operator` is the result of
+ * `useOperatorPosition`, whose alert any use of the map dismisses.
+ */
+export function PlannerMap({ ref, frame, isCoverageShown, operator }) {
   const { dispatch } = usePlannerStore();
   const isEditing = usePlannerState((state) => state.isEditing);
   const exclusionZones = useDraftField("exclusionZones");
@@ -56,14 +59,16 @@ export function PlannerMap({ ref, frame, isCoverageShown, operatorPosition }) {
   ];
 
   function handlePress(point) {
+    operator.dismiss();
+    if (!isEditing) return;
     playTapHaptic();
     dispatch({ type: "tapMap", point });
   }
 
   return (
-    <SiteMap ref={ref} frame={frame} layers={layers} onPress={isEditing ? handlePress : undefined}>
+    <SiteMap ref={ref} frame={frame} layers={layers} onPress={handlePress} onUserMove={operator.dismiss}>
       <RouteOverlay />
-      <OperatorMarker point={operatorPosition} />
+      <OperatorMarker point={operator.position} />
       <EditingOverlay />
     </SiteMap>
   );

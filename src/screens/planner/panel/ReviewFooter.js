@@ -27,7 +27,7 @@ function FlyableActions({ mission, waypoints }) {
       />
       <Button
         className="flex-1 px-3"
-        trailingIcon="arrow-forward"
+        trailingIcon={isPaused ? undefined : "arrow-forward"}
         label={photoNumber ? t("planner.resume", { number: photoNumber }) : t("planner.preflight")}
         onPress={() => navigation.navigate("Preflight", { missionId: mission.id })}
       />
