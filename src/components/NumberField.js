@@ -8,7 +8,13 @@ import { joinClassNames } from "./joinClassNames.js";
 import { Text } from "./Text.js";
 import { colors, FONT_FAMILY } from "./theme.js";
 
-const INPUT_STYLE = { fontFamily: FONT_FAMILY, fontVariant: ["tabular-nums"], outlineStyle: "solid", outlineWidth: 0 };
+const INPUT_STYLE = {
+  color: colors.ink,
+  fontFamily: FONT_FAMILY,
+  fontVariant: ["tabular-nums"],
+  outlineStyle: "solid",
+  outlineWidth: 0,
+};
 
 /**
  * A label with a typed value in the user's units. `value`, `min` and `max` are SI values of `quantity`.
@@ -92,7 +98,7 @@ export function NumberField({
               keyboardType={min < 0 ? "numbers-and-punctuation" : "decimal-pad"}
               returnKeyType="done"
               maxFontSizeMultiplier={1.2}
-              className="h-9 w-[52px] p-0 text-right text-[16px] font-bold text-ink placeholder:text-muted"
+              className="h-9 w-[52px] p-0 text-right text-[16px] font-bold placeholder:text-muted"
               style={INPUT_STYLE}
             />
             {unit.label ? (
