@@ -6,6 +6,10 @@ import { splitRows } from "./splitRows.js";
 
 /** Leaves room for titles, repeated vertices and several boundaries, and refuses a point cloud before parsing it. */
 const MAX_ROW_COUNT = 5 * MAX_VERTEX_COUNT;
+const MAX_TEXT_LENGTH = 1000 * MAX_VERTEX_COUNT;
+
+const DIGITS = "0123456789０１２３４５６７８９";
+const DIGIT = new RegExp(`[${DIGITS}]`);
 
 /** "#1" is a point number and "#N/A" is a spreadsheet's error value. */
 const COMMENT_CELL = /^(\/\/|#(?!\d+$|N\/A|[A-Z/0]+[!?]))/;
@@ -25,14 +29,26 @@ export function readCoordinateList(text, axisOrder) {
 }
 
 function splitLines(text) {
-  const lines = text.split(/\r\n|\r|\n/);
-  const numericLines = lines.filter((line) => /\d/.test(line));
+  const listText = removeTrailingLines(text);
+  if (listText.length > MAX_TEXT_LENGTH) throw createLimitError();
+  const lines = listText.split(/\r\n|\r|\n/, MAX_ROW_COUNT + 1);
+  const numericLines = lines.filter((line) => DIGIT.test(line));
   // One line may hold every vertex: "a,b; c,d", "a,b c,d" or "[a,b],[c,d]".
-  const vertexLines = numericLines.length === 1 ? splitInlineVertices(numericLines[0]) : null;
-  if ((vertexLines ?? numericLines).length > MAX_ROW_COUNT) {
-    throw new BoundaryImportError("tooManyVertices", { limit: MAX_VERTEX_COUNT });
-  }
-  return (vertexLines ?? lines).map(normalizeAngleSymbols);
+  const inlineVertices = numericLines.length === 1 ? splitInlineVertices(numericLines[0]) : null;
+  if (Math.max(lines.length, inlineVertices?.length ?? 0) > MAX_ROW_COUNT) throw createLimitError();
+  return (inlineVertices ?? lines).map(normalizeAngleSymbols);
+}
+
+/** Cuts the lines after the last digit. A spreadsheet can append a million empty rows. */
+function removeTrailingLines(text) {
+  const lastDigitIndex = Math.max(...Array.from(DIGITS, (digit) => text.lastIndexOf(digit)));
+  if (lastDigitIndex === -1) throw new BoundaryImportError("noCoordinates");
+  const lineEndOffset = text.slice(lastDigitIndex).search(/[\r\n]/);
+  return lineEndOffset === -1 ? text : text.slice(0, lastDigitIndex + lineEndOffset);
+}
+
+function createLimitError() {
+  return new BoundaryImportError("tooManyVertices", { limit: MAX_VERTEX_COUNT });
 }
 
 function splitInlineVertices(line) {

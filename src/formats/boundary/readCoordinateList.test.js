@@ -35,6 +35,7 @@ test.each([
   ["one line with semicolons", buildRows((lat, lon) => `${lat}, ${lon}`, "; ")],
   ["one line of KML tuples", buildRows((lat, lon) => `${lon},${lat},0`, " ")],
   ["one line of JSON", JSON.stringify(SITE_POSITIONS)],
+  ["a spreadsheet's empty trailing rows", PLAIN_ROWS + "\r\n,".repeat(100_000)],
   ["a closing row", closeRing(SITE_POSITIONS).join("\n")],
 ])("reads a list with %s", (_, text) => {
   expect(parseBoundaryText(text)).toEqual([{ name: "", polygon: SITE_POLYGON }]);

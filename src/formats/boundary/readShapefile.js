@@ -6,6 +6,10 @@ import { flattenGeoJson } from "./readGeoJson.js";
 
 const SHP_FILE_CODE = 9994;
 const SHP_LENGTH_OFFSET = 24;
+const SHP_HEADER_LENGTH = 100;
+const SHP_RECORD_HEADER_LENGTH = 8;
+const DBF_RECORD_COUNT_OFFSET = 4;
+const DBF_RECORD_LENGTH_OFFSET = 10;
 const WGS84_SEMI_MAJOR_AXIS_M = 6378137;
 
 /** National datums that use the GRS 80 ellipsoid but are not geocentric. */
@@ -29,7 +33,8 @@ export function readShapefile(layer) {
 
 function readRecords({ layerName, shp, dbf, cpg }) {
   try {
-    assertCompleteShp(shp);
+    assertValidShp(shp);
+    if (dbf) assertValidDbf(dbf);
     const attributes = dbf && shpjs.parseDbf(dbf, cpg && decodeText(cpg).trim());
     // shpjs ignores a .prj that it cannot parse, so it is not given one.
     return flattenGeoJson(shpjs.combine([shpjs.parseShp(shp), attributes]));
@@ -38,12 +43,29 @@ function readRecords({ layerName, shp, dbf, cpg }) {
   }
 }
 
-function assertCompleteShp(shp) {
-  const header = new DataView(shp.buffer, shp.byteOffset, shp.byteLength);
-  const declaredLength = header.getInt32(SHP_LENGTH_OFFSET) * 2;
-  if (header.getInt32(0) !== SHP_FILE_CODE || shp.length < declaredLength) {
-    throw new RangeError(`Invalid .shp header: declaredLength=${declaredLength}, length=${shp.length}`);
+/** shpjs trusts each record's length: it returns part of a truncated file and never leaves a negative length. */
+function assertValidShp(shp) {
+  const view = createDataView(shp);
+  const declaredLength = view.getInt32(SHP_LENGTH_OFFSET) * 2;
+  let offset = SHP_HEADER_LENGTH;
+  while (offset < declaredLength) offset += SHP_RECORD_HEADER_LENGTH + view.getUint32(offset + 4) * 2;
+  if (view.getInt32(0) !== SHP_FILE_CODE || offset > shp.length) {
+    throw new RangeError(`Invalid .shp file: records end at offset=${offset}, length=${shp.length}`);
   }
+}
+
+/** shpjs allocates as many rows as the header declares. */
+function assertValidDbf(dbf) {
+  const view = createDataView(dbf);
+  const recordCount = view.getUint32(DBF_RECORD_COUNT_OFFSET, true);
+  const recordLength = Math.max(1, view.getUint16(DBF_RECORD_LENGTH_OFFSET, true));
+  if (recordCount * recordLength > dbf.length) {
+    throw new RangeError(`Invalid .dbf file: recordCount=${recordCount}, length=${dbf.length}`);
+  }
+}
+
+function createDataView(bytes) {
+  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }
 
 function readProjection({ layerName, prj }) {

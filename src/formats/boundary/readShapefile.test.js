@@ -47,6 +47,12 @@ test.each([
   ["an invalid .prj", "unsupportedProjection", { "lot.shp": SHP, "lot.prj": "unknown" }],
   ["a site grid", "unsupportedProjection", { "lot.shp": SHP, "lot.prj": 'LOCAL_CS["Site",UNIT["m",1]]' }],
   ["a truncated .shp", "damagedShapefile", { "lot.shp": SHP.slice(0, -16), "lot.prj": PRJ }],
+  ["a negative record length", "damagedShapefile", { "lot.shp": SHP.slice().fill(0xff, 104, 108), "lot.prj": PRJ }],
+  [
+    "a wrong row count",
+    "damagedShapefile",
+    { "lot.shp": SHP, "lot.dbf": buildDbf(["A"]).fill(0x7f, 4, 8), "lot.prj": PRJ },
+  ],
 ])("refuses a layer with %s", (_, code, contentByPath) => {
   expect(() => parseZip(contentByPath)).toThrow(expect.objectContaining({ code, params: { layerName: "lot" } }));
 });
