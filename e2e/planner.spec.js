@@ -321,6 +321,17 @@ test("a saved mission ignores a tap on the map until Edit is pressed", async ({ 
   await expect(getButton(page, "Undo")).toBeDisabled();
 });
 
+test("a tap in edit mode inserts a corner into a saved boundary", async ({ page, t }) => {
+  await createProject(page, t);
+  await planMission(page, t);
+  await getButton(page, "Edit").click();
+  await expect(getVertices(page)).toHaveCount(4);
+
+  await page.mouse.click(330, 130);
+
+  await expect(getVertices(page)).toHaveCount(5);
+});
+
 test("in imperial units, 400 ft is over the altitude limit", async ({ page, t }) => {
   await chooseImperialUnits(page, t);
   await createProject(page, t);

@@ -9,7 +9,7 @@ import { useStableCallback } from "../state/useStableCallback.js";
 import { alignCamera, clamp, fromScreen } from "./viewport.js";
 
 const TAP_SLOP_DP = 8;
-const DOUBLE_TAP_INTERVAL_MS = 250;
+export const DOUBLE_TAP_INTERVAL_MS = 250;
 const DOUBLE_TAP_RADIUS_DP = 24;
 const INERTIA_DURATION_MS = 750;
 const MIN_INERTIA_SPEED_DP_PER_S = 150;

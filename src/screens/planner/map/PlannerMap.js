@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { playTapHaptic } from "../../../components/haptics.js";
 import {
   buildBoundaryLayer,
@@ -10,6 +10,7 @@ import {
 } from "../../../map/layers.js";
 import { OperatorMarker } from "../../../map/overlay/markers.js";
 import { SiteMap } from "../../../map/SiteMap.js";
+import { DOUBLE_TAP_INTERVAL_MS } from "../../../map/useMapGestures.js";
 import { selectIsAreaUndrawn } from "../editor/selectors.js";
 import { useDraftField, usePlannerState, usePlannerStore } from "../PlannerContext.js";
 import { EditingOverlay } from "./EditingOverlay.js";
@@ -21,6 +22,17 @@ function selectIsBoundaryInvalid(state) {
 
 function selectFlownEndIndex({ route, savedRoute, savedMission }) {
   return route === savedRoute && savedMission.state !== "completed" ? savedMission.resumeWaypointIndex - 1 : -1;
+}
+
+/** The map reports a tap only after the double-tap interval, so one made in review mode can arrive in edit mode. */
+function useAcceptsTaps() {
+  const isEditing = usePlannerState((state) => state.isEditing);
+  const [wasEditing, setWasEditing] = useState(isEditing);
+  useEffect(() => {
+    const timerId = setTimeout(() => setWasEditing(isEditing), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timerId);
+  }, [isEditing]);
+  return isEditing && wasEditing;
 }
 
 function useBoundaryLayer() {
@@ -42,7 +54,7 @@ function useBoundaryLayer() {
  */
 export function PlannerMap({ ref, frame, isCoverageShown, operator }) {
   const { dispatch } = usePlannerStore();
-  const isEditing = usePlannerState((state) => state.isEditing);
+  const acceptsTaps = useAcceptsTaps();
   const exclusionZones = useDraftField("exclusionZones");
   const waypoints = usePlannerState((state) => state.route?.waypoints);
   const previewLines = usePlannerState((state) => (state.route || state.routeError ? undefined : state.preview?.lines));
@@ -60,7 +72,7 @@ export function PlannerMap({ ref, frame, isCoverageShown, operator }) {
 
   function handlePress(point) {
     operator.dismiss();
-    if (!isEditing) return;
+    if (!acceptsTaps) return;
     playTapHaptic();
     dispatch({ type: "tapMap", point });
   }
