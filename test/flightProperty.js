@@ -2,6 +2,7 @@
 import fc from "fast-check";
 import assert from "node:assert/strict";
 import { requireSuccess } from "../dev/simulator/flyMissionInSimulator.js";
+import { MAX_SPEED_FACTOR } from "../dev/simulator/simulatorState.js";
 import { DRONE_MODELS } from "../src/drone/droneModels.js";
 import { createFlightRig } from "./flightRig.js";
 import { createGridMission, createOrbitMission, createRectangle, toPolygon } from "./planningFixtures.js";
@@ -226,7 +227,11 @@ async function checkRecords(rig) {
 
 async function flyScenario({ plan, signalLossAction, speedFactor, writeDelayMs, startFraction, events }, totals) {
   const database = createUnreliableDatabase(writeDelayMs);
-  const rig = await createFlightRig({ plan, speedFactor, wrapRepositories: database.wrapRepositories });
+  const rig = await createFlightRig({
+    plan,
+    speedFactor: MAX_SPEED_FACTOR,
+    wrapRepositories: database.wrapRepositories,
+  });
   const hasEvent = (...names) => events.some((event) => names.includes(event.name));
   const reportedFileNumbers = new Set();
   rig.database = database;
@@ -234,13 +239,15 @@ async function flyScenario({ plan, signalLossAction, speedFactor, writeDelayMs, 
   try {
     await rig.passWizard({ signalLossAction });
     rig.executor.takeOff();
-    await rig.waitForPhotos(startFraction * rig.getState().plannedPhotoCount);
+    const startPhotoCount = startFraction * rig.getState().plannedPhotoCount;
+    await rig.clock.runUntil(() => rig.waypointIndexesByFileNumber.size >= startPhotoCount);
+    rig.simulator.setSpeed(speedFactor);
     for (const { name, delayMs, durationMs } of events) {
       await rig.clock.advance(Math.round(delayMs / speedFactor));
       await EVENTS[name](rig, Math.round(durationMs / speedFactor));
     }
     await rig.clock.advance(Math.round(15_000 / speedFactor) + 1500);
-    rig.simulator.setSpeed(50);
+    rig.simulator.setSpeed(MAX_SPEED_FACTOR);
     await finishAsPilot(rig);
 
     const { mission, summary, storedFileNumbers } = await checkRecords(rig);

@@ -21,9 +21,9 @@ const MAX_UNATTENDED_MS = 3_600_000;
 /** A hover runs in real time, so that the battery does not drain while the pilot reads the screen. */
 const ACCELERATED_MODES = ["takingOff", "mission", "returning", "landing"];
 
-function createSnapshot({ aircraft, pendingPhotoEvents, ...settings }) {
-  const { route, ...pose } = aircraft;
-  return { ...settings, ...pose, hasRoute: route !== null };
+/** Returns the simulator's settings and the aircraft's fields as one flat object. */
+function createSnapshot(state) {
+  return Object.assign({}, state, state.aircraft);
 }
 
 /**
@@ -49,7 +49,7 @@ export function createSimulatedDrone({
   let isAppAttached = false;
 
   function publishChanges() {
-    store.setState(createSnapshot(state));
+    store.setState(createSnapshot(state), true);
     if (!isAppAttached) return;
     const connection = readConnection(state);
     if (connection.status === "connected") events.emit("health", readHealth(state));

@@ -5,8 +5,9 @@ import { normalizeLongitude } from "../planning/geodesy.js";
 const SEARCH_WINDOW_SIZE = 32;
 /** The reported route index may already have advanced when the sample nearest to the shutter time was taken. */
 const ROUTE_INDEX_TOLERANCE = 2;
-const MAX_INTERPOLATION_MS = 2000;
-const MAX_SAMPLE_OFFSET_MS = 200;
+/** Over a longer gap in telemetry the aircraft may have turned, and a wrong waypoint is worse than a gap. */
+const MAX_INTERPOLATION_MS = 600;
+const MAX_SAMPLE_OFFSET_MS = 100;
 const POSITION_TOLERANCE_M = 3;
 const SHUTTER_TIME_TOLERANCE_S = 1;
 const PITCH_TOLERANCE_DEG = 15;

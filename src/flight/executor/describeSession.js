@@ -49,31 +49,48 @@ function estimateOnGround(session) {
   return { timeLeftS, distanceFromHomeM: null, returnAtPct: getLowBatteryPct(session), willBatteryFinish: null };
 }
 
-function estimateInAir(session, telemetry, home) {
-  const { route, droneModel, outcome } = session;
-  const distanceFromHomeM = getDistanceM(telemetry, home);
-  const drainPctPerS = getDrainPctPerS(droneModel, session.firstFlightSample ?? telemetry, telemetry);
-  const battery = { lowBatteryPct: getLowBatteryPct(session), drainPctPerS };
-  const returnAtPct = getReturnAtPct({
-    ...battery,
-    distanceFromHomeM,
-    aircraftEstimatePct: telemetry.returnBatteryPct,
-  });
-  const estimates = { distanceFromHomeM: Math.round(distanceFromHomeM), returnAtPct };
-
-  if (outcome !== null || route === null) {
-    const timeLeftS = outcome === null ? getPlannedTimeLeftS(session) : getReturnDurationS(distanceFromHomeM);
-    return { ...estimates, timeLeftS: Math.round(timeLeftS), willBatteryFinish: outcome === "completed" ? true : null };
-  }
+/** Returns `{ timeLeftS, willBatteryFinish }` for an aircraft that has photos of its route left to take. */
+function estimateRoute(session, telemetry, home, drainPctPerS) {
+  const { route } = session;
   const nextRouteIndex = session.isOnRoute ? getNextRouteIndex(session, telemetry) : session.firstOpenRouteIndex;
   const routeDurationS = getRemainingDurationS(route, telemetry, nextRouteIndex);
   const captureDurationS = routeDurationS - route.remainingDurationsS[route.lastPhotoIndex];
-  const lastPhotoDistanceM = getDistanceM(route.waypoints[route.lastPhotoIndex], home);
-  const lastReturnAtPct = getReturnAtPct({ ...battery, distanceFromHomeM: lastPhotoDistanceM });
+  const lastReturnAtPct = getReturnAtPct({
+    lowBatteryPct: getLowBatteryPct(session),
+    distanceFromHomeM: getDistanceM(route.waypoints[route.lastPhotoIndex], home),
+    drainPctPerS,
+  });
   return {
-    ...estimates,
-    timeLeftS: Math.round(routeDurationS + DESCENT_DURATION_S),
+    timeLeftS: routeDurationS + DESCENT_DURATION_S,
     willBatteryFinish: telemetry.batteryPct - captureDurationS * drainPctPerS > lastReturnAtPct,
+  };
+}
+
+function estimateWithoutRoute(session, distanceFromHomeM) {
+  return {
+    timeLeftS: session.outcome === null ? getPlannedTimeLeftS(session) : getReturnDurationS(distanceFromHomeM),
+    willBatteryFinish: session.outcome === "completed" ? true : null,
+  };
+}
+
+function estimateInAir(session, telemetry, home) {
+  const distanceFromHomeM = getDistanceM(telemetry, home);
+  const drainPctPerS = getDrainPctPerS(session.droneModel, session.firstFlightSample ?? telemetry, telemetry);
+  const { timeLeftS, willBatteryFinish } =
+    session.outcome === null && session.route !== null
+      ? estimateRoute(session, telemetry, home, drainPctPerS)
+      : estimateWithoutRoute(session, distanceFromHomeM);
+  const returnAtPct = getReturnAtPct({
+    lowBatteryPct: getLowBatteryPct(session),
+    distanceFromHomeM,
+    drainPctPerS,
+    aircraftEstimatePct: telemetry.returnBatteryPct,
+  });
+  return {
+    timeLeftS: Math.round(timeLeftS),
+    distanceFromHomeM: Math.round(distanceFromHomeM),
+    returnAtPct,
+    willBatteryFinish,
   };
 }
 
@@ -118,7 +135,6 @@ export function describeSession(session, state) {
     outcome: session.outcome,
     canResume: isLive && session.outcome === null && RESUMABLE_PHASES.includes(phase),
 
-    photos: session.storedPhotos,
     photoCount: session.storedPhotoCount,
     plannedPhotoCount: getPlannedPhotoCount(session),
     remainingPhotoCount,

@@ -160,7 +160,6 @@ function createPhotoBatch({ session, repositories, publish }) {
   async function write() {
     await repositories.flights.confirmPhotos(batch.photos, batch.flight, batch.relatedWrites);
     for (const photo of batch.photos) {
-      session.storedPhotos.push(photo);
       if (photo.waypointIndex !== null) countStoredPhoto(session, photo.waypointIndex);
     }
     publish();

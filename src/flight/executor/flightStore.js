@@ -28,7 +28,6 @@ export const CLOSED_MISSION_STATE = {
   canResume: false,
   command: null,
 
-  photos: [],
   photoCount: 0,
   plannedPhotoCount: 0,
   remainingPhotoCount: 0,

@@ -40,7 +40,6 @@ export async function loadSession(repositories, { missionId, isGapReflight }) {
     recentFileNumbers: [],
     photoBatch: null,
     // These three follow the database, and so trail `capturedIndexes` while a write is pending.
-    storedPhotos: photos,
     storedPhotoCount: capturedIndexes.size,
     lastStoredWaypointIndex: mission.resumeWaypointIndex - 1,
     gapWaypoints: findGapWaypoints(flownWaypoints, capturedIndexes),
