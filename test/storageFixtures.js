@@ -45,8 +45,8 @@ export function createSamplePhoto(flightId, index) {
 }
 
 export function confirmSamplePhoto(repositories, flight, index) {
-  return repositories.flights.confirmPhoto(
-    createSamplePhoto(flight.id, index),
+  return repositories.flights.confirmPhotos(
+    [createSamplePhoto(flight.id, index)],
     { photosTaken: index + 1, endWaypoint: index },
     { missionProgress: { resumeWaypointIndex: index + 1 } },
   );

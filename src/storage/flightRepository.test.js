@@ -50,8 +50,8 @@ describe("confirming a photo", () => {
   test("stores nothing when one of its writes fails", async () => {
     const relatedWrites = { missionProgress: { resumeWaypointIndex: null } };
 
-    const confirmation = repositories.flights.confirmPhoto(
-      createSamplePhoto(flight.id, 0),
+    const confirmation = repositories.flights.confirmPhotos(
+      [createSamplePhoto(flight.id, 0)],
       { photosTaken: 1 },
       relatedWrites,
     );
@@ -64,7 +64,7 @@ describe("confirming a photo", () => {
   test("writes the given local values", async () => {
     const localValues = { recovery: { nextIndex: 1 } };
 
-    await repositories.flights.confirmPhoto(createSamplePhoto(flight.id, 0), {}, { localValues });
+    await repositories.flights.confirmPhotos([createSamplePhoto(flight.id, 0)], {}, { localValues });
 
     expect(await repositories.localValues.get("recovery")).toEqual({ nextIndex: 1 });
   });
@@ -72,7 +72,7 @@ describe("confirming a photo", () => {
   test("without a waypoint captures none", async () => {
     await confirmSamplePhoto(repositories, flight, 4);
 
-    await repositories.flights.confirmPhoto({ ...createSamplePhoto(flight.id, 5), waypointIndex: null }, {});
+    await repositories.flights.confirmPhotos([{ ...createSamplePhoto(flight.id, 5), waypointIndex: null }], {});
 
     expect(await repositories.photos.listCapturedWaypointIndexes(mission.id)).toEqual([4]);
   });
