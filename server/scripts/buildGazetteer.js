@@ -29,8 +29,8 @@ function formatLines({ name, asciiName, alternateNames, ...city }) {
   const toKeys = (names) => [...new Set(names.map(normalizeName))].filter(Boolean);
   const primaryKeys = toKeys([name, asciiName, ...alternateNames.filter(isChinese)]);
   const translationKeys = toKeys(translations).filter((key) => !primaryKeys.includes(key));
-  // Most countries' state codes are numbers, which mean nothing to a reader.
-  const stateCode = /^[A-Z]{2,3}$/.test(city.admin1Code) ? city.admin1Code : "";
+  // Other countries' GeoNames state codes mean nothing to a reader.
+  const stateCode = city.countryCode === "US" ? city.admin1Code : "";
   const coordinates = [city.latitude, city.longitude].map((degrees) => +degrees.toFixed(4));
   const formatLine = (key, kind) =>
     Buffer.from(`\n${[key, kind, name, stateCode, city.countryCode, ...coordinates].join("\t")}`);

@@ -1,5 +1,4 @@
 import { OpenAPIHono } from "@hono/zod-openapi";
-import { compress } from "hono/compress";
 import { cors } from "hono/cors";
 import { addAuthRoutes } from "./auth/routes.js";
 import { requireSession } from "./auth/sessions.js";
@@ -22,7 +21,6 @@ export function createApp(dependencies) {
 
   app.use(logRequests(logger));
   app.use(cors({ origin: config.corsOrigins, maxAge: 7200 }));
-  app.use(compress());
   app.use(async (context, next) => {
     context.header("Cache-Control", "no-store");
     await next();

@@ -9,8 +9,11 @@ const SYNC_TIMEOUT_MS = 180_000;
 
 /** The axios error is not kept as a cause, because it holds the token and the request body. */
 function toApiError({ response }) {
-  if (!response) return new ApiError({ code: "unreachable" });
-  const { code = "unexpectedResponse", message } = response.data?.error ?? {};
+  // A failure with a successful status is a connection that broke during the body.
+  if (!response || response.status < 300) return new ApiError({ code: "unreachable" });
+  // A reverse proxy answers an oversized body with its own page.
+  const defaultCode = response.status === 413 ? "payloadTooLarge" : "unexpectedResponse";
+  const { code = defaultCode, message } = response.data?.error ?? {};
   return new ApiError({ code, status: response.status, message });
 }
 

@@ -7,7 +7,7 @@ import { ApiError } from "../../src/api/ApiError.js";
 import { createMemoryStore } from "./createMemoryStore.js";
 
 const PLACES = [
-  { label: "Reading, ENG, United Kingdom", lat: 51.4563, lon: -0.9711 },
+  { label: "Reading, United Kingdom", lat: 51.4563, lon: -0.9711 },
   { label: "Reading, PA, United States", lat: 40.3357, lon: -75.9269 },
   { label: "深圳（Shenzhen），中国", lat: 22.5455, lon: 114.0683 },
 ];

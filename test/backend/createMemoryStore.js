@@ -40,10 +40,6 @@ export function createMemoryStore({ userId, settings }) {
     list: async (tableName, fields) => listRows(tableName, fields),
     put,
     publish,
-    listPhotos: async (flightId) => listRows("photos", { flightId }).map((row) => row.data),
-    async publishPhotos(flightId, photos) {
-      for (const data of photos) publish("photos", { id: `${flightId}:${data.index}`, flightId, data });
-    },
     async deletePhotos(flightId) {
       for (const { id } of listRows("photos", { flightId })) getTable("photos").delete(id);
     },

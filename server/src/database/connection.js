@@ -4,6 +4,7 @@ import pg from "pg";
 const CONNECTION_TIMEOUT_MS = 10_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
+const connectionsByClient = new WeakMap();
 const createQueryBuilder = (client) => drizzle({ client, casing: "snake_case" });
 
 /** Opens a connection pool. Close it with `database.$client.end()`. */
@@ -33,13 +34,16 @@ export async function withDatabase(databaseUrl, operation) {
 }
 
 /**
- * Calls `operation(transaction)` in a transaction. Use it in place of `database.transaction`, which never returns a
- * connection to the pool if BEGIN fails on it, so that each database restart would shrink the pool.
+ * Calls `operation(connection)` in a transaction. `connection` is the same object each time that the pool hands out
+ * that client, so it can key prepared statements. Use this in place of `database.transaction`, which never returns a
+ * client to the pool if BEGIN fails on it, so that each database restart would shrink the pool.
  */
 export async function withTransaction(database, operation) {
   const client = await database.$client.connect();
+  if (!connectionsByClient.has(client)) connectionsByClient.set(client, createQueryBuilder(client));
+  const connection = connectionsByClient.get(client);
   try {
-    return await createQueryBuilder(client).transaction(operation);
+    return await connection.transaction(() => operation(connection));
   } finally {
     client.release();
   }

@@ -20,8 +20,6 @@ import { changeSchema } from "./schemas.js";
  * @property {(table: string, fields: object) => Promise<object[]>} list Rows whose columns equal `fields`.
  * @property {(table: string, row: object) => void} put Writes a row without making devices pull it.
  * @property {(table: string, row: object) => void} publish Writes a row under the next version, so devices pull it.
- * @property {(flightId: string) => Promise<object[]>} listPhotos
- * @property {(flightId: string, photos: object[]) => Promise<void>} publishPhotos
  * @property {(flightId: string) => Promise<void>} deletePhotos
  */
 

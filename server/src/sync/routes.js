@@ -1,9 +1,10 @@
 import { createRoute } from "@hono/zod-openapi";
+import { compress } from "hono/compress";
 import { limitBody } from "../http/middleware.js";
 import { BEARER_SECURITY, describeJson, describeJsonBody, ERROR_RESPONSES } from "../http/openApi.js";
 import { applyChanges } from "./applyChanges.js";
 import { withAccountStore } from "./postgresStore.js";
-import { pullChanges } from "./pullChanges.js";
+import { preparePullChanges } from "./pullChanges.js";
 import {
   MAX_PUSH_BODY_BYTES,
   pullQuerySchema,
@@ -12,12 +13,16 @@ import {
   pushResponseSchema,
 } from "./schemas.js";
 
+/** A smaller page is not worth the time that compressing it takes. */
+const MIN_COMPRESSED_BYTES = 16 * 1024;
+
 const pullRoute = createRoute({
   method: "get",
   path: "/sync",
   operationId: "pullChanges",
   summary: "Read the rows that changed after a cursor",
   security: BEARER_SECURITY,
+  middleware: [compress({ threshold: MIN_COMPRESSED_BYTES })],
   request: { query: pullQuerySchema },
   responses: {
     200: describeJson(pullResponseSchema, "One page. Pass `cursor` as the next `since`."),
@@ -37,10 +42,17 @@ const pushRoute = createRoute({
 });
 
 export function addSyncRoutes(app, { database }) {
+  const pullChanges = preparePullChanges(database);
+
   app.openapi(pullRoute, async (context) => {
     const { id: userId, syncVersion: latestVersion } = context.var.user;
     const { since } = context.req.valid("query");
-    return context.json(await pullChanges(database, { userId, since, latestVersion }));
+    const body = JSON.stringify(await pullChanges({ userId, since, latestVersion }));
+    // `compress` applies its threshold only to a response that states its length.
+    return context.body(body, 200, {
+      "Content-Type": "application/json",
+      "Content-Length": String(Buffer.byteLength(body)),
+    });
   });
 
   app.openapi(pushRoute, async (context) => {

@@ -11,7 +11,7 @@ import {
   settings,
 } from "../database/schema.js";
 
-/** The tables keyed by `(userId, id)`, each after the tables that it references. */
+/** The tables keyed by `(userId, id)`. */
 export const KEYED_TABLES = {
   settings,
   projects,
@@ -25,4 +25,4 @@ export const KEYED_TABLES = {
 };
 
 /** The tables that devices pull. */
-export const VERSIONED_TABLES = { settings, projects, missions, missionProgress, safetyProfiles, flights, photos };
+export const PULLED_TABLES = { settings, projects, missions, missionProgress, safetyProfiles, flights, photos };

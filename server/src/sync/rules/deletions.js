@@ -1,4 +1,5 @@
 import { hasUnseenEdits } from "./edits.js";
+import { publishPhoto } from "./flights.js";
 import { APPLIED, createConflict, rejectMissingParent } from "./results.js";
 
 /** Writes `change.deletedAt` to `row` unless that would delete unseen edits of `editedRow`. */
@@ -37,7 +38,8 @@ export async function applyPurge(store, change) {
     // The device has already erased its own rows, so it must pull them again.
     for (const flight of flights) {
       store.publish("flights", flight);
-      await store.publishPhotos(flight.id, await store.listPhotos(flight.id));
+      for (const photo of await store.list("photos", { flightId: flight.id }))
+        publishPhoto(store, flight.id, photo.data);
     }
     return createConflict("deletionCancelled", { projectId });
   }

@@ -15,11 +15,14 @@ export async function applyFlight(store, change) {
   return conflict ?? result;
 }
 
+export function publishPhoto(store, flightId, photo) {
+  store.publish("photos", { id: `${flightId}:${photo.index}`, flightId, index: photo.index, data: photo });
+}
+
 export async function applyPhotos(store, change) {
   const flight = await store.get("flights", change.flightId);
   if (!flight) return rejectMissingParent("flightId", change.flightId);
 
-  const photosByIndex = new Map(change.photos.map((photo) => [photo.index, photo]));
-  await store.publishPhotos(flight.id, [...photosByIndex.values()]);
+  for (const photo of change.photos) publishPhoto(store, flight.id, photo);
   return recordMissionEdit(store, flight.missionId, change);
 }
