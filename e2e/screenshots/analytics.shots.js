@@ -35,7 +35,12 @@ test("one flight, long text, offline", async ({ page, context, t, account }) => 
 
 test("demo account", async ({ page, t, language }) => {
   await page.getByRole("radio", { name: t(`common.languages.${language}`) }).click({ timeout: 90_000 });
+  const lastPage = page.waitForResponse(
+    async (response) =>
+      response.url().includes("/sync?") && response.request().method() === "GET" && !(await response.json()).hasMore,
+  );
   await signIn(page, t, DEV_LOGINS.demo);
+  await lastPage;
   await openAnalytics(page, t);
   await page.getByTestId("metric-chart").waitFor();
   await captureScreen(page, "analytics-filled");

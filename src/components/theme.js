@@ -14,6 +14,7 @@ export const colors = {
   primary: "#2563EB",
   primaryText: "#1D4ED8",
   primaryTint: "#E3ECFE",
+  planned: "#8391B2",
   success: "#17703A",
   successTint: "#DFF6E5",
   successBar: "#22A04B",

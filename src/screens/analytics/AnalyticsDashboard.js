@@ -23,7 +23,6 @@ function MetricChart({ metric, intervals, step }) {
       step={step}
       series={[{ field: metric.field, color: colors.primary }]}
       quantity={metric.quantity}
-      countLabel={t(metric.isAverage ? "analytics.batteryAxis" : "analytics.metrics.photoCount")}
       isAverage={metric.isAverage}
       formatValue={(interval) =>
         `${formatMetric(formatter, metric, interval)} · ${t("analytics.flightCount", { count: interval.flightCount })}`
@@ -34,13 +33,13 @@ function MetricChart({ metric, intervals, step }) {
 
 function PlannedTimeChart({ totals, intervals, step }) {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatter();
+  const { formatQuantity } = useFormatter();
   const getDurationTexts = ({ plannedDurationS, durationS }) => ({
-    planned: formatDuration(plannedDurationS),
-    actual: formatDuration(durationS),
+    planned: formatQuantity("duration", plannedDurationS),
+    actual: formatQuantity("duration", durationS),
   });
   const series = [
-    { field: "plannedDurationS", color: colors.outline, label: t("analytics.planned", getDurationTexts(totals)) },
+    { field: "plannedDurationS", color: colors.planned, label: t("analytics.planned", getDurationTexts(totals)) },
     { field: "durationS", color: colors.primary, label: t("analytics.actual", getDurationTexts(totals)) },
   ];
   return (

@@ -8,7 +8,7 @@ import { Touchable } from "../../components/Touchable.js";
 import { useFormatter } from "../../state/useFormatter.js";
 import { formatMetric } from "./metrics.js";
 
-const MAX_ROW_COUNT = 7;
+const MAX_ROW_COUNT = 6;
 
 function BreakdownRow({ row, metric, maxValue, onPress }) {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ function BreakdownRow({ row, metric, maxValue, onPress }) {
   const isDeleted = row.deletedAt !== null;
   const fraction = maxValue > 0 ? row[metric.field] / maxValue : 0;
   return (
-    <Touchable disabled={isDeleted} onPress={onPress} className="min-h-14 flex-row items-center gap-2">
+    <Touchable disabled={isDeleted} onPress={onPress} className="min-h-[78px] flex-row items-center gap-2">
       <View className="flex-1 gap-1.5">
         <View className="flex-row items-center gap-3">
           <Text variant="label" numberOfLines={1} className="flex-1">
@@ -32,6 +32,9 @@ function BreakdownRow({ row, metric, maxValue, onPress }) {
             style={{ width: `${fraction * 100}%` }}
           />
         </View>
+        <Text variant="caption" className="text-muted">
+          {t("analytics.flightCount", { count: row.flightCount })} · {t("common.photoCount", { count: row.photoCount })}
+        </Text>
       </View>
       <View className="w-4">{!isDeleted && <Icon name="chevron-forward" size={16} color={colors.outline} />}</View>
     </Touchable>

@@ -9,7 +9,7 @@ import { Text } from "../../components/Text.js";
 import { useFormatter } from "../../state/useFormatter.js";
 import { ChartPlot, PLOT_PADDING } from "./ChartPlot.js";
 
-const PLOT_HEIGHT_DP = 172;
+const PLOT_HEIGHT_DP = 206;
 
 function Legend({ series }) {
   return (
@@ -30,7 +30,7 @@ function Legend({ series }) {
 function Readout({ dateText, valueText, previousIndex, nextIndex, onSelect }) {
   const { t } = useTranslation();
   return (
-    <View className="grow flex-row items-center rounded-button bg-canvas sm:min-w-[300px] sm:grow-0">
+    <View className="w-full flex-row items-center rounded-button bg-canvas sm:w-auto sm:min-w-[300px]">
       <IconButton
         icon="chevron-back"
         label={t("analytics.earlier")}
@@ -57,20 +57,9 @@ function Readout({ dateText, valueText, previousIndex, nextIndex, onSelect }) {
 
 /**
  * A chart of `series` (`{ field, color, label? }`) of `quantity` over `intervals`. A tap selects an interval and shows
- * `formatValue(interval)`. `countLabel` labels the axis of a quantity without a unit.
+ * `formatValue(interval)`.
  */
-export function ChartCard({
-  title,
-  caption,
-  intervals,
-  step,
-  series,
-  quantity,
-  countLabel,
-  isAverage,
-  formatValue,
-  testID,
-}) {
+export function ChartCard({ title, caption, intervals, step, series, quantity, isAverage, formatValue, testID }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const [width, setWidth] = useState(0);
@@ -87,7 +76,7 @@ export function ChartCard({
   const describeValue = (interval) => (interval.flightCount > 0 ? formatValue(interval) : t("analytics.noFlights"));
 
   return (
-    <Card testID={testID} className="gap-3">
+    <Card testID={testID} className="gap-2">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <View className="shrink">
           <Text variant="subheading" role="heading">
@@ -118,7 +107,7 @@ export function ChartCard({
               intervals={intervals}
               series={series}
               unit={unit}
-              axisLabel={unit.label || countLabel}
+              axisLabel={unit.label || t("analytics.countAxis")}
               isAverage={isAverage}
               selectedIndex={selectedIndex}
               formatTick={(interval) => formatDate(interval, "tickPatterns")}

@@ -1,23 +1,23 @@
 import Svg, { Rect } from "react-native-svg";
-import { VictoryAxis, VictoryBar, VictoryLine, VictoryScatter } from "victory-native";
+import { VictoryAxis, VictoryBar, VictoryLabel, VictoryLine, VictoryScatter } from "victory-native";
 import { colors, FONT_FAMILY } from "../../components/theme.js";
 import { useFormatter } from "../../state/useFormatter.js";
 import { getLabelledIndexes, getValueTicks } from "./chartScale.js";
 
-export const PLOT_PADDING = { top: 8, right: 16, bottom: 26, left: 60 };
+export const PLOT_PADDING = { top: 28, right: 20, bottom: 26, left: 56 };
 
 const MIN_LABEL_SPACING_DP = 58;
 const MAX_BAR_WIDTH_DP = 36;
 const BAR_FILL_FRACTION = 0.7;
 
-const TICK_TEXT_STYLE = { fill: colors.muted, fontFamily: FONT_FAMILY, fontSize: 12, fontWeight: "500", padding: 8 };
+const TICK_TEXT_STYLE = { fill: colors.muted, fontFamily: FONT_FAMILY, fontSize: 12, fontWeight: "500", padding: 6 };
 const TIME_AXIS_STYLE = { axis: { stroke: colors.line }, tickLabels: TICK_TEXT_STYLE };
 const VALUE_AXIS_STYLE = {
   axis: { stroke: "none" },
   grid: { stroke: colors.fill },
   tickLabels: TICK_TEXT_STYLE,
-  axisLabel: { ...TICK_TEXT_STYLE, fontWeight: "600", padding: PLOT_PADDING.left - 15 },
 };
+const AXIS_LABEL_STYLE = { ...TICK_TEXT_STYLE, fontWeight: "700" };
 
 /**
  * Draws `series` (`{ field, color }`) of `intervals` in `unit`, as bars side by side or, when `isAverage`, as a line.
@@ -32,13 +32,13 @@ export function ChartPlot({ width, height, intervals, series, unit, axisLabel, i
   const plotWidth = width - PLOT_PADDING.left - PLOT_PADDING.right;
   const columnWidth = plotWidth / intervals.length;
   const barWidth = Math.min(MAX_BAR_WIDTH_DP, (columnWidth * BAR_FILL_FRACTION) / series.length);
-  const domain = { x: [-0.5, intervals.length - 0.5], y: [0, ticks.at(-1)] };
+  const domain = { x: [0, intervals.length], y: [0, ticks.at(-1)] };
   const frame = { standalone: false, width, height, padding: PLOT_PADDING, domain };
 
   function renderSeries({ field, color }, seriesIndex) {
     const offset = ((seriesIndex - (series.length - 1) / 2) * barWidth) / columnWidth;
     const data = intervals
-      .map((interval, index) => ({ x: index + offset, y: getValue(interval, field) }))
+      .map((interval, index) => ({ x: index + 0.5 + offset, y: getValue(interval, field) }))
       .filter((point) => point.y > 0);
     if (data.length === 0) return null;
     if (!isAverage) {
@@ -67,7 +67,8 @@ export function ChartPlot({ width, height, intervals, series, unit, axisLabel, i
       <Rect
         x={PLOT_PADDING.left + selectedIndex * columnWidth}
         width={columnWidth}
-        height={height - PLOT_PADDING.bottom}
+        y={PLOT_PADDING.top / 2}
+        height={height - PLOT_PADDING.bottom - PLOT_PADDING.top / 2}
         rx={Math.min(8, columnWidth / 3)}
         fill={colors.primaryTint}
       />
@@ -75,7 +76,6 @@ export function ChartPlot({ width, height, intervals, series, unit, axisLabel, i
         {...frame}
         dependentAxis
         crossAxis={false}
-        label={axisLabel}
         tickValues={ticks}
         tickFormat={(tick) => formatNumber(tick, decimals)}
         style={VALUE_AXIS_STYLE}
@@ -83,10 +83,13 @@ export function ChartPlot({ width, height, intervals, series, unit, axisLabel, i
       <VictoryAxis
         {...frame}
         crossAxis={false}
-        tickValues={getLabelledIndexes(intervals.length, Math.floor(plotWidth / MIN_LABEL_SPACING_DP))}
-        tickFormat={(index) => formatTick(intervals[index])}
+        tickValues={getLabelledIndexes(intervals.length, Math.floor(plotWidth / MIN_LABEL_SPACING_DP)).map(
+          (index) => index + 0.5,
+        )}
+        tickFormat={(x) => formatTick(intervals[Math.floor(x)])}
         style={TIME_AXIS_STYLE}
       />
+      <VictoryLabel x={0} y={8} text={axisLabel} style={AXIS_LABEL_STYLE} />
       {series.map(renderSeries)}
     </Svg>
   );

@@ -35,7 +35,7 @@ export function MetricTiles({ totals, selectedMetric, onSelect }) {
             className={joinClassNames(
               "min-h-[72px] shrink grow flex-row items-center gap-2.5 rounded-card border-2 bg-white px-2.5 py-2 sm:px-3",
               isSelected ? "border-primary" : "border-transparent",
-              !hasSidePanel && (metric.isAverage ? "basis-2/5" : "basis-[28%]"),
+              !hasSidePanel && (metric.isAverage ? "min-w-[40%]" : "min-w-[28%]"),
             )}
             style={shadows.card}
           >
