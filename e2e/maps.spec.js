@@ -143,7 +143,7 @@ test.describe("offline maps", () => {
     await page.reload();
     await stopHolding();
     await page.getByRole("tab", { name: t("common.tabs.settings") }).click();
-    await page.getByRole("button", { name: /^Resume the download/ }).click();
+    await getButton(page, t("settings.offline.resume")).click();
     await expect(dialog).toContainText(t("map.offline.status.complete"), { timeout: 60_000 });
   });
 

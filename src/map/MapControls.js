@@ -4,7 +4,9 @@ import { FrostedPanel } from "../components/FrostedPanel.js";
 import { IconButton } from "../components/IconButton.js";
 import { InlineAlert } from "../components/InlineAlert.js";
 import { useMapInsets } from "../components/MapInsetsContext.js";
+import { StatusBadge } from "../components/StatusBadge.js";
 import { Text } from "../components/Text.js";
+import { useLayout } from "../components/useLayout.js";
 import { useFormatter } from "../state/useFormatter.js";
 import { useIsOnline } from "../state/useIsOnline.js";
 import { useSettings } from "../state/useSettings.js";
@@ -35,17 +37,27 @@ function MissingTilesBanner({ onRetry }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { urlTemplate } = useImagerySource();
+  const { isNarrow, isShort } = useLayout();
   const connectionCause = isOnline ? "failed" : "offline";
   const cause = urlTemplate ? connectionCause : "noSource";
+  const canRetry = cause === "failed";
+  const appearance = { testID: "missing-tiles-banner", tone: "warning", icon: "cloud-offline-outline" };
+  // On a phone the full banner would hide much of the site.
   return (
-    <View pointerEvents={cause === "failed" ? "auto" : "none"} className="max-w-full">
-      <InlineAlert
-        testID="missing-tiles-banner"
-        tone="warning"
-        icon="cloud-offline-outline"
-        message={t(`map.missingTiles.${cause}`)}
-        action={cause === "failed" && { label: t("common.retry"), onPress: onRetry }}
-      />
+    <View pointerEvents={canRetry ? "auto" : "none"} className="max-w-full">
+      {isNarrow || isShort ? (
+        <StatusBadge
+          {...appearance}
+          label={t(`map.missingTilesShort.${cause}`)}
+          onPress={canRetry ? onRetry : undefined}
+        />
+      ) : (
+        <InlineAlert
+          {...appearance}
+          message={t(`map.missingTiles.${cause}`)}
+          action={canRetry && { label: t("common.retry"), onPress: onRetry }}
+        />
+      )}
     </View>
   );
 }
@@ -64,7 +76,7 @@ export function MapControls({ imagery, onZoom }) {
       className="absolute flex-row items-end gap-2 pb-2 pl-2"
       style={{ right, bottom, left }}
     >
-      <View pointerEvents="box-none" className="flex-1 items-end gap-2">
+      <View pointerEvents="box-none" className="flex-1 items-end gap-1">
         {imagery?.hasMissingTiles && <MissingTilesBanner onRetry={imagery.retryFailedTiles} />}
         <ScaleAndAttribution attribution={imagery?.attribution} />
       </View>

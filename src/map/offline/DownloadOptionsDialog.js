@@ -5,6 +5,7 @@ import { Dialog } from "../../components/Dialog.js";
 import { InlineAlert } from "../../components/InlineAlert.js";
 import { Metric } from "../../components/Metric.js";
 import { SegmentedControl } from "../../components/SegmentedControl.js";
+import { useLayout } from "../../components/useLayout.js";
 import { useServices } from "../../state/ServicesContext.js";
 import { useFormatter } from "../../state/useFormatter.js";
 import { useIsOnline } from "../../state/useIsOnline.js";
@@ -36,6 +37,7 @@ export function DownloadOptionsDialog({ name, points, onStart, onDismiss }) {
   const { t } = useTranslation();
   const { formatNumber, formatQuantity, getQuantityParts } = useFormatter();
   const { createId, clock } = useServices();
+  const { isShort } = useLayout();
   const isOnline = useIsOnline();
   const imagerySource = useImagerySource();
   const areasQuery = useOfflineAreas();
@@ -100,7 +102,7 @@ export function DownloadOptionsDialog({ name, points, onStart, onDismiss }) {
           {...getQuantityParts("gsd", getAreaResolutionM(area) * 100, 0)}
         />
       </Card>
-      <AreaPreview bounds={bounds} points={points} className="h-52 w-full rounded-card" />
+      {!isShort && <AreaPreview bounds={bounds} points={points} className="h-52 w-full rounded-card" />}
     </Dialog>
   );
 }

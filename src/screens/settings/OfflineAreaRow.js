@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "../../components/IconButton.js";
-import { StatusBadge } from "../../components/StatusBadge.js";
+import { InlineAlert } from "../../components/InlineAlert.js";
 import { Text } from "../../components/Text.js";
 import { colors } from "../../components/theme.js";
 import { AreaPreview } from "../../map/offline/AreaPreview.js";
@@ -15,36 +15,35 @@ export function OfflineAreaRow({ area, onResume, onRemove }) {
   const { name, bounds, sizeBytes, createdAt, isComplete, finishedTileCount } = area;
   const percent = formatQuantity("percent", Math.floor((100 * finishedTileCount) / countAreaTiles(area)));
   return (
-    <View testID="offline-area" className="flex-row items-center rounded-card bg-canvas p-2">
-      <AreaPreview bounds={bounds} className="h-16 w-16 rounded-alert" />
-      <View className="flex-1 items-start gap-0.5 pl-3">
-        <Text variant="label" numberOfLines={2} className="max-w-full font-bold">
-          {name}
-        </Text>
-        <Text variant="caption" className="text-muted">
-          {t("settings.offline.sizeAndDate", {
-            size: formatQuantity("bytes", sizeBytes),
-            date: formatDatePattern(createdAt, "date"),
-          })}
-        </Text>
-        {!isComplete && (
-          <StatusBadge tone="warning" icon="pause" label={t("settings.offline.incomplete", { percent })} />
-        )}
+    <View testID="offline-area" className="gap-2 rounded-card bg-canvas p-2">
+      <View className="flex-row items-center">
+        <AreaPreview bounds={bounds} className="h-16 w-16 rounded-alert" />
+        <View className="flex-1 gap-0.5 pl-3">
+          <Text variant="label" numberOfLines={2} className="font-bold">
+            {name}
+          </Text>
+          <Text variant="caption" className="text-muted">
+            {t("settings.offline.sizeAndDate", {
+              size: formatQuantity("bytes", sizeBytes),
+              date: formatDatePattern(createdAt, "date"),
+            })}
+          </Text>
+        </View>
+        <IconButton
+          icon="trash-outline"
+          color={colors.error}
+          label={t("settings.offline.remove", { name })}
+          onPress={onRemove}
+        />
       </View>
       {!isComplete && (
-        <IconButton
-          icon="cloud-download-outline"
-          color={colors.primaryText}
-          label={t("settings.offline.resume", { name })}
-          onPress={onResume}
+        <InlineAlert
+          tone="warning"
+          icon="pause-circle-outline"
+          message={t("settings.offline.incomplete", { percent })}
+          action={{ label: t("settings.offline.resume"), onPress: onResume }}
         />
       )}
-      <IconButton
-        icon="trash-outline"
-        color={colors.error}
-        label={t("settings.offline.remove", { name })}
-        onPress={onRemove}
-      />
     </View>
   );
 }

@@ -64,7 +64,7 @@ export function AltitudeLimitSection() {
           tone="warning"
           message={t("settings.altitude.warning", { limit })}
           action={{
-            label: t("settings.altitude.restore", { limit }),
+            label: t("settings.altitude.restore"),
             onPress: () => saveSettings({ altitudeLimitM: defaultLimitM }),
           }}
         />
