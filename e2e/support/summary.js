@@ -20,9 +20,12 @@ export async function pushFlownMission(account, record) {
       { ...flight, missionId },
       { checklistResults: record.checklists[index] },
     );
-    for (const photo of record.photos.filter((candidate) => candidate.flightId === recordFlightId)) {
-      await repositories.flights.confirmPhoto({ ...photo, flightId }, {});
-    }
+    const photos = record.photos.filter((photo) => photo.flightId === recordFlightId);
+    if (photos.length > 0)
+      await repositories.flights.confirmPhotos(
+        photos.map((photo) => ({ ...photo, flightId })),
+        {},
+      );
   }
   const { state, resumeWaypointIndex, homeLat, homeLon } = record.mission;
   await repositories.missions.updateProgress(missionId, { state, resumeWaypointIndex, homeLat, homeLon });
