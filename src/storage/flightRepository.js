@@ -115,9 +115,6 @@ export function createFlightRepository({ database, clock, createId }) {
 
     confirmPhotos,
 
-    /** `confirmPhotos` for one photo. */
-    confirmPhoto: (photo, flightChanges, relatedWrites) => confirmPhotos([photo], flightChanges, relatedWrites),
-
     /** Resolves to whether a flight that this device started has not ended. */
     async hasOpenFlight() {
       const { hasOpenFlight } = await database.getFirst(`SELECT ${HAS_OPEN_FLIGHT_SQL} AS hasOpenFlight`);
