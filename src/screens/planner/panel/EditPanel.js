@@ -59,7 +59,6 @@ export const EditPanel = memo(function EditPanel({ onOpenDialog }) {
 
   return (
     <>
-      {" "}
       <SegmentedControl
         label={t("planner.fields.mode")}
         options={Object.entries(MODE_ICONS).map(([value, icon]) => ({
