@@ -68,8 +68,8 @@ export function createUserActions(random) {
         altM: mission.altitudeM,
         takenAt: device.clock.now(),
       };
-      await device.flights.confirmPhoto(
-        photo,
+      await device.flights.confirmPhotos(
+        [photo],
         { photosTaken: index + 1 },
         { missionProgress: { resumeWaypointIndex: waypointIndex + 1 } },
       );
