@@ -9,3 +9,9 @@ export class PlanningError extends Error {
     this.position = position;
   }
 }
+
+/** Returns the error for a route that exclusion zones block at `point`, in the plane of `site`. */
+export function createRouteBlockedError(site, point) {
+  const position = site.projection.toGeographic(point);
+  return new PlanningError({ code: "routeBlocked", field: "exclusionZones", position });
+}

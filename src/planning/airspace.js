@@ -1,6 +1,7 @@
+import { MIN_LEG_M } from "./limits.js";
 import { createPathFinder } from "./pathFinder.js";
-import { getEdges, getSide, isInsideRings } from "./plane.js";
-import { PlanningError } from "./PlanningError.js";
+import { getBounds, getEdges, getLength, getNearestPointOnSegment, getSide, isInsideRings } from "./plane.js";
+import { createRouteBlockedError } from "./PlanningError.js";
 import {
   ARC_TOLERANCE_FRACTION,
   expandByAtLeast,
@@ -10,8 +11,8 @@ import {
   subtractRegion,
 } from "./regions.js";
 
-/** A leg may be outside the survey region by the larger spacing. This leaves room for rounding. */
-const MAX_OVERHANG_FRACTION = 0.97;
+/** A leg may be outside the survey region by the larger spacing. This leaves room for `removeShortLegs` and rounding. */
+const OVERHANG_ALLOWANCE_M = MIN_LEG_M + 0.05;
 
 /**
  * Returns where a grid's legs may go: close to the survey region and clear of its exclusion zones.
@@ -29,7 +30,7 @@ export function createAirspace(site, { lineSpacingM, photoSpacingM }) {
   if (narrowParts.length === 1) return { contains: () => true, findPath: createPathFinder(narrowParts[0]) };
 
   const largerSpacingM = Math.max(lineSpacingM, photoSpacingM);
-  const region = selectSurveyedPart(getParts(largerSpacingM * MAX_OVERHANG_FRACTION), site, largerSpacingM);
+  const region = selectSurveyedPart(getParts(largerSpacingM - OVERHANG_ALLOWANCE_M), site, largerSpacingM);
   return { contains: (point) => isInsideRings(point, region), findPath: createPathFinder(region) };
 }
 
@@ -43,6 +44,17 @@ function selectSurveyedPart(parts, site, fringeWidthM) {
   const groundBeyondFringe = subtractRegion([site.boundary], expandByAtLeast(site.clearanceRegion, fringeWidthM));
   const findPartsOn = (ground) => parts.filter((part) => intersectRegions(part, ground).length > 0);
   const surveyedParts = findPartsOn(groundBeyondFringe.length > 0 ? groundBeyondFringe : [site.boundary]);
-  if (surveyedParts.length > 1) throw new PlanningError({ code: "routeBlocked", field: "exclusionZones" });
+  if (surveyedParts.length > 1)
+    throw createRouteBlockedError(site, findFacingPoint(surveyedParts[0], surveyedParts[1]));
   return surveyedParts[0] ?? [];
+}
+
+/** Returns the point on the outline of `part` that is nearest to the centre of `otherPart`. */
+function findFacingPoint(part, otherPart) {
+  const { minX, minY, maxX, maxY } = getBounds(otherPart[0]);
+  const center = { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
+  return part
+    .flatMap(getEdges)
+    .map(({ from, to }) => getNearestPointOnSegment(from, to, center))
+    .reduce((nearest, point) => (getLength(point, center) < getLength(nearest, center) ? point : nearest));
 }

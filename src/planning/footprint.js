@@ -1,5 +1,5 @@
 import { getFootprintSize } from "./camera.js";
-import { createLocalProjection, toRadians } from "./geodesy.js";
+import { toRadians } from "./geodesy.js";
 
 /** Ground seen at a shallower angle than this is too distant and foreshortened to reconstruct, so it is left out. */
 const MIN_DEPRESSION = toRadians(10);
@@ -30,9 +30,4 @@ export function getFootprintOffsets({ altM, headingDeg, gimbalPitchDeg, pitchDeg
   const near = axisDepression + halfFov;
   const far = axisDepression - halfFov;
   return [getCorner(near, -1), getCorner(near, 1), getCorner(far, 1), getCorner(far, -1)];
-}
-
-/** Returns the four corners on level ground of a Waypoint's or a Photo's image. */
-export function getPhotoFootprint(photo, droneModel) {
-  return getFootprintOffsets(photo, droneModel).map(createLocalProjection(photo).toGeographic);
 }

@@ -1,9 +1,9 @@
-import { ORIGIN, PHANTOM, toPair } from "../../test/planningFixtures.js";
-import { getPhotoFootprint } from "./footprint.js";
+import { PHANTOM } from "../../test/planningFixtures.js";
+import { getFootprintOffsets } from "./footprint.js";
 
 function getCorners(pose) {
-  const corners = getPhotoFootprint({ ...ORIGIN, altM: 60, ...pose }, PHANTOM);
-  return corners.map((corner) => toPair(corner).map(Math.round));
+  const corners = getFootprintOffsets({ altM: 60, ...pose }, PHANTOM);
+  return corners.map(({ x, y }) => [x, y].map(Math.round));
 }
 
 test("a vertical photo has its long side across the heading", () => {

@@ -2,7 +2,8 @@ import { createAirspace } from "./airspace.js";
 import { getSpacing } from "./camera.js";
 import { orderParts } from "./partOrder.js";
 import { getPolylineLength } from "./plane.js";
-import { PlanningError } from "./PlanningError.js";
+import { createRouteBlockedError } from "./PlanningError.js";
+import { removeShortLegs } from "./shortLegs.js";
 import { groupIntoParts, isFlownBackward } from "./siteParts.js";
 
 /**
@@ -24,8 +25,8 @@ export function createGridRouter(mission, droneModel, site) {
 
   function findDetour(from, to) {
     const detour = airspace.findPath(from, to);
-    if (!detour) throw new PlanningError({ code: "routeBlocked", field: "exclusionZones" });
-    return detour;
+    if (!detour) throw createRouteBlockedError(site, to);
+    return removeShortLegs(from, detour, to);
   }
   const measureLinkM = (from, to) => getPolylineLength([from, ...findDetour(from, to), to]);
 

@@ -1,4 +1,4 @@
-import { createLocalProjection, getCenter, getPathLengthM } from "./geodesy.js";
+import { createLocalProjection, getCenter } from "./geodesy.js";
 import {
   getAltitudeLimits,
   isWithinLimits,
@@ -8,7 +8,8 @@ import {
   MIN_VERTEX_COUNT,
 } from "./limits.js";
 import { getOrbitRings } from "./orbit.js";
-import { getOrbitCenter, getPolygonAreaM2, getRingPoints } from "./polygons.js";
+import { getNetArea, getPolylineLength } from "./plane.js";
+import { getOrbitCenter, getRingPoints } from "./polygons.js";
 import { findSelfIntersection } from "./selfIntersection.js";
 
 /** The maps end here, and the local projection is undefined at the poles. */
@@ -67,38 +68,38 @@ function findCenterError(mission) {
 }
 
 function findBoundaryError(polygon) {
-  const rings = (polygon?.coordinates ?? []).map(getRingPoints);
-  const error = findShapeError(rings, "polygon");
-  if (error) return error;
-  const areaM2 = getPolygonAreaM2(polygon);
-  if (areaM2 > MAX_AREA_M2 * AREA_TOLERANCE_FACTOR)
-    return createIssue("areaTooLarge", "polygon", { areaM2, maxAreaM2: MAX_AREA_M2 });
-  return isLine(rings[0], areaM2) ? createIssue("zeroArea", "polygon") : null;
-}
-
-function isLine(points, areaM2) {
-  return areaM2 < (MIN_MEAN_WIDTH_M * getPathLengthM([...points, points[0]])) / 2;
+  const { error, areaM2 } = checkShape(polygon?.coordinates ?? [], "polygon");
+  if (error || areaM2 <= MAX_AREA_M2 * AREA_TOLERANCE_FACTOR) return error;
+  return createIssue("areaTooLarge", "polygon", { areaM2, maxAreaM2: MAX_AREA_M2 });
 }
 
 function findZoneError(zone, zoneIndex) {
   const field = "exclusionZones";
-  const points = getRingPoints(zone.coordinates[0] ?? []);
-  const error = findShapeError([points], field);
+  const { error } = checkShape(zone.coordinates.slice(0, 1), field);
   if (error?.code === "selfIntersection") return { ...error, code: "zoneSelfIntersection", params: { zoneIndex } };
   // A zone without area would vanish from the region that the route avoids.
-  const isDegenerate = error ? error.code === "tooFewVertices" : isLine(points, getPolygonAreaM2(zone));
+  const isDegenerate = error?.code === "tooFewVertices" || error?.code === "zeroArea";
   return isDegenerate ? createIssue("zoneTooFewVertices", field, { zoneIndex }) : error;
 }
 
-function findShapeError(rings, field) {
+/** Returns `{ error }` for the `coordinates` of an invalid GeoJSON Polygon, and `{ areaM2 }` for those of a valid one. */
+function checkShape(coordinates, field) {
+  const reject = (code, params) => ({ error: createIssue(code, field, params) });
+  const rings = coordinates.map(getRingPoints);
   const points = rings.flat();
   if (rings.length === 0 || rings.some((ring) => ring.length < MIN_VERTEX_COUNT)) {
-    return createIssue("tooFewVertices", field, { min: MIN_VERTEX_COUNT });
+    return reject("tooFewVertices", { min: MIN_VERTEX_COUNT });
   }
-  if (points.length > MAX_VERTEX_COUNT) return createIssue("tooManyVertices", field, { max: MAX_VERTEX_COUNT });
-  if (!points.every(isValidPoint)) return createIssue("invalidCoordinates", field);
+  if (points.length > MAX_VERTEX_COUNT) return reject("tooManyVertices", { max: MAX_VERTEX_COUNT });
+  if (!points.every(isValidPoint)) return reject("invalidCoordinates");
 
   const { toLocal, toGeographic } = createLocalProjection(getCenter(points));
-  const intersection = rings.map((ring) => findSelfIntersection(ring.map(toLocal))).find(Boolean);
-  return intersection ? { ...createIssue("selfIntersection", field), position: toGeographic(intersection) } : null;
+  const [outerRing, ...holes] = rings.map((ring) => ring.map(toLocal));
+  const intersection = [outerRing, ...holes].map(findSelfIntersection).find(Boolean);
+  if (intersection) {
+    return { error: { ...createIssue("selfIntersection", field), position: toGeographic(intersection) } };
+  }
+  const areaM2 = getNetArea(outerRing, holes);
+  const perimeterM = getPolylineLength([...outerRing, outerRing[0]]);
+  return areaM2 < (MIN_MEAN_WIDTH_M * perimeterM) / 2 ? reject("zeroArea") : { areaM2 };
 }

@@ -20,6 +20,8 @@ export const DEFAULT_LOW_BATTERY_PCT = 30;
 /** Charge, in percentage points, that is kept beyond what the flight home needs. */
 export const RETURN_RESERVE_PCT = 10;
 export const EXCLUSION_CLEARANCE_M = 10;
+/** DJI rejects consecutive waypoints that are under 0.5 m apart, and Litchi under 0.6 m. */
+export const MIN_LEG_M = 0.6;
 /** Least height of the flight above the highest ground or an obstacle. */
 export const MIN_OBSTACLE_CLEARANCE_M = 10;
 

@@ -2,6 +2,7 @@ import { createLineOfSightTest } from "./lineOfSight.js";
 import { createPathFinder } from "./pathFinder.js";
 import { getEdges, getLength, getNearestPointOnSegment, interpolate, isInsideRings } from "./plane.js";
 import { uniteRegions } from "./regions.js";
+import { removeShortLegs } from "./shortLegs.js";
 
 const ORBIT_INTERIOR_VERTEX_COUNT = 24;
 /** Keeps an orbit's own waypoints, and the point at which a route leaves an obstacle, strictly in free space. */
@@ -35,7 +36,7 @@ export function createObstacleRouter(mission, site) {
     const freeFrom = findFreePoint(from);
     const freeTo = findFreePoint(to);
     const path = freeFrom && freeTo && findPath(freeFrom, freeTo);
-    return path ? [freeFrom, ...path, freeTo].filter((point) => point !== from && point !== to) : null;
+    return path ? removeShortLegs(from, [freeFrom, ...path, freeTo], to) : null;
   };
 }
 

@@ -4,7 +4,7 @@ import { createLineOfSightTest } from "./lineOfSight.js";
 import { createObstacleRouter } from "./obstacleRouter.js";
 import { getOrbitRings, getRingPhotoCount } from "./orbit.js";
 import { getPlaneBearingDeg, isInsideRings } from "./plane.js";
-import { PlanningError } from "./PlanningError.js";
+import { createRouteBlockedError } from "./PlanningError.js";
 import { createWaypoint, toHeadingDeg } from "./waypoints.js";
 
 const CENTER = { x: 0, y: 0 };
@@ -44,7 +44,7 @@ export function routeOrbit(mission, droneModel, site) {
   rings.forEach((ring, ringIndex) => {
     for (const position of photoPositions) {
       const detour = isLegClear(previousPosition, position) ? [] : findDetour(previousPosition, position);
-      if (!detour) throw new PlanningError({ code: "routeBlocked", field: "exclusionZones" });
+      if (!detour) throw createRouteBlockedError(site, position);
       for (const detourPosition of detour) addWaypoint(detourPosition, ring, null);
       addWaypoint(position, ring, ringIndex);
       previousPosition = position;

@@ -21,7 +21,8 @@ export function planMission(mission, droneModel) {
   const photoCount = waypoints.reduce((count, waypoint) => (waypoint.takePhoto ? count + 1 : count), 0);
   // Routing drops the photos that zones enclose, which can be all of them.
   throwFirstError(findPhotoCountErrors(photoCount));
-  return { waypoints, projection: createProjection(mission, droneModel, { photoCount, lineCount, distanceM }) };
+  const totals = { areaM2: site.areaM2, photoCount, lineCount, distanceM };
+  return { waypoints, projection: createProjection(mission, droneModel, totals) };
 }
 
 function throwFirstError(errors) {

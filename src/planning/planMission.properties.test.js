@@ -110,6 +110,13 @@ test("no leg comes within 10 m of an exclusion zone", () => {
   });
 });
 
+test("no leg is shorter than the 0.5 m that DJI accepts", () => {
+  assertForAllPlans(({ route }) => {
+    const legsM = route.slice(1).map(([x, y], index) => Math.hypot(x - route[index][0], y - route[index][1]));
+    expect(legsM.filter((legM) => legM < 0.5)).toEqual([]);
+  });
+});
+
 test("no transit to, between or from scattered waypoints comes within 10 m of an exclusion zone", () => {
   assertForAllPlans(({ zones, origin, home, mission, waypoints }) => {
     fc.pre(zones.every((zone) => getDistanceToArea(home, zone) > 16));

@@ -144,6 +144,19 @@ describe("exclusion zones", () => {
     expect(() => planGrid({ exclusionZones })).toThrow(expect.objectContaining({ code: "routeBlocked" }));
   });
 
+  test("the refusal of a divided site has a position beside the dividing zone", () => {
+    const exclusionZones = [toPolygon(createRectangle(20, 450, [190, -100]))];
+    const isBesideZone = (position) => Math.abs(toPair(position)[0] - 200) < 25;
+    const position = { asymmetricMatch: isBesideZone };
+    expect(() => planGrid({ exclusionZones })).toThrow(expect.objectContaining({ position }));
+  });
+
+  test("a margin links the two sides of a divided site", () => {
+    const zone = createRectangle(20, 450, [190, -100]);
+    const route = getRoute({ exclusionZones: [toPolygon(zone)], marginM: 100 });
+    expect(getDistanceRange(route, zone).minM).toBeGreaterThanOrEqual(10);
+  });
+
   test("a narrow fringe that a zone cuts off is left out", () => {
     const eastingsM = getRoute({ exclusionZones: [toPolygon(createRectangle(20, 450, [365, -100]))] }).map(
       ([eastM]) => eastM,

@@ -29,6 +29,11 @@ export function getSignedArea(ring) {
   return doubleArea / 2;
 }
 
+/** Returns the area of `outerRing` less that of `holes`, whatever their windings. */
+export function getNetArea(outerRing, holes) {
+  return holes.reduce((area, hole) => area - Math.abs(getSignedArea(hole)), Math.abs(getSignedArea(outerRing)));
+}
+
 export function getBounds(points) {
   const bounds = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
   for (const { x, y } of points) {

@@ -1,5 +1,5 @@
 import { createLocalProjection, getCenter, getDestination } from "./geodesy.js";
-import { getSignedArea } from "./plane.js";
+import { getNetArea } from "./plane.js";
 
 /** Returns the points of a GeoJSON ring, open or closed, without repeated vertices or the closing one. */
 export function getRingPoints(ring) {
@@ -24,8 +24,8 @@ export function getPolygonAreaM2(polygon) {
   const rings = polygon.coordinates.map(getRingPoints);
   if (!rings[0]?.length) return 0;
   const { toLocal } = createLocalProjection(getCenter(rings[0]));
-  const [outerAreaM2, ...holeAreasM2] = rings.map((ring) => Math.abs(getSignedArea(ring.map(toLocal))));
-  return holeAreasM2.reduce((areaM2, holeAreaM2) => areaM2 - holeAreaM2, outerAreaM2);
+  const [outerRing, ...holes] = rings.map((ring) => ring.map(toLocal));
+  return getNetArea(outerRing, holes);
 }
 
 /** Returns a circle as a GeoJSON Polygon. */
@@ -46,9 +46,27 @@ export function getMissionOutline(mission) {
   return center && mission.radiusM > 0 ? createCirclePolygon(center, mission.radiusM) : null;
 }
 
-/** Returns the point arrays of everything that the route must avoid: the boundary's holes and the drawn zones. */
+/**
+ * Returns the holes of the mission's boundary as `{ points, heightM }`. A hole's optional height is at its index in the
+ * polygon's `holeHeightsM`.
+ */
+export function getHoles({ mode, polygon }) {
+  if (mode === "orbit" || !polygon) return [];
+  return polygon.coordinates
+    .slice(1)
+    .map((ring, index) => ({ points: getRingPoints(ring), heightM: polygon.holeHeightsM?.[index] ?? null }));
+}
+
+/** Returns everything that the route must avoid, as `{ points, heightM }`: the holes, then the drawn zones. */
+export function getExclusionAreas(mission) {
+  const zones = (mission.exclusionZones ?? []).map(({ coordinates, heightM = null }) => ({
+    points: getRingPoints(coordinates[0]),
+    heightM,
+  }));
+  return [...getHoles(mission), ...zones];
+}
+
+/** Returns the point arrays of `getExclusionAreas`. */
 export function getExclusionRings(mission) {
-  const holes = mission.mode === "orbit" ? [] : (mission.polygon?.coordinates.slice(1) ?? []);
-  const zones = (mission.exclusionZones ?? []).map((zone) => zone.coordinates[0]);
-  return [...holes, ...zones].map(getRingPoints);
+  return getExclusionAreas(mission).map(({ points }) => points);
 }

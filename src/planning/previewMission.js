@@ -18,7 +18,7 @@ export function previewLayout(mission, droneModel, { errors, site, passes, photo
   const { lines, lineCount, distanceM } = passes ? previewGrid(passes) : previewOrbit(mission, droneModel, site);
   return {
     lines: lines.map((line) => line.map(site.projection.toGeographic)),
-    projection: createProjection(mission, droneModel, { photoCount, lineCount, distanceM }),
+    projection: createProjection(mission, droneModel, { areaM2: site.areaM2, photoCount, lineCount, distanceM }),
   };
 }
 

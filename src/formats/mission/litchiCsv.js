@@ -7,9 +7,9 @@ import {
   normalizeBearing,
   normalizeLongitude,
 } from "../../planning/geodesy.js";
+import { MIN_LEG_M } from "../../planning/limits.js";
 import { formatCoordinate, formatDecimal, formatSpeed } from "./numbers.js";
 
-const MIN_LEG_M = 0.6;
 /** Litchi's limit is 1,999 m on a sphere, which differs from the ellipsoid by up to 0.6%. */
 const MAX_LEG_M = 1950;
 const MAX_ROUTE_M = 29_500;
