@@ -1,6 +1,7 @@
 import { requireNativeView, requireOptionalNativeModule } from "expo";
 import { Platform, StyleSheet } from "react-native";
 import { createDjiLink, createUnavailableLink } from "../drone/dji/createDjiLink.js";
+import { createCatchUpClock } from "./createCatchUpClock.js";
 
 const MODULE_NAME = "DjiLink";
 
@@ -21,5 +22,9 @@ export function createDjiServices({ clock }) {
   function CameraView() {
     return <NativeCameraView style={StyleSheet.absoluteFill} />;
   }
-  return { droneLink: createDjiLink({ nativeModule, clock }), CameraView };
+  const linkClock = createCatchUpClock(clock);
+  const droneLink = createDjiLink({ nativeModule, clock: linkClock });
+  // Android suspends timers in the background but still delivers the SDK's events, which then drive the link.
+  nativeModule.addListener("onValue", linkClock.runOverdueTimers);
+  return { droneLink, CameraView };
 }
