@@ -1,28 +1,53 @@
-import { AnalyticsScreen } from "../screens/analytics/AnalyticsScreen.js";
-import { FlightScreen } from "../screens/flight/FlightScreen.js";
-import { MissionPlannerScreen } from "../screens/planner/MissionPlannerScreen.js";
-import { PreflightScreen } from "../screens/preflight/PreflightScreen.js";
-import { ProjectDetailScreen } from "../screens/projectDetail/ProjectDetailScreen.js";
-import { ProjectFormScreen } from "../screens/projectForm/ProjectFormScreen.js";
-import { ProjectsScreen } from "../screens/projects/ProjectsScreen.js";
-import { SafetyWizardScreen } from "../screens/safetyWizard/SafetyWizardScreen.js";
-import { SettingsScreen } from "../screens/settings/SettingsScreen.js";
-import { FlightSummaryScreen } from "../screens/summary/FlightSummaryScreen.js";
-
 const TAB_OPTIONS = { animation: "none" };
 /** A swipe from the left edge pans the map instead of going back. */
 const MAP_OPTIONS = { gestureEnabled: false };
 
-/** The routes of a signed-in user. The first is the initial route. */
+/** The routes of a signed-in user. The first is the initial route. A screen's modules load when it first opens. */
 export const ACCOUNT_SCREENS = [
-  { name: "Projects", component: ProjectsScreen, options: TAB_OPTIONS },
-  { name: "Analytics", component: AnalyticsScreen, options: TAB_OPTIONS },
-  { name: "Settings", component: SettingsScreen, options: TAB_OPTIONS },
-  { name: "ProjectForm", component: ProjectFormScreen },
-  { name: "ProjectDetail", component: ProjectDetailScreen, options: MAP_OPTIONS },
-  { name: "MissionPlanner", component: MissionPlannerScreen, options: MAP_OPTIONS },
-  { name: "Preflight", component: PreflightScreen, options: MAP_OPTIONS },
-  { name: "SafetyWizard", component: SafetyWizardScreen, options: MAP_OPTIONS },
-  { name: "Flight", component: FlightScreen, options: MAP_OPTIONS },
-  { name: "FlightSummary", component: FlightSummaryScreen, options: MAP_OPTIONS },
+  {
+    name: "Projects",
+    getComponent: () => require("../screens/projects/ProjectsScreen.js").ProjectsScreen,
+    options: TAB_OPTIONS,
+  },
+  {
+    name: "Analytics",
+    getComponent: () => require("../screens/analytics/AnalyticsScreen.js").AnalyticsScreen,
+    options: TAB_OPTIONS,
+  },
+  {
+    name: "Settings",
+    getComponent: () => require("../screens/settings/SettingsScreen.js").SettingsScreen,
+    options: TAB_OPTIONS,
+  },
+  { name: "ProjectForm", getComponent: () => require("../screens/projectForm/ProjectFormScreen.js").ProjectFormScreen },
+  {
+    name: "ProjectDetail",
+    getComponent: () => require("../screens/projectDetail/ProjectDetailScreen.js").ProjectDetailScreen,
+    options: MAP_OPTIONS,
+  },
+  {
+    name: "MissionPlanner",
+    getComponent: () => require("../screens/planner/MissionPlannerScreen.js").MissionPlannerScreen,
+    options: MAP_OPTIONS,
+  },
+  {
+    name: "Preflight",
+    getComponent: () => require("../screens/preflight/PreflightScreen.js").PreflightScreen,
+    options: MAP_OPTIONS,
+  },
+  {
+    name: "SafetyWizard",
+    getComponent: () => require("../screens/safetyWizard/SafetyWizardScreen.js").SafetyWizardScreen,
+    options: MAP_OPTIONS,
+  },
+  {
+    name: "Flight",
+    getComponent: () => require("../screens/flight/FlightScreen.js").FlightScreen,
+    options: MAP_OPTIONS,
+  },
+  {
+    name: "FlightSummary",
+    getComponent: () => require("../screens/summary/FlightSummaryScreen.js").FlightSummaryScreen,
+    options: MAP_OPTIONS,
+  },
 ];
