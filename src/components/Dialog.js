@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Pressable } from "react-native";
 import { Modal, Portal } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { DialogCard } from "./DialogCard.js";
 
 const CONTAINER_STYLE = { flex: 1, padding: 16, boxShadow: "none" };
@@ -8,6 +9,8 @@ const CONTAINER_STYLE = { flex: 1, padding: 16, boxShadow: "none" };
 /** A centred modal DialogCard. A tap outside or Android's Back calls `onDismiss`; without it they do nothing. */
 export function Dialog({ visible, onDismiss, ...cardProps }) {
   const { t } = useTranslation();
+  // Paper starts the modal below the status bar, which KeyboardAvoidingView does not measure.
+  const { top } = useSafeAreaInsets();
   if (!visible) return null;
   return (
     <Portal>
@@ -20,7 +23,12 @@ export function Dialog({ visible, onDismiss, ...cardProps }) {
       >
         {/* The full-size container covers Paper's backdrop, which therefore receives no tap. */}
         <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} className="absolute inset-0" />
-        <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="flex-1 justify-center">
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={top}
+          pointerEvents="box-none"
+          className="flex-1 justify-center"
+        >
           <DialogCard {...cardProps} />
         </KeyboardAvoidingView>
       </Modal>

@@ -105,6 +105,8 @@ export function MapScreen({
         <MapInsetsContext value={mapInsets}>
           <View className="absolute inset-0">{map}</View>
         </MapInsetsContext>
+        {/* The status bar's dark icons cannot be read on imagery. */}
+        <View pointerEvents="none" className="absolute inset-x-0 top-0 bg-panel" style={{ height: safeArea.top }} />
 
         <View pointerEvents="box-none" className="absolute gap-2" style={{ top, right, bottom, left }}>
           <View pointerEvents="box-none" className="flex-row items-center justify-between gap-2">
@@ -114,7 +116,7 @@ export function MapScreen({
           <View pointerEvents="box-none" className="flex-1 flex-row items-start gap-2">
             {shownTools.length > 0 && (
               <FrostedPanel className="max-h-full rounded-2xl">
-                <ScrollView>
+                <ScrollView keyboardShouldPersistTaps="handled" className="grow-0">
                   {shownTools.map((tool) => (
                     <IconButton key={tool.label} {...tool} />
                   ))}
