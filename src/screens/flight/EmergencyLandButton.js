@@ -14,7 +14,6 @@ const MAX_DRIFT_DP = 60;
 /** The fill reports the time held, so it also runs under reduced motion. */
 const FILL_TIMING = { duration: HOLD_DURATION_MS, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
 const FILL_STYLE = { right: "auto", backgroundColor: colors.emergencyPressed };
-const ACCESSIBILITY_ACTIONS = [{ name: "activate" }];
 
 /** Calls `onHold` after a press of one second. A shorter press does nothing. */
 export function EmergencyLandButton({ onHold, onAccessibilityActivate }) {
@@ -45,8 +44,10 @@ export function EmergencyLandButton({ onHold, onAccessibilityActivate }) {
         collapsable={false}
         role="button"
         aria-label={t("flight.emergencyLand")}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        accessibilityActions={[{ name: "activate", label: t("flight.emergencyLand") }]}
+        // TalkBack's double tap sends the "activate" action, and VoiceOver's an accessibility tap.
         onAccessibilityAction={onAccessibilityActivate}
+        onAccessibilityTap={onAccessibilityActivate}
         className="mt-1 min-h-[72px] flex-row items-center justify-center gap-3 overflow-hidden rounded-card bg-emergency"
       >
         <Animated.View style={[StyleSheet.absoluteFill, FILL_STYLE, fillStyle]} />

@@ -3,6 +3,7 @@ import { useKeepAwake } from "expo-keep-awake";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { ConfirmDialog } from "../../components/ConfirmDialog.js";
 import { EmptyState } from "../../components/EmptyState.js";
 import { ErrorBoundary } from "../../components/ErrorBoundary.js";
 import { playOutcomeHaptic } from "../../components/haptics.js";
@@ -17,6 +18,7 @@ import { FlightView } from "./FlightView.js";
 function CrashFallback({ onReload }) {
   const { t } = useTranslation();
   const executor = useMissionExecutor();
+  const [isConfirmingLand, setIsConfirmingLand] = useState(false);
   const reloadAction = { label: t("common.crashReload"), icon: "refresh", onPress: onReload };
   return (
     <ScreenBackground>
@@ -28,8 +30,21 @@ function CrashFallback({ onReload }) {
         action={reloadAction}
       />
       <View className="w-full max-w-md gap-2 self-center p-4">
-        <FlightButtons onRequestLand={() => executor.emergencyLand()} />
+        <FlightButtons onRequestLand={() => setIsConfirmingLand(true)} />
       </View>
+      <ConfirmDialog
+        visible={isConfirmingLand}
+        isDestructive
+        icon="warning-outline"
+        title={t("flight.landDialog.title")}
+        message={t("flight.landDialog.message")}
+        confirmLabel={t("flight.emergencyLand")}
+        onDismiss={() => setIsConfirmingLand(false)}
+        onConfirm={() => {
+          setIsConfirmingLand(false);
+          executor.emergencyLand();
+        }}
+      />
     </ScreenBackground>
   );
 }
