@@ -63,6 +63,8 @@ module.exports = {
     },
     // A restored backup would give two tablets one sync device id.
     allowBackup: false,
+    // The project template requests it, but the app draws over no other app.
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
   },
   extra: { hasGoogleMapsKey: { android: Boolean(GOOGLE_MAPS_ANDROID_API_KEY), ios: Boolean(GOOGLE_MAPS_IOS_API_KEY) } },
   plugins,

@@ -24,6 +24,8 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   { files: ["**/*.test.js", "test/**"], ignores: ["server/**"], languageOptions: { globals: globals.jest } },
+  // Node evaluates this file, so its variables are not inlined by the bundler.
+  { files: ["app.config.js"], rules: { "expo/no-env-var-destructuring": "off" } },
   // Playwright fixtures call a function named `use`, which is not React's.
   { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
   {

@@ -2,6 +2,8 @@ import * as Location from "expo-location";
 import { Linking } from "react-native";
 
 const POSITION_TIMEOUT_MS = 20_000;
+/** With the dialog, Android refuses a satellite position unless the user also turns on Google's network location. */
+const POSITION_OPTIONS = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };
 
 async function readPosition() {
   let timerId;
@@ -9,7 +11,7 @@ async function readPosition() {
     timerId = setTimeout(() => reject(new Error(`No position within ${POSITION_TIMEOUT_MS} ms`)), POSITION_TIMEOUT_MS);
   });
   try {
-    return await Promise.race([Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }), timeout]);
+    return await Promise.race([Location.getCurrentPositionAsync(POSITION_OPTIONS), timeout]);
   } finally {
     clearTimeout(timerId);
   }
