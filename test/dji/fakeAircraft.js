@@ -43,6 +43,7 @@ function createSettings() {
     photoFormat: "RAW",
     exposureMode: "PROGRAM",
     exposureModeRange: ["PROGRAM", "SHUTTER_PRIORITY", "MANUAL"],
+    meteredExposure: { shutterSpeed: "SHUTTER_SPEED1_500", iso: 100 },
     iso: "ISO_100",
     shutterSpeed: "SHUTTER_SPEED1_60",
     shutterSpeedRange: [60, 125, 250, 320, 400, 500, 640, 800, 1000, 1250, 1600, 2000].map(
@@ -201,6 +202,7 @@ export function createFakeAircraft({ home, droneModelId }) {
       returnBatteryPct: 5,
       satelliteCount: 18,
       hasCompassError: false,
+      imuCount: 1,
       imuSensorStates: ["NORMAL_BIAS", "NORMAL_BIAS"],
       gimbalPitchDeg: body.gimbalPitchDeg,
       storage: { currentType: "SDCARD", devices: [{ type: "SDCARD", state: "INSERTED", freeMb: 60_000 }] },

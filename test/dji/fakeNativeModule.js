@@ -13,8 +13,12 @@ const POWER_CYCLE_MS = 3000;
 export function createFakeNativeModule({ clock, home, droneModelId = "mavic3Enterprise" }) {
   const aircraft = createFakeAircraft({ home, droneModelId });
   const listeners = new Set();
-  /** `callLog` has the name of each aircraft call. `nextAnswer` is "refuse", "ignore", a delay in ms, or null. */
+  /**
+   * `callLog` has the name of each aircraft call. `nextAnswer` is "refuse", "ignore", a delay in ms, or null. Writing
+   * one of `refusedValues` is refused.
+   */
   const state = {
+    refusedValues: [],
     registrationError: null,
     usbAccess: "granted",
     isLinked: true,
@@ -89,9 +93,10 @@ export function createFakeNativeModule({ clock, home, droneModelId = "mavic3Ente
     requestUsbAccess: async () => void (state.usbAccess = "granted"),
     readValue: (name) => callAircraft(`read ${name}`, () => accessSetting(name, () => aircraft.settings[name])),
     writeValue: (name, _lens, text) =>
-      callAircraft(`write ${name}`, () =>
-        accessSetting(name, () => void (aircraft.settings[name] = parseSetting(name, text))),
-      ),
+      callAircraft(`write ${name}`, () => {
+        refuseUnless(!state.refusedValues.includes(text), "PARAM_OUT_OF_RANGE");
+        accessSetting(name, () => (aircraft.settings[name] = parseSetting(name, text)));
+      }),
     performAction: (name) => callAircraft(name, () => aircraft.actions[name]()),
     uploadMission(_missionName, kmz) {
       wait(UPLOAD_DURATION_MS / 2).then(() => emit("onUploadProgress", { percent: 50 }));

@@ -23,11 +23,28 @@ it("reads 4:3 from a camera without a ratio setting", async () => {
 });
 
 it("keeps a faster metered shutter speed, with automatic ISO, on a camera without shutter priority", async () => {
-  const cameraSettings = { exposureModeRange: ["PROGRAM", "MANUAL"], shutterSpeed: "SHUTTER_SPEED1_2000" };
+  const meteredExposure = { shutterSpeed: "SHUTTER_SPEED1_2000", iso: 100 };
+  const cameraSettings = { exposureModeRange: ["PROGRAM", "MANUAL"], meteredExposure };
   const { settings } = await configureCamera({
     prepare: ({ aircraft }) => Object.assign(aircraft.settings, cameraSettings),
   });
   expect(settings).toMatchObject({ exposureMode: "MANUAL", iso: "ISO_AUTO", shutterSpeed: "SHUTTER_SPEED1_2000" });
+});
+
+it("keeps the metered exposure with a fixed ISO when the camera refuses automatic ISO", async () => {
+  const { settings } = await configureCamera({
+    prepare({ aircraft, state }) {
+      aircraft.settings.exposureModeRange = ["PROGRAM", "MANUAL"];
+      aircraft.settings.meteredExposure = { shutterSpeed: "SHUTTER_SPEED1_250", iso: 100 };
+      state.refusedValues = ["ISO_AUTO"];
+    },
+  });
+  expect(settings).toMatchObject({ iso: "ISO_400", shutterSpeed: "SHUTTER_SPEED1_1000" });
+});
+
+it("configures a camera that has no setting for the stored lenses", async () => {
+  const { readBack } = await configureCamera({ prepare: ({ aircraft }) => delete aircraft.settings.storedSource });
+  expect(readBack).toEqual(CAMERA_SETTINGS);
 });
 
 it("reads back a lens that the pilot has changed", async () => {

@@ -61,6 +61,7 @@ export function createDjiLink({ nativeModule, clock }) {
     clock.setTimeout(publishSample, SAMPLE_INTERVAL_MS);
     publishConnection();
     if (!isConnected) return;
+    flight.stopCancelledStart();
     const nextFile = tracker.update();
     if (nextFile) flight.flyNextFile(nextFile);
     const flightMode = tracker.getFlightMode();
@@ -86,7 +87,7 @@ export function createDjiLink({ nativeModule, clock }) {
     ...flight.commands,
     ...calibration.commands,
     ...createSafetyCommands(sdk),
-    ...createCameraCommands({ sdk, getAircraft }),
+    ...createCameraCommands({ sdk, getAircraft, clock }),
     async connect() {
       await connect();
       if (isSampling) return publishConnection();

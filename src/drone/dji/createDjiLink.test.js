@@ -26,6 +26,43 @@ describe("telemetry", () => {
     expect(latest.telemetry).toBeUndefined();
   });
 
+  it("is withheld until the flight mode is known", async () => {
+    const { latest } = await setUpDjiLink({ prepare: ({ aircraft }) => (aircraft.overrides.flightMode = null) });
+    expect(latest.telemetry).toBeUndefined();
+  });
+
+  it("ignores a waypoint index that contradicts the position", async () => {
+    const { clock, aircraft, latest, startRoute } = await setUpDjiLink();
+    await startRoute(50);
+    aircraft.overrides.missionProgress = { waylineId: 0, waypointIndex: 49 };
+    await clock.advance(1000);
+    expect(latest.telemetry.routeIndex).toBeNull();
+  });
+
+  it("keeps the route index across a reconnection that reports the flight state late", async () => {
+    const { clock, aircraft, state, latest, startRoute, waitForPhotos } = await setUpDjiLink();
+    await startRoute(50);
+    await waitForPhotos(10);
+    state.isLinked = false;
+    await clock.advance(500);
+    aircraft.overrides.isFlying = null;
+    state.isLinked = true;
+    await clock.advance(500);
+    delete aircraft.overrides.isFlying;
+    await clock.advance(500);
+    expect(latest.telemetry.routeIndex).toBeGreaterThan(8);
+  });
+
+  it("shows a take-off on the sticks after a returned mission as manual", async () => {
+    const { clock, link, aircraft, latest, startRoute, waitForMode } = await setUpDjiLink();
+    await startRoute(20);
+    await clock.settle(link.returnToHome());
+    await waitForMode("onGround");
+    Object.assign(aircraft.overrides, { isFlying: true, areMotorsOn: true });
+    await clock.advance(300);
+    expect(latest.telemetry.flightMode).toBe("manual");
+  });
+
   it("has the combined charge of an aircraft with two batteries", async () => {
     const { latest } = await setUpDjiLink({ prepare: ({ aircraft }) => (aircraft.overrides.combinedBatteryPct = 72) });
     expect(latest.telemetry.batteryPct).toBe(72);
@@ -62,6 +99,7 @@ describe("health", () => {
   it.each([
     [{ imuSensorStates: ["NORMAL_BIAS", "WARMING_UP"] }, { imu: "warning" }],
     [{ imuSensorStates: ["MEDIUM_BIAS", "LARGE_BIAS"] }, { imu: "error" }],
+    [{ imuCount: 1, imuSensorStates: ["NORMAL_BIAS", "NORMAL_BIAS", "DISCONNECTED", "DISCONNECTED"] }, { imu: "ok" }],
     [{ hasCompassError: null }, { compass: "error" }],
     [{ isHomeSet: false }, { home: null }],
     [

@@ -15,15 +15,17 @@ export function createRouteTracker({ values, clock }) {
   let isClimbing = false;
   let routeIndex = null;
   let hasLinkDropped = false;
+  let wasExecutingRoute = false;
 
   function setPhase(nextPhase) {
     phase = nextPhase;
     phaseStartMs = clock.now();
   }
 
-  /** Returns true when the aircraft has flown all of a file that has a successor. */
+  /** Returns true when the aircraft has just flown all of a file that has a successor. */
   function hasFinishedFile() {
-    if (phase !== "idle" || !file?.nextFile || isExecutingRoute(values) || !values.location) return false;
+    const hasLeftRoute = wasExecutingRoute && !isExecutingRoute(values);
+    if (phase !== "idle" || !file?.nextFile || !hasLeftRoute || !values.location) return false;
     const lastWaypoint = file.waylines.at(-1).at(-1);
     return values.missionState !== "INTERRUPTED" && getDistanceM(values.location, lastWaypoint) <= ARRIVAL_RADIUS_M;
   }
@@ -58,8 +60,13 @@ export function createRouteTracker({ values, clock }) {
 
     /** Applies the latest `values`. Returns the next MissionFile when it is due, and otherwise null. */
     update() {
-      if (file && values.missionProgress) routeIndex = getPassedRouteIndex(file, values.missionProgress) ?? routeIndex;
-      if (hasLinkDropped && !values.isFlying) this.clearProgress();
+      if (file && values.missionProgress && values.location) {
+        routeIndex = getPassedRouteIndex(file, values.missionProgress, values.location) ?? routeIndex;
+      }
+      // After a reconnection `isFlying` is null until the SDK reports it again.
+      const isOnGround = values.isFlying === false;
+      if (hasLinkDropped && isOnGround) this.clearProgress();
+      if (phase === "holding" && isOnGround && !values.areMotorsOn) setPhase("idle");
       if (hasLinkDropped && isExecutingRoute(values)) {
         hasLinkDropped = false;
         setPhase("idle");
@@ -70,7 +77,9 @@ export function createRouteTracker({ values, clock }) {
       const hasClimbed = !file || values.altitudeM >= file.waylines[0][0].altM - ALTITUDE_TOLERANCE_M;
       if (hasClimbed || (phase !== "starting" && !isExecutingRoute(values))) isClimbing = false;
 
-      if (!hasFinishedFile()) return null;
+      const isNextFileDue = hasFinishedFile();
+      wasExecutingRoute = isExecutingRoute(values);
+      if (!isNextFileDue) return null;
       setPhase("changingFile");
       return file.nextFile;
     },

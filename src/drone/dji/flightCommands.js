@@ -2,7 +2,7 @@ import { generateKmz } from "../../formats/mission/kmz.js";
 import { runStepsInSlices } from "../../formats/mission/runSteps.js";
 import { COMMAND_TIMEOUTS_MS, DroneLinkError } from "../droneLink.js";
 import { findDroneModel } from "../droneModels.js";
-import { isExecutingRoute } from "./flightMode.js";
+import { isExecutingRoute, isMissionUnfinished } from "./flightMode.js";
 import { planMissionFiles } from "./missionFiles.js";
 import { ignoreRefusal } from "./nativeModule.js";
 
@@ -11,16 +11,18 @@ const MISSION_NAME = "swathline";
 const MODE_POLL_INTERVAL_MS = 100;
 const MODE_CHANGE_TIMEOUT_MS = 1200;
 const MAX_ATTEMPT_COUNT = 3;
+const STOPPED_MODES = ["hovering", "manual", "onGround"];
 
 function refuseUnless(isAllowed, reason) {
   if (!isAllowed) throw new DroneLinkError("refused", reason);
 }
 
-/** Returns the commands that upload a route and move the aircraft, and `flyNextFile` for a chain of files. */
+/** Returns the commands that upload a route and move the aircraft, and the steps that the link runs between commands. */
 export function createFlightCommands({ nativeModule, sdk, values, tracker, getAircraft, clock }) {
   let upload = null;
   let loadedFile = null;
   let latestSequence = null;
+  let isStartCancelled = false;
 
   const isFlyingRoute = () => ["takingOff", "mission"].includes(tracker.getFlightMode());
 
@@ -64,8 +66,9 @@ export function createFlightCommands({ nativeModule, sdk, values, tracker, getAi
         onProgress?.(fraction / 2);
       },
     });
-    // An interrupted mission still occupies the aircraft.
-    if (values.missionState === "INTERRUPTED") await sdk.stopMission(MISSION_NAME).catch(ignoreRefusal);
+    assertActive();
+    // An interrupted mission still occupies the aircraft, and the SDK does not report every interruption.
+    if (isMissionUnfinished(values)) await sdk.stopMission(MISSION_NAME).catch(ignoreRefusal);
     assertActive();
 
     loadedFile = null;
@@ -78,6 +81,7 @@ export function createFlightCommands({ nativeModule, sdk, values, tracker, getAi
   }
 
   async function startFile(file) {
+    isStartCancelled = false;
     tracker.beginFile(file);
     try {
       await sdk.startMission(MISSION_NAME, [...file.waylines.keys()]);
@@ -90,11 +94,21 @@ export function createFlightCommands({ nativeModule, sdk, values, tracker, getAi
   /** Stops the route, the return or the landing that is under way. */
   async function stopAutomaticFlight() {
     const flightMode = tracker.getFlightMode();
-    const hasRoute = isExecutingRoute(values) || tracker.getPhase() === "starting";
+    const isStarting = tracker.getPhase() === "starting";
+    if (isStarting) isStartCancelled = true;
     tracker.hold();
     if (flightMode === "returning") await sdk.performAction("stopGoHome");
     else if (flightMode === "landing") await sdk.performAction("stopAutoLanding");
-    else if (hasRoute) await sdk.stopMission(MISSION_NAME);
+    else if (isStarting || isExecutingRoute(values)) await sdk.stopMission(MISSION_NAME);
+    else if (isMissionUnfinished(values)) await sdk.stopMission(MISSION_NAME).catch(ignoreRefusal);
+  }
+
+  /** Stops a route that begins after its start was cancelled: an aircraft refuses to stop what it has not yet begun. */
+  function stopCancelledStart() {
+    if (!isStartCancelled || !isExecutingRoute(values)) return;
+    isStartCancelled = false;
+    tracker.hold();
+    sdk.stopMission(MISSION_NAME).catch(ignoreRefusal);
   }
 
   /** Flies `file` from the ground or from the air. Resuming also comes here: not every aircraft has breakpoints. */
@@ -105,30 +119,40 @@ export function createFlightCommands({ nativeModule, sdk, values, tracker, getAi
     await startFile(file);
   }
 
-  async function waitForFlightMode(flightModes) {
+  /** Resolves to whether `condition` held within MODE_CHANGE_TIMEOUT_MS. */
+  async function waitUntil(condition) {
     const deadlineMs = clock.now() + MODE_CHANGE_TIMEOUT_MS;
-    while (!flightModes.includes(tracker.getFlightMode())) {
+    while (!condition()) {
       if (clock.now() >= deadlineMs) return false;
       await new Promise((resolve) => clock.setTimeout(resolve, MODE_POLL_INTERVAL_MS));
     }
     return true;
   }
 
-  /** Performs `actionName` until the aircraft is in one of `flightModes`: it can acknowledge an action and ignore it. */
+  const waitForFlightMode = (flightModes) => waitUntil(() => flightModes.includes(tracker.getFlightMode()));
+
+  /**
+   * Performs `actionName` until the aircraft is in one of `flightModes`. It waits for the flight mode and never for an
+   * answer: an aircraft can leave a call unanswered, refuse it while it changes mode, or acknowledge and ignore it.
+   */
   async function changeFlightMode(commandName, { actionName, flightModes, mustStopFirst }) {
     const assertActive = beginCommand(commandName);
     refuseOnGround();
+    let refusal = null;
     for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex++) {
       if (tracker.getFlightMode() === flightModes[0]) return;
-      if (mustStopFirst()) await stopAutomaticFlight().catch(ignoreRefusal);
-      else tracker.hold();
-      if (!values.isFlying) return;
+      if (attemptIndex > 0 || mustStopFirst()) {
+        stopAutomaticFlight().catch(ignoreRefusal);
+        await waitForFlightMode(STOPPED_MODES);
+      } else {
+        tracker.hold();
+      }
       assertActive();
-      await sdk.performAction(actionName);
+      if (values.isFlying) sdk.performAction(actionName).catch((error) => (refusal = error));
       if (await waitForFlightMode([...flightModes, "onGround"])) return;
       assertActive();
     }
-    throw new DroneLinkError("refused", `The aircraft acknowledged ${actionName} but stayed in ${values.flightMode}.`);
+    throw refusal ?? new DroneLinkError("refused", `The aircraft stayed in ${values.flightMode} after ${actionName}.`);
   }
 
   const commands = {
@@ -160,11 +184,18 @@ export function createFlightCommands({ nativeModule, sdk, values, tracker, getAi
     },
     // Stopping works in every phase of a mission, take-off included, and a resume uploads the remainder anyway.
     async pause() {
-      beginCommand("pause");
+      const assertActive = beginCommand("pause");
       refuseOnGround();
       await stopAutomaticFlight();
       // The SDK reports the new mode after its answer, and the next command depends on it.
-      await waitForFlightMode(["hovering", "manual", "onGround"]);
+      if (await waitForFlightMode(STOPPED_MODES)) return;
+      assertActive();
+      // Only the route is stopped again: a return may meanwhile be the pilot's.
+      if (isFlyingRoute()) await sdk.stopMission(MISSION_NAME).catch(ignoreRefusal);
+      refuseUnless(
+        await waitForFlightMode(STOPPED_MODES),
+        `The aircraft stayed in ${values.flightMode} after a pause.`,
+      );
     },
     returnToHome: () =>
       changeFlightMode("returnToHome", {
@@ -179,8 +210,12 @@ export function createFlightCommands({ nativeModule, sdk, values, tracker, getAi
 
   /** Sends and starts the next file of a chain. After a failure the aircraft hovers, and telemetry says so. */
   async function flyNextFile(file) {
-    const assertActive = beginSequence(() => tracker.getPhase() !== "changingFile" || !isFlyingRoute());
+    const assertActive = beginSequence(
+      () => tracker.getPhase() !== "changingFile" || !isFlyingRoute() || values.missionState === "INTERRUPTED",
+    );
     try {
+      // Only the mission state tells the end of a file from the controller's pause button, and it can arrive later.
+      await waitUntil(() => values.missionState !== "EXECUTING");
       await loadFile(file, upload.route, assertActive);
       await startFile(file);
     } catch (error) {
@@ -189,5 +224,5 @@ export function createFlightCommands({ nativeModule, sdk, values, tracker, getAi
     }
   }
 
-  return { commands, flyNextFile, cancelSequence: () => (latestSequence = null) };
+  return { commands, flyNextFile, stopCancelledStart, cancelSequence: () => (latestSequence = null) };
 }

@@ -78,6 +78,27 @@ describe("resume", () => {
 });
 
 describe("pause", () => {
+  it("stops the route again when the aircraft acknowledges and flies on", async () => {
+    const { clock, link, aircraft } = await setUpInFlight();
+    jest.spyOn(aircraft, "stopMission").mockImplementationOnce(() => {});
+    await clock.settle(link.pause());
+    expect(aircraft.body.flightMode).toBe("hovering");
+  });
+
+  it("is rejected when the aircraft never stops", async () => {
+    const { clock, link, aircraft } = await setUpInFlight();
+    aircraft.stopMission = () => {};
+    await expect(clock.settle(link.pause())).rejects.toMatchObject({ code: "refused" });
+  });
+
+  it("stops a route during which the aircraft is avoiding an obstacle", async () => {
+    const { clock, link, aircraft } = await setUpInFlight();
+    aircraft.overrides.flightMode = "AUTO_AVOIDANCE";
+    await clock.advance(200);
+    await clock.settle(link.pause());
+    expect(aircraft.body.flightMode).toBe("hovering");
+  });
+
   it("keeps reporting the route when the aircraft refuses", async () => {
     const { clock, link, latest, refuseNextCommand } = await setUpInFlight();
     refuseNextCommand();
@@ -88,6 +109,42 @@ describe("pause", () => {
 });
 
 describe("return and landing", () => {
+  it("stops a take-off that the aircraft begins after the return was commanded", async () => {
+    const { clock, link, aircraft, state } = await setUpDjiLink();
+    await clock.settle(link.uploadWaypoints(createRoute(20)));
+    state.nextAnswer = 2000;
+    const start = link.start();
+    await clock.advance(100);
+    await clock.settle(link.returnToHome());
+    await clock.settle(start);
+    await clock.advance(20_000);
+    expect(aircraft.body.altM).toBeLessThan(3);
+  });
+
+  it("stops the route when the aircraft ignores a return during it", async () => {
+    const { clock, link, aircraft, state } = await setUpInFlight();
+    jest.spyOn(aircraft.actions, "startGoHome").mockImplementationOnce(() => {});
+    await clock.settle(link.returnToHome());
+    expect(state.callLog).toEqual(["startGoHome", "stopMission", "startGoHome"]);
+  });
+
+  it("returns although the first attempt is refused", async () => {
+    const { clock, link, aircraft, refuseNextCommand } = await setUpInFlight();
+    refuseNextCommand();
+    await clock.settle(link.returnToHome());
+    expect(aircraft.body.flightMode).toBe("returning");
+  });
+
+  it.each([
+    ["returnToHome", "returning"],
+    ["land", "landing"],
+  ])("completes %s although its first call is never answered", async (commandName, expectedMode) => {
+    const { clock, link, aircraft, ignoreNextCommand } = await setUpInFlight();
+    ignoreNextCommand();
+    await clock.settle(link[commandName]());
+    expect(aircraft.body.flightMode).toBe(expectedMode);
+  });
+
   it("stops the mission before a return during take-off", async () => {
     const { clock, link, state, startRoute } = await setUpDjiLink();
     await startRoute(20);
@@ -156,6 +213,26 @@ describe("on an aircraft that accepts one wayline", () => {
     link.subscribe("telemetry", ({ flightMode }) => flightModes.add(flightMode));
     await waitForPhotos(102);
     expect([...flightModes]).toEqual(["mission"]);
+  });
+
+  it("does not start the next file when the controller's pause is reported after the flight mode", async () => {
+    const { clock, aircraft, state } = await setUpBeforeBoundary();
+    aircraft.overrides.missionState = "EXECUTING";
+    await clock.runUntil(() => aircraft.body.flightMode === "hovering");
+    await clock.advance(300);
+    aircraft.overrides.missionState = "INTERRUPTED";
+    await clock.advance(10_000);
+    expect(state.callLog).not.toContain("startMission");
+  });
+
+  it("does not start the next file when the pilot later flies past the last waypoint", async () => {
+    const { clock, aircraft, state } = await setUpInFlight({ droneModelId: "matrice350RtkP1", photoCount: 110 });
+    aircraft.leaveRoute("hovering", "FINISHED");
+    await clock.advance(5000);
+    const { lat, lon } = aircraft.uploadedFiles[0].waylines[0].at(-1);
+    aircraft.overrides.location = { lat, lon };
+    await clock.advance(10_000);
+    expect(state.callLog).not.toContain("startMission");
   });
 
   it("hovers when the next file is refused", async () => {

@@ -2,6 +2,12 @@ const LANDING_MODES = ["AUTO_LANDING", "FORCE_LANDING", "ATTI_LANDING"];
 const ROUTE_MODES = ["WAYPOINT", "AUTO_TAKE_OFF"];
 /** The modes in which an aircraft holds its position after an interrupted route. */
 const POSITION_HOLD_MODES = ["GPS_NORMAL", "APAS", "MOTOR_START", "TAKE_OFF_READY"];
+const UNFINISHED_MISSION_STATES = ["ENTER_WAYLINE", "EXECUTING", "INTERRUPTED", "RECOVERING"];
+
+/** Returns true when the SDK's last mission state is that of a started mission which has not ended. */
+export function isMissionUnfinished(values) {
+  return UNFINISHED_MISSION_STATES.includes(values.missionState);
+}
 
 /** Returns true when the aircraft itself reports that it is flying a route. */
 export function isExecutingRoute(values) {

@@ -1,6 +1,8 @@
 import { getDistanceM } from "../../planning/geodesy.js";
 import { splitIntoChunks } from "../droneLink.js";
 
+const PROGRESS_TOLERANCE_M = 15;
+
 /**
  * @typedef {object} MissionFile The content of one KMZ.
  * @property {object[][]} waylines
@@ -34,11 +36,22 @@ export function planMissionFiles({ route, startIndex, droneModel, isLimitedToOne
   }, null);
 }
 
+/** Returns true when `location` is within one leg of `wayline[waypointIndex]`. */
+function isNearWaypoint(wayline, waypointIndex, location) {
+  const waypoint = wayline?.[waypointIndex];
+  if (!waypoint) return false;
+  const neighbors = wayline.slice(Math.max(0, waypointIndex - 1), waypointIndex + 2);
+  const longerLegM = Math.max(...neighbors.map((neighbor) => getDistanceM(neighbor, waypoint)));
+  return getDistanceM(location, waypoint) <= longerLegM + PROGRESS_TOLERANCE_M;
+}
+
 /**
  * Returns the route index of a waypoint that the aircraft has certainly passed, or null before any. The SDK reports
  * index 0 both before and after a wayline's first waypoint, so only the waypoint before the reported one is certain.
+ * After a second upload it can report a wrong index, so a report that contradicts `location` also gives null.
  */
-export function getPassedRouteIndex(file, { waylineId, waypointIndex }) {
+export function getPassedRouteIndex(file, { waylineId, waypointIndex }, location) {
+  if (!isNearWaypoint(file.waylines[waylineId], waypointIndex, location)) return null;
   const precedingCount = file.waylines.slice(0, waylineId).reduce((count, wayline) => count + wayline.length, 0);
   const passedIndex = precedingCount + waypointIndex - 1;
   const routeIndex = file.firstRouteIndex + passedIndex;

@@ -8,7 +8,9 @@ function readPosition(location) {
   return isValid && (location.lat || location.lon) ? { lat: location.lat, lon: location.lon } : null;
 }
 
-function readImuStatus(sensorStates) {
+/** `imuSensorStates` has a gyroscope and an accelerometer for each slot, and only the first `imuCount` are fitted. */
+function readImuStatus({ imuSensorStates, imuCount }) {
+  const sensorStates = imuCount ? imuSensorStates?.slice(0, 2 * imuCount) : imuSensorStates;
   if (!sensorStates?.length) return "warning";
   const abnormalStates = sensorStates.filter((state) => state !== "NORMAL_BIAS");
   if (abnormalStates.length === 0) return "ok";
@@ -20,7 +22,7 @@ export function readHealth(values) {
   const storage = values.storage?.devices?.find(({ type }) => type === values.storage.currentType);
   return {
     compass: values.hasCompassError === false ? "ok" : "error",
-    imu: readImuStatus(values.imuSensorStates),
+    imu: readImuStatus(values),
     storageFreeMb: storage?.state === "INSERTED" ? storage.freeMb : null,
     home: values.isHomeSet ? readPosition(values.homeLocation) : null,
     batterySerial: values.batterySerial ?? null,
@@ -29,11 +31,11 @@ export function readHealth(values) {
 
 /**
  * Returns the TelemetrySample that the listened `values` describe, or null until they include the battery, the
- * altitude and the flight state: a default would read as an empty battery or as a landing.
+ * altitude and the flight state: a default would read as an empty battery, a landing or a take-over.
  */
 export function readTelemetry(values, { t, flightMode, routeIndex }) {
-  if ([values.batteryPct, values.altitudeM, values.isFlying].some((value) => value === undefined || value === null))
-    return null;
+  const requiredValues = [values.batteryPct, values.altitudeM, values.isFlying, values.flightMode];
+  if (requiredValues.some((value) => value === undefined || value === null)) return null;
   return {
     t,
     ...(readPosition(values.location) ?? { lat: null, lon: null }),
