@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next";
 import { ConfirmDialog } from "../components/ConfirmDialog.js";
 
 /**
- * Asks before any navigation, Android's Back included, removes a screen that `hasUnsavedChanges`.
- * Render `discardDialog`. Call `allowLeaving()` after a save, before navigating in the same handler.
+ * Blocks any navigation, Android's Back included, that would remove a screen that `hasUnsavedChanges`. While
+ * `isBlocking`, `leave()` completes that navigation and `stay()` drops it. Call `allowLeaving()` after a save, before
+ * navigating in the same handler.
  */
-export function useDiscardGuard(hasUnsavedChanges) {
-  const { t } = useTranslation();
+export function useLeaveGuard(hasUnsavedChanges) {
   const navigation = useNavigation();
   const isLeavingAllowedRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState(null);
@@ -18,26 +18,35 @@ export function useDiscardGuard(hasUnsavedChanges) {
     else setBlockedAction(data.action);
   });
 
+  return {
+    isBlocking: blockedAction !== null,
+    stay: () => setBlockedAction(null),
+    leave() {
+      setBlockedAction(null);
+      navigation.dispatch(blockedAction);
+    },
+    allowLeaving() {
+      isLeavingAllowedRef.current = true;
+    },
+  };
+}
+
+/** `useLeaveGuard` with a dialog that offers to discard the changes. Render `discardDialog`. */
+export function useDiscardGuard(hasUnsavedChanges) {
+  const { t } = useTranslation();
+  const { isBlocking, stay, leave, allowLeaving } = useLeaveGuard(hasUnsavedChanges);
   const discardDialog = (
     <ConfirmDialog
-      visible={blockedAction !== null}
+      visible={isBlocking}
       isDestructive
       icon="create-outline"
       title={t("common.discardTitle")}
       message={t("common.discardMessage")}
       confirmLabel={t("common.discard")}
       cancelLabel={t("common.keepEditing")}
-      onDismiss={() => setBlockedAction(null)}
-      onConfirm={() => {
-        setBlockedAction(null);
-        navigation.dispatch(blockedAction);
-      }}
+      onDismiss={stay}
+      onConfirm={leave}
     />
   );
-
-  function allowLeaving() {
-    isLeavingAllowedRef.current = true;
-  }
-
   return { discardDialog, allowLeaving };
 }

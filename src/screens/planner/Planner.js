@@ -12,10 +12,10 @@ import { CoverageLegend } from "../../map/CoverageLegend.js";
 import { getMissionPoints } from "../../map/layers.js";
 import { LocationAlert } from "../../map/LocationAlert.js";
 import { useOperatorPosition } from "../../map/useOperatorPosition.js";
-import { useDiscardGuard } from "../../navigation/useDiscardGuard.js";
 import { CaptureStandardBadge } from "./CaptureStandardBadge.js";
+import { LeaveDialog } from "./dialogs/LeaveDialog.js";
 import { PlannerDialogs } from "./dialogs/PlannerDialogs.js";
-import { selectHasUnsavedChanges, selectIsZoneActive } from "./editor/selectors.js";
+import { selectIsZoneActive } from "./editor/selectors.js";
 import { EditingHint } from "./map/EditingHint.js";
 import { PlannerMap } from "./map/PlannerMap.js";
 import { EditFooter } from "./panel/EditFooter.js";
@@ -53,7 +53,6 @@ export function Planner({ project, projectMissions }) {
   const store = usePlannerStore();
   const name = useDraftField("name");
   const panelName = usePlannerState(selectPanelName);
-  const { discardDialog } = useDiscardGuard(usePlannerState(selectHasUnsavedChanges));
   const operator = useOperatorPosition();
   const mapRef = useRef(null);
   const getCurrentSitePoints = () => getSitePoints(store.getState().editor.draft, project, projectMissions);
@@ -129,7 +128,7 @@ export function Planner({ project, projectMissions }) {
         <Panel onOpenDialog={setDialogName} />
       </MapScreen>
       <PlannerDialogs name={dialogName} project={project} onChange={setDialogName} onImported={frameSite} />
-      {discardDialog}
+      <LeaveDialog />
     </>
   );
 }

@@ -2,12 +2,18 @@ import { useTranslation } from "react-i18next";
 import { playOutcomeHaptic } from "../../components/haptics.js";
 import { useLocalMutation } from "../../state/useLocalQuery.js";
 import { useSettings, useUpdateSettings } from "../../state/useSettings.js";
-import { resetUnusedFields } from "./editor/missionDraft.js";
+import { appendNameSuffix } from "../../utils/missionNames.js";
+import { resetUnusedFields, revertOutOfRangeFields } from "./editor/missionDraft.js";
+import { selectHasSavedRoute } from "./editor/selectors.js";
 import { usePlannerStore } from "./PlannerContext.js";
 
+/** The repository compares `planVersion` and `state` with the stored ones, to detect changes from another device. */
+const getIdentity = ({ id, projectId, planVersion, state }) => ({ id, projectId, planVersion, state });
+
 /**
- * Returns `{ saveMission(onSaved), isSaving, saveError }`. `saveMission` stores the draft with its waypoints, returns
- * the planner to review mode and calls `onSaved(mission)`. After a failure the draft is unchanged.
+ * Returns `{ saveMission(onSaved), saveUnfinishedMission(onSaved), isSaving, saveError }`. `saveMission` stores a valid
+ * plan with its waypoints and returns the planner to review mode. `saveUnfinishedMission` stores any plan without
+ * waypoints, which gives it the state "draft". Both call `onSaved(mission)`. After a failure the edits are unchanged.
  */
 export function useSaveMission() {
   const { t } = useTranslation();
@@ -33,18 +39,21 @@ export function useSaveMission() {
     const route = store.resolveRoute();
     if (!route) return;
     const { savedMission, editor } = store.getState();
-    // The repository compares `planVersion` and `state` with the stored ones, to detect changes from another device.
-    const { id, projectId, planVersion, state } = savedMission;
-    const mission = {
-      ...resetUnusedFields(editor.draft),
-      id,
-      projectId,
-      planVersion,
-      state,
-      projection: route.projection,
-    };
+    const mission = { ...resetUnusedFields(editor.draft), ...getIdentity(savedMission), projection: route.projection };
     mutation.mutate({ mission, waypoints: route.waypoints, onSaved });
   }
 
-  return { saveMission, isSaving: mutation.isPending, saveError: mutation.isError ? t("common.saveFailed") : null };
+  function saveUnfinishedMission(onSaved) {
+    const state = store.getState();
+    const { savedMission, savedDraft, editor, errors } = state;
+    const plan = resetUnusedFields(revertOutOfRangeFields(editor.draft, savedDraft, errors));
+    // A mission that has a route keeps it, so its unfinished edit becomes a copy.
+    const identity = selectHasSavedRoute(state)
+      ? { projectId: savedMission.projectId, name: appendNameSuffix(plan.name, t("projects.detail.copySuffix")) }
+      : getIdentity(savedMission);
+    mutation.mutate({ mission: { ...plan, ...identity, projection: null }, waypoints: [], onSaved });
+  }
+
+  const saveError = mutation.isError ? t("common.saveFailed") : null;
+  return { saveMission, saveUnfinishedMission, isSaving: mutation.isPending, saveError };
 }

@@ -6,12 +6,12 @@ import { inspectMission } from "../../../planning/inspectMission.js";
 import { isWithinLimits, LIMITS, MIN_VERTEX_COUNT } from "../../../planning/limits.js";
 import { planMission } from "../../../planning/planMission.js";
 import { PlanningError } from "../../../planning/PlanningError.js";
-import { getRingPoints } from "../../../planning/polygons.js";
+import { getExclusionAreas, getRingPoints } from "../../../planning/polygons.js";
 import { previewMission } from "../../../planning/previewMission.js";
 import { planBatterySwaps } from "../../../planning/swapPlan.js";
 
 const isCompleteZone = (zone) => getRingPoints(zone.coordinates[0]).length >= MIN_VERTEX_COUNT;
-const hasValidHeight = (zone) => isWithinLimits(zone.heightM ?? 0, LIMITS.zoneHeightM);
+const hasValidHeight = ({ heightM }) => isWithinLimits(heightM ?? 0, LIMITS.zoneHeightM);
 
 /**
  * Returns `{ errors, warnings, preview }`: all that is computed during an edit. The preview leaves out a zone that is
@@ -22,7 +22,9 @@ export function inspectDraft(draft, { altitudeLimitM }) {
   const { errors, warnings, preview } = inspectMission(draft, droneModel, { altitudeLimitM });
   const zones = draft.exclusionZones;
   return {
-    errors: zones.every(hasValidHeight) ? errors : [...errors, createIssue("outOfRange", "zoneHeightM")],
+    errors: getExclusionAreas(draft).every(hasValidHeight)
+      ? errors
+      : [...errors, createIssue("outOfRange", "zoneHeightM")],
     warnings,
     preview: zones.every(isCompleteZone)
       ? preview

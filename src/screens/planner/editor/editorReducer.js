@@ -3,6 +3,7 @@ import {
   BOUNDARY,
   findExclusionShape,
   findInsertionIndex,
+  getShapeHeightPatch,
   getShapePatch,
   getShapeVertices,
   replaceItem,
@@ -121,13 +122,8 @@ const ACTION_REDUCERS = {
     return activateShape(finishedState, { kind: "zone", index: finishedState.draft.exclusionZones.length });
   },
   selectShape: (state, { shape }) => activateShape(state, shape),
-  setZoneHeight(state, { heightM }) {
-    const { exclusionZones } = state.draft;
-    const { index } = state.activeShape;
-    const { heightM: _previousHeightM, ...polygon } = exclusionZones[index];
-    const zone = heightM === null ? polygon : { ...polygon, heightM };
-    return applyPatch(state, { exclusionZones: replaceItem(exclusionZones, index, [zone]) }, "zoneHeight");
-  },
+  setZoneHeight: (state, { heightM }) =>
+    applyPatch(state, getShapeHeightPatch(state.draft, state.activeShape, heightM), "zoneHeight"),
   finishShape,
   deleteShape,
   undo: (state) => restoreSnapshot(state, "undoStack", "redoStack"),

@@ -1,4 +1,5 @@
 import { createGridMission, createRectangle, toPoint, toPolygon } from "../../../../test/planningFixtures.js";
+import { getHoles } from "../../../planning/polygons.js";
 import { createEditorState, MAX_UNDO_COUNT, reduceEditor } from "./editorReducer.js";
 import { createDraft } from "./missionDraft.js";
 import { BOUNDARY, getShapeVertices } from "./shapes.js";
@@ -108,6 +109,20 @@ describe("exclusion zones", () => {
     const polygon = toPolygon(SQUARE, { holes: [TRIANGLE] });
     const state = runActions(openEditor({ polygon }), tapAt([30, 25]), { type: "deleteShape" });
     expect(state.draft.polygon).toEqual(toPolygon(SQUARE));
+  });
+
+  test("a hole keeps its height when a vertex of the boundary moves", () => {
+    const polygon = toPolygon(SQUARE, { holes: [TRIANGLE] });
+    const setHeight = [...tapAt([30, 25]), { type: "setZoneHeight", heightM: 40 }, FINISH];
+    const state = runActions(openEditor({ polygon }), setHeight, moveVertex(2, [120, 120]));
+    expect(getHoles(state.draft)).toMatchObject([{ heightM: 40 }]);
+  });
+
+  test("deleting a hole leaves the next hole its own height", () => {
+    const holes = [TRIANGLE, createRectangle(10, 10, [60, 60])];
+    const polygon = { ...toPolygon(SQUARE, { holes }), holeHeightsM: [40, 25] };
+    const state = runActions(openEditor({ polygon }), tapAt([30, 25]), { type: "deleteShape" });
+    expect(getHoles(state.draft)).toMatchObject([{ heightM: 25 }]);
   });
 
   test("a zone keeps its height when a vertex moves", () => {

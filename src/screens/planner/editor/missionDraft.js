@@ -35,6 +35,12 @@ export function resetUnusedFields(draft) {
   return { ...draft, ...(draft.mode === "orbit" ? GRID_FIELD_DEFAULTS : ORBIT_FIELD_DEFAULTS) };
 }
 
+/** Returns `draft` with the value from `savedDraft` in each field that `errors` report as out of range. */
+export function revertOutOfRangeFields(draft, savedDraft, errors) {
+  const isOutOfRange = (field) => errors.some((error) => error.code === "outOfRange" && error.field === field);
+  return { ...draft, ...pickFields(savedDraft, EDITABLE_FIELDS.filter(isOutOfRange)) };
+}
+
 /** Returns the first of `formatName(1)`, `formatName(2)`… that is above the count of `missions` and unused. */
 export function getDefaultMissionName(missions, formatName) {
   const usedNames = new Set(missions.map((mission) => mission.name));

@@ -14,6 +14,8 @@ export const selectDroneModel = ({ editor }) => findDroneModel(editor.draft.dron
 
 export const selectHasUnsavedChanges = ({ editor, savedDraft }) => !isSameDraft(editor.draft, savedDraft);
 
+export const selectHasSavedRoute = ({ savedRoute }) => savedRoute !== null;
+
 export const selectIsEditable = ({ savedMission }) => savedMission.state === "ready" || savedMission.state === "paused";
 
 export const selectIsAreaUndrawn = ({ errors }) => errors.some(isUndrawnAreaError);

@@ -4,7 +4,7 @@
  */
 import { createLocalProjection } from "../../../planning/geodesy.js";
 import { getEdges, getLength, getNearestPointOnSegment, isInsideRings } from "../../../planning/plane.js";
-import { createPolygon } from "../../../planning/polygons.js";
+import { createPolygon, getHoles } from "../../../planning/polygons.js";
 
 export const BOUNDARY = { kind: "boundary" };
 
@@ -37,16 +37,40 @@ export function getShapePatch(draft, { kind, index }, vertices) {
   if (kind === "boundary" && isRemoved) return { polygon: null };
   const ringIndex = kind === "hole" ? index + 1 : 0;
   const coordinates = replaceItem(draft.polygon?.coordinates ?? [], ringIndex, isRemoved ? [] : polygon.coordinates);
-  return { polygon: { ...polygon, coordinates } };
+  const editedPolygon = { ...draft.polygon, ...polygon, coordinates };
+  if (isRemoved && editedPolygon.holeHeightsM) {
+    editedPolygon.holeHeightsM = replaceItem(editedPolygon.holeHeightsM, index, []);
+  }
+  return { polygon: editedPolygon };
+}
+
+/** Returns the height in metres of the exclusion zone or hole `shape`, or null when it has none. */
+export function getShapeHeightM(draft, { kind, index }) {
+  return (kind === "zone" ? draft.exclusionZones[index]?.heightM : draft.polygon?.holeHeightsM?.[index]) ?? null;
+}
+
+/** Returns the patch of `draft` that gives the exclusion zone or hole `shape` this `heightM`, which may be null. */
+export function getShapeHeightPatch(draft, { kind, index }, heightM) {
+  if (kind === "hole") {
+    const heightsM = getHoles(draft).map((hole) => hole.heightM);
+    return { polygon: { ...draft.polygon, holeHeightsM: replaceItem(heightsM, index, [heightM]) } };
+  }
+  const { heightM: _previousHeightM, ...polygon } = draft.exclusionZones[index];
+  const zone = heightM === null ? polygon : { ...polygon, heightM };
+  return { exclusionZones: replaceItem(draft.exclusionZones, index, [zone]) };
+}
+
+/** Returns the shapes of the draft's exclusion zones and holes. */
+export function listExclusionShapes(draft) {
+  return [
+    ...draft.exclusionZones.map((_zone, index) => ({ kind: "zone", index })),
+    ...getHoles(draft).map((_hole, index) => ({ kind: "hole", index })),
+  ];
 }
 
 /** Returns the exclusion zone or hole that contains `point`, or undefined. */
 export function findExclusionShape(draft, point) {
-  const holes = draft.mode === "orbit" ? [] : (draft.polygon?.coordinates.slice(1) ?? []);
-  const shapes = [
-    ...draft.exclusionZones.map((_zone, index) => ({ kind: "zone", index })),
-    ...holes.map((_hole, index) => ({ kind: "hole", index })),
-  ];
+  const shapes = listExclusionShapes(draft);
   const { toLocal } = createLocalProjection(point);
   return shapes.find((shape) => isInsideRings(toLocal(point), [getShapeVertices(draft, shape).map(toLocal)]));
 }

@@ -7,11 +7,11 @@ import { MapLabel } from "../../../map/overlay/MapLabel.js";
 import { MapMarker } from "../../../map/overlay/MapMarker.js";
 import { getCenter } from "../../../planning/geodesy.js";
 import { MIN_VERTEX_COUNT } from "../../../planning/limits.js";
-import { getRingPoints } from "../../../planning/polygons.js";
 import { useFormatter } from "../../../state/useFormatter.js";
 import { selectIsOrbit, selectIsZoneActive } from "../editor/selectors.js";
 import { getShapeVertices } from "../editor/shapes.js";
 import { useDraftField, usePlannerState } from "../PlannerContext.js";
+import { useExclusionShapes } from "../useExclusionShapes.js";
 import { OrbitHandles } from "./OrbitHandles.js";
 import { ShapeHandles } from "./ShapeHandles.js";
 
@@ -32,15 +32,14 @@ function ActiveEdgeLabels({ tone }) {
 }
 
 function ZoneLabels() {
-  const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
-  return useDraftField("exclusionZones").map(({ coordinates, heightM }, index) => (
+  return useExclusionShapes().map(({ title, heightM, vertices }) => (
     <MapLabel
-      key={index}
-      point={getCenter(getRingPoints(coordinates[0]))}
+      key={title}
+      point={getCenter(vertices)}
       tone="danger"
       icon="hand-left"
-      label={t("planner.zone.title", { number: index + 1 })}
+      label={title}
       text={Number.isFinite(heightM) ? formatQuantity("length", heightM) : undefined}
     />
   ));

@@ -4,21 +4,19 @@ import { View } from "react-native";
 import { Button } from "../../../components/Button.js";
 import { Disclosure } from "../../../components/Disclosure.js";
 import { NumberField } from "../../../components/NumberField.js";
+import { ProgressBar } from "../../../components/ProgressBar.js";
 import { useSnackbar } from "../../../components/Snackbar.js";
 import { getAltitudeForGsd, getGsdCm } from "../../../planning/camera.js";
-import { findFastestDirectionDeg } from "../../../planning/fastestDirection.js";
 import { getAltitudeLimits } from "../../../planning/limits.js";
-import { useServices } from "../../../state/ServicesContext.js";
 import { useFormatter } from "../../../state/useFormatter.js";
 import { selectDroneModel, selectIsOrbit, selectIsRoutable, selectProjection } from "../editor/selectors.js";
 import { useDraftField, usePlannerState, usePlannerStore } from "../PlannerContext.js";
+import { useFastestDirection } from "../useFastestDirection.js";
 import { DraftField } from "./DraftField.js";
 
 const ADVANCED_FIELDS = ["lineDirectionDeg", "marginM", "orbitRingCount"];
 const DIRECTION_SLIDER_MAX_DEG = 180;
 const MARGIN_SLIDER_MAX_M = 50;
-/** Lets the button draw its spinner before the search occupies the JavaScript thread. */
-const SPINNER_DELAY_MS = 50;
 
 function TargetGsdField() {
   const { t } = useTranslation();
@@ -54,19 +52,15 @@ function TargetGsdField() {
 function LineDirectionFields() {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
-  const { clock } = useServices();
   const showSnackbar = useSnackbar();
   const store = usePlannerStore();
   const isRoutable = usePlannerState(selectIsRoutable);
   const isAutomatic = usePlannerState((state) => state.editor.draft.lineDirectionDeg === null);
-  const [isSearching, setIsSearching] = useState(false);
+  const { startSearch, fraction } = useFastestDirection(applyFastestDirection);
+  const isSearching = fraction !== null;
   const setDirection = (lineDirectionDeg) => store.dispatch({ type: "change", patch: { lineDirectionDeg } });
 
-  function applyFastestDirection() {
-    setIsSearching(false);
-    if (!store.resolveRoute()) return;
-    const state = store.getState();
-    const directionDeg = findFastestDirectionDeg(state.editor.draft, selectDroneModel(state));
+  function applyFastestDirection(directionDeg) {
     setDirection(directionDeg);
     const direction = formatQuantity("angle", directionDeg);
     showSnackbar(
@@ -99,12 +93,10 @@ function LineDirectionFields() {
           label={t("planner.advanced.fastest")}
           disabled={!isRoutable}
           isLoading={isSearching}
-          onPress={() => {
-            setIsSearching(true);
-            clock.setTimeout(applyFastestDirection, SPINNER_DELAY_MS);
-          }}
+          onPress={startSearch}
         />
       </View>
+      {isSearching && <ProgressBar label={t("planner.advanced.searching")} fraction={fraction} />}
     </View>
   );
 }

@@ -1,25 +1,26 @@
 import { useTranslation } from "react-i18next";
 import { OptionRow } from "../../../components/OptionRow.js";
 import { useFormatter } from "../../../state/useFormatter.js";
-import { useDraftField, usePlannerStore } from "../PlannerContext.js";
+import { usePlannerStore } from "../PlannerContext.js";
+import { useExclusionShapes } from "../useExclusionShapes.js";
 
-/** One row for each drawn exclusion zone, which opens it for editing. */
+/** One row for each exclusion zone and hole, which opens it for editing. */
 export function ZoneList() {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
   const { dispatch } = usePlannerStore();
-  return useDraftField("exclusionZones").map(({ heightM }, index) => (
+  return useExclusionShapes().map(({ shape, title, heightM }) => (
     <OptionRow
-      key={index}
+      key={title}
       icon="hand-left-outline"
       tone="error"
-      title={t("planner.zone.title", { number: index + 1 })}
+      title={title}
       description={
-        heightM === undefined || heightM === null
+        heightM === null
           ? t("planner.zone.noHeight")
           : t("planner.zone.heightSummary", { height: formatQuantity("length", heightM) })
       }
-      onPress={() => dispatch({ type: "selectShape", shape: { kind: "zone", index } })}
+      onPress={() => dispatch({ type: "selectShape", shape })}
     />
   ));
 }

@@ -7,19 +7,20 @@ import { NumberField } from "../../../components/NumberField.js";
 import { Text } from "../../../components/Text.js";
 import { EXCLUSION_CLEARANCE_M, LIMITS, MIN_VERTEX_COUNT } from "../../../planning/limits.js";
 import { useFormatter } from "../../../state/useFormatter.js";
-import { getShapeVertices } from "../editor/shapes.js";
+import { getShapeHeightM, getShapeVertices } from "../editor/shapes.js";
 import { usePlannerState, usePlannerStore } from "../PlannerContext.js";
+import { getShapeTitle } from "../useExclusionShapes.js";
 import { BlockingErrorAlert } from "./BlockingErrorAlert.js";
 
 const selectIsComplete = ({ editor }) => getShapeVertices(editor.draft, editor.activeShape).length >= MIN_VERTEX_COUNT;
-const selectHeightM = ({ editor }) => editor.draft.exclusionZones[editor.activeShape.index]?.heightM ?? null;
+const selectHeightM = ({ editor }) => getShapeHeightM(editor.draft, editor.activeShape);
 
 /** The panel while an exclusion zone or a hole of the boundary is drawn or edited. */
 export function ZonePanel() {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
   const { dispatch } = usePlannerStore();
-  const { kind, index } = usePlannerState((state) => state.editor.activeShape);
+  const shape = usePlannerState((state) => state.editor.activeShape);
   const isComplete = usePlannerState(selectIsComplete);
   const heightM = usePlannerState(selectHeightM);
   const clearance = formatQuantity("length", EXCLUSION_CLEARANCE_M);
@@ -29,14 +30,14 @@ export function ZonePanel() {
         <IconTile icon="hand-left-outline" tone="error" />
         <View className="flex-1">
           <Text variant="heading" role="heading">
-            {t(kind === "hole" ? "planner.zone.holeTitle" : "planner.zone.title", { number: index + 1 })}
+            {getShapeTitle(shape, t)}
           </Text>
           <Text variant="caption" className="text-muted">
             {t("planner.zone.clearance", { clearance })}
           </Text>
         </View>
       </View>
-      {kind === "zone" && isComplete && (
+      {isComplete && (
         <NumberField
           testID="field-zoneHeightM"
           label={t("planner.zone.height")}
