@@ -110,6 +110,15 @@ describe("a silent link", () => {
     expect(await rig.readFlights()).toMatchObject([{ endReason: "linkLost" }, { endReason: "completed" }]);
   });
 
+  test("brings home a drone that kept flying a mission aborted meanwhile", async () => {
+    const rig = await createFlyingRig();
+    rig.simulator.setConnection("noController");
+    await rig.getErrorCode(rig.executor.abort());
+    rig.simulator.setConnection("connected");
+    await rig.clock.advance(500);
+    expect(rig.simulator.getState().flightMode).toBe("returning");
+  });
+
   test("ends the flight when the pilot closes the mission", async () => {
     const rig = await createFlyingRig();
     rig.simulator.injectFault("linkLoss");

@@ -84,22 +84,25 @@ function canCommandReturn({ flightMode, pauseReason }) {
   return (isRouteMode(flightMode) || flightMode === "hovering") && pauseReason !== "emergency";
 }
 
-/** Sends the commands that need no tap: pause and RTH at low battery, and pause on a full card. */
+/** Takes the aircraft off a route that it must not fly: that of an aborted mission, or any with a full card. */
+function interruptInvalidRoute(context, health) {
+  const { session, clock } = context;
+  if (!isRouteMode(session.flightMode) || session.commandIntent !== null || clock.now() < session.routeStopAfter)
+    return;
+  const isAborted = session.outcome === "aborted" && session.pauseReason !== "emergency";
+  const isCardFull = session.isOnRoute && health !== null && isStorageFull(health, session.droneModel);
+  if (!isAborted && !isCardFull) return;
+  session.routeStopAfter = clock.now() + RETRY_DELAY_MS;
+  if (isAborted) sendAutomaticCommand(context, "returnToHome", "rth");
+  else sendAutomaticCommand(context, "pause", "storageFull");
+}
+
+/** Sends the commands that need no tap. */
 export function applyFlightRules(context, sample) {
   const { session, store, clock } = context;
   const { returnAtPct, health, command } = store.getState();
   if (session.flight === null || command?.status === "sending") return;
 
-  if (sample.batteryPct <= returnAtPct) {
-    if (canCommandReturn(session) && clock.now() >= session.lowBatteryReturnAfter) returnForLowBattery(context);
-  } else if (
-    session.isOnRoute &&
-    session.commandIntent === null &&
-    health &&
-    isStorageFull(health, session.droneModel)
-  ) {
-    if (clock.now() < session.storagePauseAfter) return;
-    session.storagePauseAfter = clock.now() + RETRY_DELAY_MS;
-    sendAutomaticCommand(context, "pause", "storageFull");
-  }
+  if (sample.batteryPct > returnAtPct) interruptInvalidRoute(context, health);
+  else if (canCommandReturn(session) && clock.now() >= session.lowBatteryReturnAfter) returnForLowBattery(context);
 }

@@ -82,7 +82,9 @@ export function beginFlight(context, sample) {
     gsdCm: session.mission.projection.gsdCm,
     isGapReflight: session.isGapReflight,
   };
-  Object.assign(session, { flight, isOnRoute: true, pauseReason: null, lowBatteryReturnAfter: 0 });
+  // A mission can be aborted between the start command and the take-off that follows it.
+  const isOnRoute = session.outcome === null;
+  Object.assign(session, { flight, isOnRoute, pauseReason: isOnRoute ? null : "rth", lowBatteryReturnAfter: 0 });
   session.lastFlownBattery = { missionId: session.mission.id, ...battery };
   if (isTakeOff) session.firstFlightSample = sample;
   changeMissionState(session, "inProgress", health?.home ? { homeLat: health.home.lat, homeLon: health.home.lon } : {});

@@ -67,7 +67,7 @@ export async function loadSession(repositories, { missionId, isGapReflight }) {
     outcome: null,
     // The earliest times at which the app may send these commands by itself.
     lowBatteryReturnAfter: 0,
-    storagePauseAfter: 0,
+    routeStopAfter: 0,
   };
 }
 
