@@ -7,9 +7,11 @@ import {
   getVisibleByTestId,
   interceptTileDownloads,
   isTileUrl,
+  openNewMission,
   openOfflineMapDialog,
   openSettings,
 } from "./support/maps.js";
+import { createRectangle, importBoundary } from "./support/planner.js";
 
 const getVertex = (page, index) => page.getByTestId(`vertex-${index}`);
 const getTiles = (page) => getVisibleByTestId(page, "tile-map").locator("img");
@@ -108,6 +110,15 @@ test("imagery that failed to load returns after Try again", async ({ page, t }) 
   await expect(getTiles(page).first()).toHaveJSProperty("naturalWidth", 256);
 });
 
+test("a download over the tile limit is refused with its reason", async ({ page, t }) => {
+  await openNewMission(page, t);
+  await importBoundary(page, t, createRectangle(2000, 2000));
+  const dialog = await openOfflineMapDialog(page, t);
+  await dialog.getByRole("radio", { name: t("map.offline.details.highest") }).click();
+  await expect(dialog).toContainText(t("map.offline.blockers.detailTooHigh", { limit: "5,000" }));
+  await expect(getButton(dialog, t("map.offline.download"))).toBeDisabled();
+});
+
 test.describe("offline maps", () => {
   test.beforeEach(({ page, t }) => drawNewMission(page, t));
 
@@ -121,6 +132,11 @@ test.describe("offline maps", () => {
     }).toPass();
     await expect(getTiles(page).last()).toHaveAttribute("src", /^blob:/);
     await expect(getVisibleByTestId(page, "missing-tiles-banner")).toHaveCount(0);
+  });
+
+  test("a stored area is not offered for download again", async ({ page, t }) => {
+    await downloadOfflineMap(page, t);
+    await expect(await openOfflineMapDialog(page, t)).toContainText(t("map.offline.blockers.alreadyStored"));
   });
 
   test("a download continues by itself when the connection returns", async ({ page, context, t }) => {

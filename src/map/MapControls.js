@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { FrostedPanel } from "../components/FrostedPanel.js";
@@ -66,7 +67,7 @@ function MissingTilesBanner({ onRetry }) {
  * The zoom buttons, scale bar, attribution and missing-tile banner, at the bottom right inside the map insets.
  * `imagery` is what TileMap reports, or null on Google's map, which draws its own attribution.
  */
-export function MapControls({ imagery, onZoom }) {
+export const MapControls = memo(function MapControls({ imagery, onZoom }) {
   const { t } = useTranslation();
   const { right, bottom, left } = useMapInsets();
   const { zoom } = useMap().viewport;
@@ -86,4 +87,4 @@ export function MapControls({ imagery, onZoom }) {
       </FrostedPanel>
     </View>
   );
-}
+});

@@ -75,6 +75,7 @@ export function SiteMap({
     releaseFit();
     moveCamera(alignCamera(fromScreen(screen, getViewport()), screen, getTargetZoom() + zoomChange, size));
   });
+  const zoomAroundCenter = useStableCallback((zoomChange) => zoomAround(getVisibleCenter(size, insets), zoomChange));
   const handlePress = useStableCallback((point) => {
     releaseFit();
     onPress?.(point);
@@ -117,12 +118,7 @@ export function SiteMap({
           onImageryChange={setImagery}
         />
         {children}
-        {hasControls && (
-          <MapControls
-            imagery={imagery}
-            onZoom={(zoomChange) => zoomAround(getVisibleCenter(size, insets), zoomChange)}
-          />
-        )}
+        {hasControls && <MapControls imagery={imagery} onZoom={zoomAroundCenter} />}
       </MapContext>
     </View>
   );
