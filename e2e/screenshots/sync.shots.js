@@ -50,7 +50,7 @@ test("a rejected change", async ({ page, t }) => {
 
 test("a conflict", async ({ page, t, openSecondDevice }) => {
   await createMissionConflict(page, t, openSecondDevice);
-  await getMissionButton(page, /^North field ?[(（]/).waitFor();
+  await getMissionButton(page, /^North field( \(copy\)|（副本）)$/).waitFor();
   await captureScreen(page, "sync-project-conflict");
   await getButton(page, t("common.back")).click();
   await captureScreen(page, "sync-notice-conflict");
