@@ -1,7 +1,7 @@
 import { addLeadIn } from "../drone/droneLink.js";
 import { getEffectiveSpeed } from "../planning/camera.js";
+import { runSteps } from "../utils/runSteps.js";
 import { generateKmz } from "./mission/kmz.js";
-import { runSteps } from "./mission/runSteps.js";
 
 /** Like `buildDjiKmz`, as a generator that yields the progress from 0 to 1. */
 export function generateDjiKmz({ mission, waypoints, droneModel, safetyProfile }) {

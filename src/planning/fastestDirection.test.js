@@ -1,5 +1,5 @@
 import { createGridMission, PHANTOM, toPolygon, U_SHAPE } from "../../test/planningFixtures.js";
-import { runSteps } from "../formats/mission/runSteps.js";
+import { runSteps } from "../utils/runSteps.js";
 import { searchFastestDirectionDeg } from "./fastestDirection.js";
 import { planMission } from "./planMission.js";
 

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from "react";
 import { generateMissionExport } from "../../formats/mission/missionExport.js";
-import { runStepsInSlices } from "../../formats/mission/runSteps.js";
 import { PlanningError } from "../../planning/PlanningError.js";
 import { useServices } from "../../state/ServicesContext.js";
+import { runStepsInSlices } from "../../utils/runSteps.js";
 
 /** Rendering every slice's progress would take longer than the export. */
 const PROGRESS_INTERVAL_MS = 250;

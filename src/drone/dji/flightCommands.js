@@ -1,5 +1,5 @@
 import { generateKmz } from "../../formats/mission/kmz.js";
-import { runStepsInSlices } from "../../formats/mission/runSteps.js";
+import { runStepsInSlices } from "../../utils/runSteps.js";
 import { COMMAND_TIMEOUTS_MS, DroneLinkError } from "../droneLink.js";
 import { findDroneModel } from "../droneModels.js";
 import { isExecutingRoute, isMissionUnfinished } from "./flightMode.js";

@@ -2,8 +2,8 @@ import { parseLitchiCsv } from "../../../test/parseMissionFiles.js";
 import { createGridMission, PHANTOM, toPoint } from "../../../test/planningFixtures.js";
 import { getDistanceM, getPathLengthM } from "../../planning/geodesy.js";
 import { planMission } from "../../planning/planMission.js";
+import { runSteps } from "../../utils/runSteps.js";
 import { generateLitchiCsvs } from "./litchiCsv.js";
-import { runSteps } from "./runSteps.js";
 
 const exportFiles = (waypoints, addTransit = (fileWaypoints) => fileWaypoints) =>
   runSteps(generateLitchiCsvs({ waypoints, speedMs: 6, addTransit })).map(parseLitchiCsv);

@@ -1,10 +1,10 @@
 import { getEffectiveSpeed } from "../../planning/camera.js";
 import { getExclusionRings } from "../../planning/polygons.js";
 import { planFlightPath } from "../../planning/transit.js";
+import { scaleProgress } from "../../utils/runSteps.js";
 import { generateDjiKmz } from "../buildDjiKmz.js";
 import { generateLitchiCsvs } from "./litchiCsv.js";
 import { buildMissionKml } from "./missionKml.js";
-import { scaleProgress } from "./runSteps.js";
 import { generateZip } from "./zipStream.js";
 
 /** Returns true when the way to the mission depends on the take-off point. */

@@ -10,8 +10,8 @@ import {
 } from "../../../test/planningFixtures.js";
 import { findDroneModel } from "../../drone/droneModels.js";
 import { planMission } from "../../planning/planMission.js";
+import { runSteps } from "../../utils/runSteps.js";
 import { generateMissionExport, getRemainingWaypoints, needsTakeOffPoint } from "./missionExport.js";
-import { runSteps } from "./runSteps.js";
 
 const droneModel = findDroneModel("mavic3Enterprise");
 const safetyProfile = { rthAltM: 80, signalLossAction: "rth" };

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from "react";
-import { runStepsInSlices } from "../../formats/mission/runSteps.js";
 import { searchFastestDirectionDeg } from "../../planning/fastestDirection.js";
 import { roundDown } from "../../planning/rounding.js";
 import { useServices } from "../../state/ServicesContext.js";
+import { runStepsInSlices } from "../../utils/runSteps.js";
 import { hasSameRouteFields } from "./editor/missionDraft.js";
 import { selectDroneModel } from "./editor/selectors.js";
 import { usePlannerStore } from "./PlannerContext.js";
