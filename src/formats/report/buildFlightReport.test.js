@@ -30,6 +30,13 @@ test("lists gaps by line", () => {
   );
 });
 
+test("adds up the gaps of one line, and counts the photos of the lines that it does not list", () => {
+  const text = buildText(createFlownMission({ missedIndexes: [1, 5, 40, 80, 120, 160] }));
+  expect(text).toContain(
+    "Line 1: 2 photos missing · Line 2: 1 photo missing · Line 3: 1 photo missing · and 2 more photos",
+  );
+});
+
 test("fails the coverage check of a half-flown site", () => {
   expect(buildText(createFlownMission({ state: "aborted", resumeWaypointIndex: 175 }))).toContain(
     "95% required Not met",

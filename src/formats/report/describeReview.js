@@ -1,6 +1,6 @@
 import { roundDown } from "../../planning/rounding.js";
 
-const MAX_LISTED_RANGE_COUNT = 3;
+const MAX_LISTED_LINE_COUNT = 3;
 
 export const STATE_TONES = {
   draft: "neutral",
@@ -36,13 +36,19 @@ export function describeHeadlineFigures({ mission, summary, coverage, t, formatt
   return Object.entries(figures).map(([key, parts]) => ({ key, label: t(`summary.figures.${key}`), ...parts }));
 }
 
-/** Returns `{ title, lines }` for the non-empty `gaps`, with at most a few of them spelled out. */
+/** Returns `{ title, lines }` for the non-empty `gaps`, with the missing photos of the first few survey lines. */
 export function describeGaps(gaps, { mission, t }) {
   const context = mission.mode === "orbit" ? "orbit" : undefined;
-  const lines = gaps
-    .slice(0, MAX_LISTED_RANGE_COUNT)
-    .map(({ lineIndex, photoCount }) => t("summary.gapLine", { context, line: lineIndex + 1, count: photoCount }));
-  if (gaps.length > lines.length) lines.push(t("summary.moreGaps", { count: gaps.length - lines.length }));
+  const photoCountsByLine = new Map();
+  for (const { lineIndex, photoCount } of gaps) {
+    photoCountsByLine.set(lineIndex, (photoCountsByLine.get(lineIndex) ?? 0) + photoCount);
+  }
+  const lineEntries = [...photoCountsByLine];
+  const lines = lineEntries
+    .slice(0, MAX_LISTED_LINE_COUNT)
+    .map(([lineIndex, count]) => t("summary.gapLine", { context, line: lineIndex + 1, count }));
+  const unlistedCount = lineEntries.slice(MAX_LISTED_LINE_COUNT).reduce((total, [, count]) => total + count, 0);
+  if (unlistedCount > 0) lines.push(t("summary.moreGaps", { count: unlistedCount }));
   return { title: t("summary.gapCount", { count: gaps.length }), lines };
 }
 

@@ -7,6 +7,7 @@ import { IconTile } from "../../components/IconTile.js";
 import { MapScreen } from "../../components/MapScreen.js";
 import { Metric } from "../../components/Metric.js";
 import { Text } from "../../components/Text.js";
+import { hasUnreportedLanding } from "../../flight/endInterruptedFlights.js";
 import { describeHeadlineFigures, STATE_TONES } from "../../formats/report/describeReview.js";
 import { reviewMission } from "../../formats/report/reviewMission.js";
 import { CoverageLegend } from "../../map/CoverageLegend.js";
@@ -17,6 +18,7 @@ import { Findings } from "./Findings.js";
 import { FlightList } from "./FlightList.js";
 import { SummaryFooter } from "./SummaryFooter.js";
 import { SummaryMap } from "./SummaryMap.js";
+import { UnreportedLanding } from "./UnreportedLanding.js";
 import { useCoverage } from "./useCoverage.js";
 
 const STATE_ICONS = {
@@ -39,6 +41,7 @@ export function FlightSummary({ record, onLeave }) {
   const coverageQuery = useCoverage({ mission, photos, droneModel: review.droneModel });
   const coverage = coverageQuery.data;
   const { startedAt } = flights[flights.length - 1];
+  const isLandingUnreported = hasUnreportedLanding(mission, flights);
   const openPreflight = (params) => navigation.navigate("Preflight", { missionId: mission.id, ...params });
 
   return (
@@ -57,6 +60,7 @@ export function FlightSummary({ record, onLeave }) {
         <SummaryFooter mission={mission} waypoints={waypoints} onResume={() => openPreflight()} onLeave={onLeave} />
       }
     >
+      {isLandingUnreported && <UnreportedLanding record={record} />}
       <Card className="flex-row flex-wrap gap-y-3">
         {describeHeadlineFigures({ mission, summary: review.summary, coverage, t, formatter }).map(
           ({ key, ...figure }) => (
@@ -72,7 +76,7 @@ export function FlightSummary({ record, onLeave }) {
       />
       <Deliverables record={record} review={review} coverageQuery={coverageQuery} />
       <FlightList flights={flights} />
-      {mission.state === "paused" && flights.every(({ endedAt }) => endedAt !== null) && (
+      {mission.state === "paused" && !isLandingUnreported && (
         <AbortButton missionId={mission.id} />
       )}
     </MapScreen>

@@ -3,12 +3,16 @@ import { Dialog } from "../../../components/Dialog.js";
 import { InlineAlert } from "../../../components/InlineAlert.js";
 import { OptionRow } from "../../../components/OptionRow.js";
 import { TextField } from "../../../components/TextField.js";
+import { useLayout } from "../../../components/useLayout.js";
 
 /** The first step of an import: pick a file or paste coordinates. `error.source` says which of them failed. */
 export function SourceDialog({ text, error, fileName, busySource, onChangeText, onPickFile, onSubmitText, onDismiss }) {
   const { t } = useTranslation();
   const errorMessage = error && t(`import.errors.${error.code}`, error.params);
   const hasText = text.trim() !== "";
+  const { isShort } = useLayout();
+  // A phone in landscape needs the space for the text and its error.
+  const showsFileOption = !(isShort && hasText);
   return (
     <Dialog
       visible
@@ -29,13 +33,15 @@ export function SourceDialog({ text, error, fileName, busySource, onChangeText, 
           message={errorMessage}
         />
       )}
-      <OptionRow
-        icon="folder-open-outline"
-        title={t(busySource === "file" ? "import.reading" : "import.chooseFile")}
-        description={t("import.formats")}
-        isLoading={busySource === "file"}
-        onPress={onPickFile}
-      />
+      {showsFileOption && (
+        <OptionRow
+          icon="folder-open-outline"
+          title={t(busySource === "file" ? "import.reading" : "import.chooseFile")}
+          description={t("import.formats")}
+          isLoading={busySource === "file"}
+          onPress={onPickFile}
+        />
+      )}
       <TextField
         multiline
         label={t("import.coordinates")}
