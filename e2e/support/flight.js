@@ -14,6 +14,24 @@ export function callSimulator(page, methodName, ...args) {
   return page.evaluate(([name, values]) => globalThis.swathlineDev.simulator[name](...values), [methodName, args]);
 }
 
+/**
+ * Schedules a call of the simulator's `methodName` for when the drone has taken `photoCount` photos. The page makes the
+ * call itself, because a busy machine could finish the mission between two polls.
+ */
+export function callSimulatorAtPhoto(page, photoCount, methodName, ...args) {
+  return page.evaluate(
+    ([targetCount, name, values]) => {
+      const { simulator } = globalThis.swathlineDev;
+      const unsubscribe = simulator.store.subscribe((state) => {
+        if (state.photoCount < targetCount) return;
+        unsubscribe();
+        simulator[name](...values);
+      });
+    },
+    [photoCount, methodName, args],
+  );
+}
+
 /** Creates a project and a mission of `missionOptions`, and opens Pre-flight. Resolves to `{ photoCount }`. */
 export async function prepareMission(page, t, missionOptions) {
   await createProject(page, t);
@@ -58,15 +76,7 @@ export function waitForPhoto(page, photoCount) {
 
 /** Takes off, flies fast until `photoCount` photos are taken, and continues in real time. */
 export async function flyUntilPhoto(page, t, photoCount) {
-  // The page itself slows the drone, because a busy machine could finish the mission between two polls.
-  await page.evaluate((targetCount) => {
-    const { simulator } = globalThis.swathlineDev;
-    const unsubscribe = simulator.store.subscribe(() => {
-      if (simulator.getState().photoCount < targetCount) return;
-      unsubscribe();
-      simulator.setSpeed(1);
-    });
-  }, photoCount);
+  await callSimulatorAtPhoto(page, photoCount, "setSpeed", 1);
   await takeOff(page, t);
   await waitForPhoto(page, photoCount);
 }
