@@ -13,12 +13,14 @@ import { BoundaryShape } from "./BoundaryShape.js";
 
 /** A cadastral file has thousands of parcels. Past this many, a search narrows the list. */
 const MAX_LISTED_COUNT = 20;
+const TYPICAL_DATUM_OFFSET_M = 100;
 
 const isUsable = ({ polygon }) => describeBoundary(polygon).exceededLimit === null;
 
 /** The last step of an import: shows each boundary's shape and area, and calls `onChoose` with the selected one. */
 export function BoundaryChoiceDialog({ fileName, boundaries, onChoose, onBack }) {
   const { t } = useTranslation();
+  const { formatQuantity } = useFormatter();
   const [selectedBoundary, setSelectedBoundary] = useState(() => boundaries.find(isUsable));
   const [searchText, setSearchText] = useState("");
   const matches = findMatches(boundaries, searchText);
@@ -55,7 +57,10 @@ export function BoundaryChoiceDialog({ fileName, boundaries, onChoose, onBack })
       {selectedBoundary?.unshiftedDatumName ? (
         <InlineAlert
           tone="warning"
-          message={t("import.datumWarning", { datum: selectedBoundary.unshiftedDatumName })}
+          message={t("import.datumWarning", {
+            datum: selectedBoundary.unshiftedDatumName,
+            offset: formatQuantity("length", TYPICAL_DATUM_OFFSET_M),
+          })}
         />
       ) : null}
       <View role="radiogroup" aria-label={t("import.boundaries")} className="gap-2">
