@@ -2,7 +2,7 @@ import { upsertRow } from "./rows.js";
 
 /** Stores `value` as JSON under `key`. A null `value` deletes the key. */
 export function writeLocalValue(transaction, key, value) {
-  transaction.markChanged("localValues");
+  transaction.markChanged(`localValues:${key}`);
   return value === null
     ? transaction.run("DELETE FROM localValues WHERE key = ?", [key])
     : upsertRow(transaction, "localValues", { key, valueJson: JSON.stringify(value) });
