@@ -76,9 +76,7 @@ export function FlightSummary({ record, onLeave }) {
       />
       <Deliverables record={record} review={review} coverageQuery={coverageQuery} />
       <FlightList flights={flights} />
-      {mission.state === "paused" && !isLandingUnreported && (
-        <AbortButton missionId={mission.id} />
-      )}
+      {mission.state === "paused" && !isLandingUnreported && <AbortButton missionId={mission.id} />}
     </MapScreen>
   );
 }
