@@ -1,6 +1,7 @@
 import { captureScreen } from "../support/captureScreen.js";
 import { test } from "../support/fixtures.js";
-import { getButton } from "../support/locators.js";
+import { answerObstacle } from "../support/flight.js";
+import { getButton, getTextbox } from "../support/locators.js";
 import {
   breakSharing,
   CRANE_ZONE,
@@ -40,6 +41,11 @@ test("mission export of a remainder to Litchi", async ({ page, t, account }) => 
 
   await getFormatButton(page, t, "litchi").click();
   await captureScreen(page, "export-litchi");
+  await getButton(page, t("missionExport.safety.check")).click();
+  await answerObstacle(page, t, "height");
+  await getTextbox(page, t("safety.fields.obstacleHeightM")).fill("40");
+  await captureScreen(page, "export-safety");
+  await getButton(page, t("missionExport.safety.confirm")).click();
   await downloadExport(page, getButton(page, t("missionExport.litchi.share")));
   await captureScreen(page, "export-litchi-shared");
 });

@@ -3,20 +3,21 @@ import { useTranslation } from "react-i18next";
 import { getExportSafety } from "../../formats/mission/exportSafety.js";
 import { needsTakeOffPoint } from "../../formats/mission/missionExport.js";
 import { useFormatter } from "../../state/useFormatter.js";
+import { useSaveMutation } from "../../state/useSaveMutation.js";
 import { useSettings } from "../../state/useSettings.js";
+import { Button } from "../Button.js";
 import { Dialog } from "../Dialog.js";
 import { InlineAlert } from "../InlineAlert.js";
+import { formatFindingParams } from "../safety/describeFinding.js";
 import { ExportStatus } from "./ExportStatus.js";
 import { FlightSettings } from "./FlightSettings.js";
+import { SafetyStep } from "./SafetyStep.js";
 import { TakeOffPointStep } from "./TakeOffPointStep.js";
 import { useMissionExport } from "./useMissionExport.js";
 
 function HazardAlert({ hazard: { code, params } }) {
   const { t } = useTranslation();
-  const { formatQuantity } = useFormatter();
-  const lengths = Object.fromEntries(
-    Object.entries(params).map(([name, valueM]) => [name, formatQuantity("length", valueM)]),
-  );
+  const lengths = formatFindingParams(params, useFormatter());
   return <InlineAlert tone="warning" message={t(`missionExport.hazards.${code}`, lengths)} />;
 }
 
@@ -27,6 +28,31 @@ export function FlightFileStep({ request, storedProfile, isRemainder, onBack, on
     Number.isFinite(mission.homeLat) ? { lat: mission.homeLat, lon: mission.homeLon } : null,
   );
   const [isChoosingHome, setIsChoosingHome] = useState(needsTakeOffPoint(mission));
+  const [isEditingSafety, setIsEditingSafety] = useState(false);
+  const [editedProfile, setEditedProfile] = useState(null);
+  const saveProfile = useSaveMutation(({ safetyProfiles }, profile) =>
+    safetyProfiles.save({ ...profile, missionId: mission.id }),
+  );
+
+  function confirmProfile(profile) {
+    setEditedProfile(profile);
+    setIsEditingSafety(false);
+    // An unsaved mission has no id, so its profile lasts for this export only.
+    if (mission.id) saveProfile.mutate(profile);
+  }
+
+  if (isEditingSafety) {
+    return (
+      <SafetyStep
+        mission={mission}
+        waypoints={request.waypoints}
+        home={home}
+        storedProfile={editedProfile ?? storedProfile}
+        onConfirm={confirmProfile}
+        onBack={() => setIsEditingSafety(false)}
+      />
+    );
+  }
   if (isChoosingHome) {
     return (
       <TakeOffPointStep
@@ -42,15 +68,16 @@ export function FlightFileStep({ request, storedProfile, isRemainder, onBack, on
   return (
     <ShareStep
       request={{ ...request, home }}
-      storedProfile={storedProfile}
+      storedProfile={editedProfile ?? storedProfile}
       isRemainder={isRemainder}
+      onEditSafety={() => setIsEditingSafety(true)}
       onBack={needsTakeOffPoint(mission) ? () => setIsChoosingHome(true) : onBack}
       onDismiss={onDismiss}
     />
   );
 }
 
-function ShareStep({ request, storedProfile, isRemainder, onBack, onDismiss }) {
+function ShareStep({ request, storedProfile, isRemainder, onEditSafety, onBack, onDismiss }) {
   const { t } = useTranslation();
   const { altitudeLimitM } = useSettings();
   const missionExport = useMissionExport();
@@ -59,6 +86,7 @@ function ShareStep({ request, storedProfile, isRemainder, onBack, onDismiss }) {
     () => getExportSafety({ mission, waypoints, home, altitudeLimitM, storedProfile }),
     [mission, waypoints, home, altitudeLimitM, storedProfile],
   );
+  const isObstacleAnswered = Number.isFinite(profile.obstacleHeightM);
   const isBuilding = missionExport.status === "building";
   const shareAction = {
     label: t(`missionExport.${format}.share`),
@@ -90,8 +118,16 @@ function ShareStep({ request, storedProfile, isRemainder, onBack, onDismiss }) {
       {format === "litchi" && droneModel.flightMethod !== "litchi" && (
         <InlineAlert tone="warning" message={t("missionExport.litchi.supportWarning", { model: droneModel.name })} />
       )}
-      {!Number.isFinite(profile.obstacleHeightM) && <InlineAlert message={t("missionExport.defaultProfile")} />}
+      {!isObstacleAnswered && (
+        <InlineAlert
+          message={t("missionExport.defaultProfile")}
+          action={{ label: t("missionExport.safety.check"), onPress: onEditSafety }}
+        />
+      )}
       <FlightSettings format={format} mission={mission} droneModel={droneModel} profile={profile} />
+      {isObstacleAnswered && (
+        <Button isCompact variant="tinted" label={t("missionExport.safety.edit")} onPress={onEditSafety} />
+      )}
       {isRemainder && <InlineAlert message={t("missionExport.sameHeight")} />}
     </Dialog>
   );

@@ -19,7 +19,11 @@ export function CalibrationDialog({ sensor, onClose }) {
     executor.cancelCalibration();
     onClose();
   }
-  const startCalibration = () => executor.startCalibration(sensor);
+  function startCalibration() {
+    // The propellers come off for an IMU calibration, so they must be checked again.
+    if (sensor === "imu") executor.setManualCheck("propellers", false);
+    executor.startCalibration(sensor);
+  }
   const cancelAction = { label: t("common.cancel"), variant: "secondary", onPress: closeDialog };
 
   if (calibration?.status === "succeeded") {

@@ -4,12 +4,14 @@ import { View } from "react-native";
 import { Button } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";
 import { IconTile } from "../../components/IconTile.js";
+import { InlineAlert } from "../../components/InlineAlert.js";
 import { MissionExportDialog } from "../../components/missionExport/MissionExportDialog.js";
 import { Text } from "../../components/Text.js";
 import { useFlightStore, useMissionExecutor } from "../../state/FlightContext.js";
 import { getConnectionKey } from "./describeItem.js";
 
-const PERMANENT_STATUSES = ["unsupportedPlatform", "missingAppKey"];
+/** The connection statuses of a device or a build that can never reach a drone. */
+export const PERMANENT_STATUSES = ["unsupportedPlatform", "missingAppKey"];
 
 /** Explains why the drone is not connected, and offers a retry and the mission export. */
 export function ConnectionHelp() {
@@ -18,8 +20,10 @@ export function ConnectionHelp() {
   const status = useFlightStore((state) => state.connection.status);
   const mission = useFlightStore((state) => state.mission);
   const waypoints = useFlightStore((state) => state.waypoints);
+  const droneModel = useFlightStore((state) => state.droneModel);
   const [isExporting, setIsExporting] = useState(false);
   const isPermanent = PERMANENT_STATUSES.includes(status);
+  const isExportOnlyModel = droneModel.flightMethod === "litchi";
   return (
     <Card className="gap-3">
       <View className="flex-row gap-3">
@@ -31,6 +35,9 @@ export function ConnectionHelp() {
           </Text>
         </View>
       </View>
+      {isExportOnlyModel && !isPermanent && (
+        <InlineAlert message={t("preflight.exportOnlyModel", { model: droneModel.name })} />
+      )}
       <View className="flex-row flex-wrap gap-2">
         {!isPermanent && (
           <Button
@@ -43,7 +50,7 @@ export function ConnectionHelp() {
         )}
         <Button
           isCompact
-          variant={isPermanent ? "primary" : "tinted"}
+          variant={isPermanent || isExportOnlyModel ? "primary" : "tinted"}
           className="grow"
           label={t("preflight.exportInstead")}
           onPress={() => setIsExporting(true)}

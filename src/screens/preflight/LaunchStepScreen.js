@@ -5,6 +5,7 @@ import { useShallow } from "zustand/react/shallow";
 import { MapScreen } from "../../components/MapScreen.js";
 import { StatusBadge } from "../../components/StatusBadge.js";
 import { Text } from "../../components/Text.js";
+import { useLayout } from "../../components/useLayout.js";
 import { findDroneModel } from "../../drone/droneModels.js";
 import { useFlightStore } from "../../state/FlightContext.js";
 import { useFormatter } from "../../state/useFormatter.js";
@@ -12,6 +13,7 @@ import { getConnectionKey } from "./describeItem.js";
 
 function ConnectionBadge() {
   const { t } = useTranslation();
+  const { isShort } = useLayout();
   const { status, droneModelId } = useFlightStore((state) => state.connection);
   if (status !== "connected") {
     return <StatusBadge isSolid tone="warning" icon="unlink" label={t(`${getConnectionKey(status)}.badge`)} />;
@@ -21,7 +23,9 @@ function ConnectionBadge() {
       isSolid
       tone="success"
       icon="radio-outline"
-      label={t("preflight.connected", { model: findDroneModel(droneModelId).name })}
+      label={
+        isShort ? t("preflight.connectedShort") : t("preflight.connected", { model: findDroneModel(droneModelId).name })
+      }
     />
   );
 }
@@ -63,9 +67,11 @@ export function LaunchStepScreen({ stepTitle, stepNumber, ...mapScreenProps }) {
           <Text variant="heading" role="heading" className="shrink">
             {stepTitle}
           </Text>
-          <Text variant="caption" className="text-muted">
-            {t("preflight.step", { number: stepNumber })}
-          </Text>
+          {stepNumber ? (
+            <Text variant="caption" className="text-muted">
+              {t("preflight.step", { number: stepNumber })}
+            </Text>
+          ) : null}
         </View>
       }
       {...mapScreenProps}

@@ -6,27 +6,61 @@ import { Card } from "../../components/Card.js";
 import { Checkbox } from "../../components/Checkbox.js";
 import { InlineAlert } from "../../components/InlineAlert.js";
 import { Text } from "../../components/Text.js";
+import { useLayout } from "../../components/useLayout.js";
 import { getFailedItems, MANUAL_CHECK_KEYS } from "../../flight/preflight.js";
 import { resetToMission } from "../../navigation/resetToMission.js";
 import { useFlightStore, useMissionExecutor } from "../../state/FlightContext.js";
 import { CalibrationDialog } from "./CalibrationDialog.js";
 import { Checklist, ItemAdvice } from "./Checklist.js";
-import { ConnectionHelp } from "./ConnectionHelp.js";
+import { ConnectionHelp, PERMANENT_STATUSES } from "./ConnectionHelp.js";
 import { LaunchMap } from "./LaunchMap.js";
 import { LaunchStepScreen } from "./LaunchStepScreen.js";
+
+function ManualChecks() {
+  const { t } = useTranslation();
+  const executor = useMissionExecutor();
+  const manualChecks = useFlightStore((state) => state.manualChecks);
+  return (
+    <>
+      <Text variant="caption" className="-mb-1 font-semibold text-muted">
+        {t("preflight.byEye")}
+      </Text>
+      <Card className="py-1">
+        {MANUAL_CHECK_KEYS.map((key) => (
+          <Checkbox
+            key={key}
+            label={t(`preflight.manual.${key}`)}
+            isChecked={manualChecks[key]}
+            onChange={(isChecked) => executor.setManualCheck(key, isChecked)}
+          />
+        ))}
+      </Card>
+    </>
+  );
+}
 
 export function Preflight() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const executor = useMissionExecutor();
+  const { isNarrow, isShort } = useLayout();
   const mission = useFlightStore((state) => state.mission);
-  const isConnected = useFlightStore((state) => state.connection.status === "connected");
+  const connectionStatus = useFlightStore((state) => state.connection.status);
   const items = useFlightStore((state) => state.preflightItems);
   const manualChecks = useFlightStore((state) => state.manualChecks);
   const [calibratedSensor, setCalibratedSensor] = useState(null);
 
+  if (PERMANENT_STATUSES.includes(connectionStatus)) {
+    return (
+      <LaunchStepScreen stepTitle={t("preflight.title")} map={<LaunchMap />} sheetFraction={0.36}>
+        <ConnectionHelp />
+      </LaunchStepScreen>
+    );
+  }
+
   const [failedItem] = getFailedItems(items);
   const isTicked = MANUAL_CHECK_KEYS.every((key) => manualChecks[key]);
+  // A phone has no room for both lists, and the footer already names a failed item.
+  const areManualChecksFirst = isNarrow || isShort;
   const openPlanAction = {
     label: t("preflight.openPlan"),
     onPress: () => resetToMission(navigation, "MissionPlanner", mission),
@@ -55,21 +89,10 @@ export function Preflight() {
           </>
         }
       >
-        {!isConnected && <ConnectionHelp />}
+        {connectionStatus !== "connected" && <ConnectionHelp />}
+        {areManualChecksFirst && <ManualChecks />}
         <Checklist items={items} explainedItem={failedItem} onCalibrate={setCalibratedSensor} />
-        <Text variant="caption" className="-mb-1 font-semibold text-muted">
-          {t("preflight.byEye")}
-        </Text>
-        <Card className="py-1">
-          {MANUAL_CHECK_KEYS.map((key) => (
-            <Checkbox
-              key={key}
-              label={t(`preflight.manual.${key}`)}
-              isChecked={manualChecks[key]}
-              onChange={(isChecked) => executor.setManualCheck(key, isChecked)}
-            />
-          ))}
-        </Card>
+        {!areManualChecksFirst && <ManualChecks />}
       </LaunchStepScreen>
       {calibratedSensor && <CalibrationDialog sensor={calibratedSensor} onClose={() => setCalibratedSensor(null)} />}
     </>

@@ -5,37 +5,13 @@ import { Button } from "../../components/Button.js";
 import { ConfirmDialog } from "../../components/ConfirmDialog.js";
 import { playOutcomeHaptic } from "../../components/haptics.js";
 import { InlineAlert } from "../../components/InlineAlert.js";
+import { BlockerAlert } from "../../components/safety/BlockerAlert.js";
 import { resetToMission } from "../../navigation/resetToMission.js";
 import { useFlightStore, useMissionExecutor } from "../../state/FlightContext.js";
 import { useFormatter } from "../../state/useFormatter.js";
 import { describeFlightError } from "../flight/describeFlightError.js";
-import { describeFinding } from "./describeFinding.js";
 
 const PLAN_BLOCKER_CODES = ["missionAboveLimit", "missionClearance"];
-
-function BlockerAlert({ blocker, onFix }) {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
-  const navigation = useNavigation();
-  const mission = useFlightStore((state) => state.mission);
-
-  function getAction() {
-    if (blocker.fix) {
-      const value = formatter.formatQuantity("length", Object.values(blocker.fix)[0]);
-      return { label: t("safety.applyFix", { value }), onPress: () => onFix(blocker.fix) };
-    }
-    if (!PLAN_BLOCKER_CODES.includes(blocker.code)) return undefined;
-    return { label: t("preflight.openPlan"), onPress: () => resetToMission(navigation, "MissionPlanner", mission) };
-  }
-
-  return (
-    <InlineAlert
-      tone={blocker.code === "obstacleUnanswered" ? "info" : "error"}
-      message={describeFinding(blocker, t, formatter)}
-      action={getAction()}
-    />
-  );
-}
 
 function ReadBackAlert({ readBack, camera }) {
   const { t } = useTranslation();
@@ -108,6 +84,8 @@ function TakeOffControl({ safetyCheck }) {
 export function SafetyFooter({ profile, blockers, onFix }) {
   const { t } = useTranslation();
   const executor = useMissionExecutor();
+  const navigation = useNavigation();
+  const mission = useFlightStore((state) => state.mission);
   const safetyCheck = useFlightStore((state) => state.safetyCheck);
   const [blocker] = blockers;
   if (!blocker && safetyCheck.status === "confirmed") return <TakeOffControl safetyCheck={safetyCheck} />;
@@ -118,9 +96,12 @@ export function SafetyFooter({ profile, blockers, onFix }) {
   }
 
   const errorText = describeFlightError(safetyCheck.error, t);
+  const planAction = PLAN_BLOCKER_CODES.includes(blocker?.code)
+    ? { label: t("preflight.openPlan"), onPress: () => resetToMission(navigation, "MissionPlanner", mission) }
+    : undefined;
   return (
     <>
-      {blocker && <BlockerAlert blocker={blocker} onFix={onFix} />}
+      {blocker && <BlockerAlert blocker={blocker} onFix={onFix} action={planAction} />}
       {!blocker && errorText ? <InlineAlert tone="error" message={errorText} /> : null}
       <Button
         label={t("safety.confirm")}

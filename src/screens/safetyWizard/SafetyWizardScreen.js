@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { InlineAlert } from "../../components/InlineAlert.js";
+import { SafetyForm } from "../../components/safety/SafetyForm.js";
+import { useSafetyDraft } from "../../components/safety/useSafetyDraft.js";
 import { MapLabel } from "../../map/overlay/MapLabel.js";
 import { resetToMission } from "../../navigation/resetToMission.js";
 import { getDestination } from "../../planning/geodesy.js";
@@ -8,11 +9,10 @@ import { useFlightStore, useMissionExecutor } from "../../state/FlightContext.js
 import { useFormatter } from "../../state/useFormatter.js";
 import { LaunchMap } from "../preflight/LaunchMap.js";
 import { LaunchStepScreen } from "../preflight/LaunchStepScreen.js";
-import { describeFinding } from "./describeFinding.js";
-import { ObstacleQuestion, SafetyFields } from "./SafetyFields.js";
 import { SafetyFooter } from "./SafetyFooter.js";
-import { SideView } from "./SideView.js";
-import { useSafetyProfile } from "./useSafetyProfile.js";
+
+/** Clear of the badge above the circle and of the attribution below it. */
+const GEOFENCE_LABEL_BEARING_DEG = 240;
 
 /** Returns the drone's home point, or the last one that it reported. */
 function useLastKnownHome() {
@@ -25,17 +25,27 @@ function useLastKnownHome() {
 /** The step after Pre-flight, for the mission that it opened in the executor. */
 export function SafetyWizardScreen({ navigation }) {
   const isMissionOpen = useFlightStore((state) => state.mission !== null);
-  const { store } = useMissionExecutor();
+  const executor = useMissionExecutor();
 
   // The flight buttons must be within reach from the start of the upload.
   useEffect(() => {
-    const unsubscribe = store.subscribe(({ phase, mission }) => {
+    const unsubscribe = executor.store.subscribe(({ phase, mission }) => {
       if (phase !== "uploading") return;
       unsubscribe();
       resetToMission(navigation, "Flight", mission);
     });
     return unsubscribe;
-  }, [store, navigation]);
+  }, [executor, navigation]);
+
+  // Back during the checks that precede the upload cancels the take-off: no other screen would follow it.
+  useEffect(() => {
+    return navigation.addListener("beforeRemove", () => {
+      if (executor.store.getState().phase === "preparing") executor.pause();
+    });
+  }, [executor, navigation]);
+
+  // A confirmation from an earlier visit to this screen was for values that are no longer shown.
+  useEffect(() => executor.resetSafetyCheck(), [executor]);
 
   return isMissionOpen && <SafetyWizard />;
 }
@@ -43,11 +53,24 @@ export function SafetyWizardScreen({ navigation }) {
 function SafetyWizard() {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const executor = useMissionExecutor();
   const home = useLastKnownHome();
+  const mission = useFlightStore((state) => state.mission);
+  const waypoints = useFlightStore((state) => state.waypoints);
+  const storedProfile = useFlightStore((state) => state.safetyProfile);
   const isLaunching = useFlightStore((state) => state.phase !== "idle");
-  const { profile, defaultProfile, evaluation, updateProfile } = useSafetyProfile(home);
-  const fieldProps = { profile, onChange: updateProfile, disabled: isLaunching };
+  const { profile, defaultProfile, evaluation, updateProfile } = useSafetyDraft({
+    mission,
+    waypoints,
+    home,
+    storedProfile,
+  });
   const radiusM = profile.maxDistanceM;
+
+  function editProfile(patch) {
+    executor.resetSafetyCheck();
+    updateProfile(patch);
+  }
 
   return (
     <LaunchStepScreen
@@ -57,24 +80,16 @@ function SafetyWizard() {
         <LaunchMap geofenceRadiusM={radiusM} framedRadiusM={defaultProfile.maxDistanceM}>
           {radiusM > 0 && (
             <MapLabel
-              point={getDestination(home, 180, radiusM)}
+              point={getDestination(home, GEOFENCE_LABEL_BEARING_DEG, radiusM)}
               tone="dark"
               text={t("safety.geofenceLabel", { radius: formatter.formatQuantity("length", radiusM) })}
             />
           )}
         </LaunchMap>
       }
-      footer={<SafetyFooter profile={profile} blockers={evaluation.blockers} onFix={updateProfile} />}
+      footer={<SafetyFooter profile={profile} blockers={evaluation.blockers} onFix={editProfile} />}
     >
-      <ObstacleQuestion {...fieldProps} />
-      <SideView
-        {...evaluation.sideView}
-        isReturnBlocked={evaluation.blockers.some(({ code }) => code === "returnClearance")}
-      />
-      <SafetyFields {...fieldProps} />
-      {evaluation.warnings.map((warning) => (
-        <InlineAlert key={warning.code} tone="warning" message={describeFinding(warning, t, formatter)} />
-      ))}
+      <SafetyForm profile={profile} evaluation={evaluation} onChange={editProfile} disabled={isLaunching} />
     </LaunchStepScreen>
   );
 }

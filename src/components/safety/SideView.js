@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Svg, { Line, Path } from "react-native-svg";
-import { Card } from "../../components/Card.js";
-import { Icon } from "../../components/Icon.js";
-import { Text } from "../../components/Text.js";
-import { colors, tones } from "../../components/theme.js";
+import { Card } from "../Card.js";
+import { Icon } from "../Icon.js";
+import { Text } from "../Text.js";
+import { colors, tones } from "../theme.js";
 import { MIN_CLEARANCE_M } from "../../flight/safety.js";
 import { useFormatter } from "../../state/useFormatter.js";
 

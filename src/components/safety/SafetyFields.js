@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { NumberField } from "../../components/NumberField.js";
-import { SegmentedControl } from "../../components/SegmentedControl.js";
-import { SliderField } from "../../components/SliderField.js";
-import { Text } from "../../components/Text.js";
+import { NumberField } from "../NumberField.js";
+import { SegmentedControl } from "../SegmentedControl.js";
+import { SliderField } from "../SliderField.js";
+import { Text } from "../Text.js";
 import { SAFETY_LIMITS, SIGNAL_LOSS_ACTIONS } from "../../flight/safety.js";
 import { useSettings } from "../../state/useSettings.js";
 
