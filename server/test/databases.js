@@ -32,5 +32,5 @@ export async function createTemporaryDatabase() {
   const name = `swathline_test_${randomBytes(6).toString("hex")}`;
   const url = replaceDatabaseName(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL, name);
   await prepareDatabase(url);
-  return { name, url, drop: () => executeOnServer(url, sql`drop database ${sql.identifier(name)} with (force)`) };
+  return { name, url, drop: () => executeOnServer(url, sql`drop database ${sql.identifier(name)}`) };
 }

@@ -4,6 +4,9 @@ import { photos } from "../database/schema.js";
 import { getPushStatements } from "./pushStatements.js";
 import { KEYED_TABLES } from "./tables.js";
 
+/** Bounds the memory that one write statement takes. */
+const MAX_UNSAVED_PHOTOS = 1000;
+
 const createMapByTable = () =>
   Object.fromEntries([...Object.keys(KEYED_TABLES), "photos"].map((name) => [name, new Map()]));
 
@@ -19,6 +22,7 @@ async function openPostgresStore(connection, userId) {
   }
 
   async function getMany(tableName, ids) {
+    if (unsavedRows.photos.size >= MAX_UNSAVED_PHOTOS) await flush();
     const cache = cachedRows[tableName];
     const uncachedIds = ids.filter((id) => !cache.has(id));
     if (uncachedIds.length > 0) {
@@ -29,7 +33,7 @@ async function openPostgresStore(connection, userId) {
   }
 
   function put(tableName, row) {
-    cachedRows[tableName].set(row.id, row);
+    if (tableName !== "photos") cachedRows[tableName].set(row.id, row);
     unsavedRows[tableName].set(row.id, { ...row, userId });
   }
 
