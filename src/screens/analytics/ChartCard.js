@@ -5,7 +5,9 @@ import { Pressable, View } from "react-native";
 import { Card } from "../../components/Card.js";
 import { playTapHaptic } from "../../components/haptics.js";
 import { IconButton } from "../../components/IconButton.js";
+import { joinClassNames } from "../../components/joinClassNames.js";
 import { Text } from "../../components/Text.js";
+import { useLayout } from "../../components/useLayout.js";
 import { useFormatter } from "../../state/useFormatter.js";
 import { ChartPlot, PLOT_PADDING } from "./ChartPlot.js";
 
@@ -29,8 +31,14 @@ function Legend({ series }) {
 /** The selected interval's value, between buttons that step to the neighbouring intervals with flights. */
 function Readout({ dateText, valueText, previousIndex, nextIndex, onSelect }) {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   return (
-    <View className="w-full flex-row items-center rounded-button bg-canvas sm:w-auto sm:min-w-[300px]">
+    <View
+      className={joinClassNames(
+        "flex-row items-center rounded-button bg-canvas",
+        isNarrow ? "w-full" : "min-w-[300px]",
+      )}
+    >
       <IconButton
         icon="chevron-back"
         label={t("analytics.earlier")}
