@@ -20,7 +20,12 @@ module.exports = {
   testTimeout: 60_000,
   projects: [
     { ...sharedConfig, displayName: "android", preset: "jest-expo/android" },
-    // Only the production entry differs by platform.
-    { ...sharedConfig, displayName: "ios", preset: "jest-expo/ios", testMatch: ["<rootDir>/index.test.js"] },
+    // Only the production entry and the dialog differ by platform.
+    {
+      ...sharedConfig,
+      displayName: "ios",
+      preset: "jest-expo/ios",
+      testMatch: ["<rootDir>/index.test.js", "<rootDir>/src/components/Dialog.test.js"],
+    },
   ],
 };

@@ -4,7 +4,8 @@ import { Modal, Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { DialogCard } from "./DialogCard.js";
 
-const CONTAINER_STYLE = { flex: 1, padding: 16, boxShadow: "none" };
+/** On iOS Paper splits the container into two views, and the inner one follows `height` but not `flex`. */
+const CONTAINER_STYLE = { height: "100%", padding: 16, boxShadow: "none" };
 
 /** A centred modal DialogCard. A tap outside or Android's Back calls `onDismiss`; without it they do nothing. */
 export function Dialog({ visible, onDismiss, ...cardProps }) {
