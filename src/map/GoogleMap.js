@@ -47,7 +47,16 @@ const GoogleShape = memo(function GoogleShape({ shape: { style, polygons, lines 
  * Google's satellite map, which handles its own gestures and copies its position into the shared camera. Its ref has
  * `moveCamera(camera, durationMs)`. It must not be mounted without an API key, which crashes Android.
  */
-export function GoogleMap({ ref, layers, isInteractive, settleCamera, onPress, onUserMove, onReady }) {
+export function GoogleMap({
+  ref,
+  layers,
+  isInteractive,
+  hasDoubleTapZoom,
+  settleCamera,
+  onPress,
+  onUserMove,
+  onReady,
+}) {
   const { camera, viewport, reportGesture } = useMap();
   const { width, height } = viewport;
   const insets = useMapInsets();
@@ -96,6 +105,8 @@ export function GoogleMap({ ref, layers, isInteractive, settleCamera, onPress, o
       maxZoomLevel={MAX_ZOOM}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
+      // Only iOS supports this. Android reports a tap after its own double-tap timeout.
+      zoomTapEnabled={hasDoubleTapZoom}
       rotateEnabled={false}
       pitchEnabled={false}
       showsCompass={false}

@@ -16,6 +16,8 @@ import { getScaleBar } from "./scaleBar.js";
 import { useImagerySource } from "./tiles/useImagerySource.js";
 import { MAX_ZOOM, MIN_ZOOM } from "./viewport.js";
 
+export const ZOOM_BUTTONS_WIDTH_DP = 48;
+
 function ScaleAndAttribution({ attribution }) {
   const { formatQuantity } = useFormatter();
   const { lengthM, widthDp } = getScaleBar(useMetersPerDp(), useSettings().units);

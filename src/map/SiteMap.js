@@ -1,8 +1,9 @@
 import { useImperativeHandle, useMemo, useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useMapInsets } from "../components/MapInsetsContext.js";
+import { useLayout } from "../components/useLayout.js";
 import { MapContext } from "./MapContext.js";
-import { MapControls } from "./MapControls.js";
+import { MapControls, ZOOM_BUTTONS_WIDTH_DP } from "./MapControls.js";
 import { getWorldBounds, toPoint, toWorld, unwrapX } from "./mercator.js";
 import { useBaseMap } from "./useBaseMap.js";
 import { useMapCamera } from "./useMapCamera.js";
@@ -29,12 +30,20 @@ function useMapSize() {
   return [size, handleLayout];
 }
 
+/** Returns the insets that content is fitted in. A narrow map's fit padding alone does not clear the zoom buttons. */
+function useFitInsets(insets, hasControls) {
+  const { isNarrow } = useLayout();
+  const extraRightDp = hasControls && isNarrow ? ZOOM_BUTTONS_WIDTH_DP : 0;
+  return useMemo(() => ({ ...insets, right: insets.right + extraRightDp }), [insets, extraRightDp]);
+}
+
 /**
  * The map of every screen: `layers` on Google's map or the tile map, under the overlay `children`.
  *
  * It fits the points of `frame` inside the map insets whenever their bounds change, and keeps them fitted through
  * layout changes until the user touches the map. Its ref has `fitTo(points)`, `centerOn(point)` and `getCenter()`.
- * `onPress(point)` reports a tap, and `onUserMove()` the start of a pan or pinch.
+ * `onPress(point)` reports a tap at once, and `onUserMove()` the start of a pan or pinch. A double tap zooms only a map
+ * without `onPress`.
  */
 export function SiteMap({
   ref,
@@ -47,9 +56,10 @@ export function SiteMap({
   children,
 }) {
   const insets = useMapInsets();
+  const fitInsets = useFitInsets(insets, hasControls);
   const [size, handleLayout] = useMapSize();
   const frameBounds = getWorldBounds(frame);
-  const { map, settleCamera } = useMapCamera(() => fitCamera(frameBounds, size, insets), size);
+  const { map, settleCamera } = useMapCamera(() => fitCamera(frameBounds, size, fitInsets), size);
   const [isGestureActive, setIsGestureActive] = useState(false);
   const [imagery, setImagery] = useState(null);
   const { BaseMap, onReady } = useBaseMap(isGestureActive);
@@ -69,13 +79,22 @@ export function SiteMap({
     baseMapRef.current.moveCamera(nearestTarget, isFar ? 0 : durationMs);
   }
 
-  const { fitBounds, releaseFit } = useMapFraming({ camera: map.camera, size, insets, frameBounds, moveCamera });
+  const { fitBounds, releaseFit } = useMapFraming({
+    camera: map.camera,
+    size,
+    insets: fitInsets,
+    frameBounds,
+    moveCamera,
+  });
 
-  const zoomAround = useStableCallback((screen, zoomChange = 1) => {
+  const zoomAround = useStableCallback((screen, zoomChange) => {
     releaseFit();
     moveCamera(alignCamera(fromScreen(screen, getViewport()), screen, getTargetZoom() + zoomChange, size));
   });
   const zoomAroundCenter = useStableCallback((zoomChange) => zoomAround(getVisibleCenter(size, insets), zoomChange));
+  const handleDoubleTap = useStableCallback((screen) => {
+    if (!onPress) zoomAround(screen, 1);
+  });
   const handlePress = useStableCallback((point) => {
     releaseFit();
     onPress?.(point);
@@ -112,7 +131,8 @@ export function SiteMap({
           isInteractive={isInteractive}
           settleCamera={settleCamera}
           onPress={handlePress}
-          onDoubleTap={zoomAround}
+          hasDoubleTapZoom={!onPress}
+          onDoubleTap={handleDoubleTap}
           onUserMove={handleUserMove}
           onReady={onReady}
           onImageryChange={setImagery}

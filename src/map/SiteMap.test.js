@@ -93,13 +93,34 @@ test("two quick taps far apart are two presses", async () => {
   expect(onPress).toHaveBeenCalledTimes(2);
 });
 
-test("a double tap is not a press", async () => {
+test("a tap is a press at once", async () => {
+  const onPress = jest.fn();
+  await renderWithMapProviders(<SiteMap frame={FRAME} onPress={onPress} />);
+  await tapMap(100, 100);
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test("a double tap is one press", async () => {
   const onPress = jest.fn();
   await renderWithMapProviders(<SiteMap frame={FRAME} onPress={onPress} />);
   await tapMap(100, 100);
   await tapMap(104, 102);
   await advanceTime(500);
-  expect(onPress).not.toHaveBeenCalled();
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ["zooms in on a map without onPress", undefined, 50],
+  ["does not zoom a map with onPress", () => {}, 100],
+])("a double tap %s", async (_, onPress, expectedPanDp) => {
+  const ref = createRef();
+  await renderWithMapProviders(<SiteMap ref={ref} frame={FRAME} onPress={onPress} />);
+  await tapMap(100, 100);
+  await tapMap(104, 102);
+  await advanceTime(500);
+  const center = ref.current.getCenter();
+  await panMap(100, 0);
+  expect(getDistanceM(center, ref.current.getCenter()) / METERS_PER_DP).toBeCloseTo(expectedPanDp, 0);
 });
 
 test("a dragged handle reports the ground under the finger", async () => {

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef } from "react";
+import { useMemo, useRef } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import { cancelAnimation, Easing, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -9,7 +9,7 @@ import { useStableCallback } from "../state/useStableCallback.js";
 import { alignCamera, clamp, fromScreen } from "./viewport.js";
 
 const TAP_SLOP_DP = 8;
-export const DOUBLE_TAP_INTERVAL_MS = 250;
+const DOUBLE_TAP_INTERVAL_MS = 250;
 const DOUBLE_TAP_RADIUS_DP = 24;
 const INERTIA_DURATION_MS = 750;
 const MIN_INERTIA_SPEED_DP_PER_S = 150;
@@ -21,27 +21,21 @@ function moveCameraBy({ x, y, zoom }, offsetXDp, offsetYDp) {
 }
 
 /**
- * Returns the handler of a tap at `screen`, which calls `onDoubleTap(screen)` or, after the double-tap interval,
- * `onPress(point)`. Gesture.Exclusive would drop the second of two quick taps that are far apart, and with it a vertex.
+ * Returns the handler of a tap at `screen`, which calls `onPress(point)` at once, or `onDoubleTap(screen)` for the second
+ * tap of a double tap. Gesture.Exclusive would delay each tap, and drop the second of two that are far apart.
  */
 function useTapHandler(onPress, onDoubleTap) {
-  const pendingTapRef = useRef(null);
-  useEffect(() => () => clearTimeout(pendingTapRef.current?.timer), []);
-
+  const previousTapRef = useRef(null);
   return useStableCallback((screen, world) => {
-    const previousTap = pendingTapRef.current;
-    pendingTapRef.current = null;
-    if (previousTap) {
-      clearTimeout(previousTap.timer);
-      if (getLength(previousTap.screen, screen) < DOUBLE_TAP_RADIUS_DP) return onDoubleTap(screen);
-      onPress(previousTap.point);
-    }
-    const point = toPoint(world);
-    const timer = setTimeout(() => {
-      pendingTapRef.current = null;
-      onPress(point);
-    }, DOUBLE_TAP_INTERVAL_MS);
-    pendingTapRef.current = { screen, point, timer };
+    const previousTap = previousTapRef.current;
+    const timeMs = Date.now();
+    const isDoubleTap =
+      previousTap !== null &&
+      timeMs - previousTap.timeMs < DOUBLE_TAP_INTERVAL_MS &&
+      getLength(previousTap.screen, screen) < DOUBLE_TAP_RADIUS_DP;
+    previousTapRef.current = isDoubleTap ? null : { screen, timeMs };
+    if (isDoubleTap) onDoubleTap(screen);
+    else onPress(toPoint(world));
   });
 }
 

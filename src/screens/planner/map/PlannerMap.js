@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from "react";
+import { useMemo } from "react";
 import { playTapHaptic } from "../../../components/haptics.js";
 import {
   buildBoundaryLayer,
@@ -10,7 +10,6 @@ import {
 } from "../../../map/layers.js";
 import { OperatorMarker } from "../../../map/overlay/markers.js";
 import { SiteMap } from "../../../map/SiteMap.js";
-import { DOUBLE_TAP_INTERVAL_MS } from "../../../map/useMapGestures.js";
 import { selectIsAreaUndrawn } from "../editor/selectors.js";
 import { useDraftField, usePlannerState, usePlannerStore } from "../PlannerContext.js";
 import { EditingOverlay } from "./EditingOverlay.js";
@@ -22,17 +21,6 @@ function selectIsBoundaryInvalid(state) {
 
 function selectFlownEndIndex({ route, savedRoute, savedMission }) {
   return route === savedRoute && savedMission.state !== "completed" ? savedMission.resumeWaypointIndex - 1 : -1;
-}
-
-/** The map reports a tap only after the double-tap interval, so one made in review mode can arrive in edit mode. */
-function useAcceptsTaps() {
-  const isEditing = usePlannerState((state) => state.isEditing);
-  const [wasEditing, setWasEditing] = useState(isEditing);
-  useEffect(() => {
-    const timerId = setTimeout(() => setWasEditing(isEditing), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timerId);
-  }, [isEditing]);
-  return isEditing && wasEditing;
 }
 
 function useBoundaryLayer() {
@@ -50,11 +38,11 @@ function useBoundaryLayer() {
 
 /**
  * The mission on the map. The preview's lines stand in for the route during an edit. `operator` is the result of
- * `useOperatorPosition`, whose alert any use of the map dismisses.
+ * `useOperatorPosition`, whose alert a pan or an edit on the map dismisses.
  */
 export function PlannerMap({ ref, frame, isCoverageShown, operator }) {
   const { dispatch } = usePlannerStore();
-  const acceptsTaps = useAcceptsTaps();
+  const isEditing = usePlannerState((state) => state.isEditing);
   const exclusionZones = useDraftField("exclusionZones");
   const waypoints = usePlannerState((state) => state.route?.waypoints);
   const previewLines = usePlannerState((state) => (state.route || state.routeError ? undefined : state.preview?.lines));
@@ -72,13 +60,18 @@ export function PlannerMap({ ref, frame, isCoverageShown, operator }) {
 
   function handlePress(point) {
     operator.dismiss();
-    if (!acceptsTaps) return;
     playTapHaptic();
     dispatch({ type: "tapMap", point });
   }
 
   return (
-    <SiteMap ref={ref} frame={frame} layers={layers} onPress={handlePress} onUserMove={operator.dismiss}>
+    <SiteMap
+      ref={ref}
+      frame={frame}
+      layers={layers}
+      onPress={isEditing ? handlePress : undefined}
+      onUserMove={operator.dismiss}
+    >
       <RouteOverlay />
       <OperatorMarker point={operator.position} />
       <EditingOverlay />
