@@ -62,6 +62,8 @@ export function GoogleMap({
   const insets = useMapInsets();
   const mapViewRef = useRef(null);
   const [initialCamera] = useState(() => toGoogleCamera({ ...camera.get(), width, height }, insets));
+  // A change of `mapPadding` before the map is ready is a NullPointerException on Android.
+  const [initialInsets] = useState(insets);
   const [isReady, setIsReady] = useState(false);
 
   // Google keeps its own centre when the padding changes, which would move the ground under the overlay.
@@ -99,7 +101,7 @@ export function GoogleMap({
       mapType="satellite"
       initialCamera={initialCamera}
       // Keeps Google's logo, which its terms require, clear of the panels.
-      mapPadding={insets}
+      mapPadding={isReady ? insets : initialInsets}
       paddingAdjustmentBehavior="never"
       minZoomLevel={MIN_ZOOM}
       maxZoomLevel={MAX_ZOOM}

@@ -67,6 +67,20 @@ describe("what react-native-maps is given", () => {
     });
   });
 
+  test("new padding only once the map is ready", async () => {
+    await renderMap();
+    const nextInsets = { ...INSETS, bottom: 200 };
+    screen.rerender(
+      <MapInsetsContext value={nextInsets}>
+        <SiteMap frame={[SITE_ORIGIN]} />
+      </MapInsetsContext>,
+    );
+    await advanceTime(500);
+    const earlyPadding = getMapView().props.mapPadding;
+    fireEvent(getMapView(), "mapReady");
+    expect([earlyPadding, getMapView().props.mapPadding]).toEqual([INSETS, nextInsets]);
+  });
+
   test("the frame's centre as the camera's target, inside the padding", async () => {
     await renderMap();
     expect(getMapView().props.mapPadding).toEqual(INSETS);

@@ -58,6 +58,7 @@ export function MapHandle({ label, variant = "vertex", tone = "primary", isSelec
           aria-label={label}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={() => onPress?.()}
+          onAccessibilityTap={() => onPress?.()}
           style={TARGET_STYLE}
         >
           <Knob variant={variant} tone={tone} isSelected={isSelected} />
