@@ -1,6 +1,7 @@
 const XML_ENTITIES = { "&": "&amp;", "<": "&lt;", ">": "&gt;", '"': "&quot;", "'": "&#39;" };
 const CHARACTERS_FORBIDDEN_IN_XML = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\ufffe\uffff]/g;
-const CHARACTERS_FORBIDDEN_IN_FILE_NAMES = /[\u0000-\u001f\\/:*?"<>|#%]+/g;
+/** Includes square brackets, which expo-file-system leaves unencoded and Android then rejects in a file URI. */
+const CHARACTERS_FORBIDDEN_IN_FILE_NAMES = /[\u0000-\u001f\\/:*?"<>|#%[\]]+/g;
 
 /** Keeps a name of 4-byte characters, with its suffix, under the 255-byte limit of mobile file systems. */
 const MAX_TITLE_CHARACTERS = 50;

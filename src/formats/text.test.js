@@ -10,6 +10,7 @@ test("drops the control characters that XML forbids", () => {
 
 test.each([
   ["replaces path separators", "A/B\\C 基坑", "A_B_C 基坑.csv"],
+  ["replaces square brackets", "Site [north]", "Site _north_.csv"],
   ["drops leading dots", "../site", "_site.csv"],
   ["falls back on the app's name", " ", "Swathline.csv"],
   ["shortens a long title between characters", "😀".repeat(80), `${"😀".repeat(50)}.csv`],
