@@ -1,11 +1,5 @@
-import {
-  APP_URL,
-  DATABASE_URL,
-  findChromium,
-  isReusingPreview,
-  PORTS,
-  ROOT_DIRECTORY,
-} from "./e2e/support/environment.js";
+import { APP_URL, DATABASE_URL, isReusingPreview, PORTS, ROOT_DIRECTORY } from "./e2e/support/environment.js";
+import { findChromium } from "./e2e/support/findChromium.js";
 
 export default {
   testDir: "e2e",

@@ -1,4 +1,3 @@
-import { execFileSync } from "node:child_process";
 import { existsSync } from "node:fs";
 import path from "node:path";
 import { DEFAULT_DATABASE_URL } from "../../dev/defaults.mjs";
@@ -17,12 +16,3 @@ export const SERVER_URL = `http://localhost:${PORTS.SERVER_PORT}`;
 const databaseUrl = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
 if (!isReusingPreview) databaseUrl.pathname = "/swathline_e2e";
 export const DATABASE_URL = databaseUrl.href;
-
-/** Returns CHROMIUM_PATH, or the path of the Chromium on PATH. */
-export function findChromium() {
-  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
-  const command = "command -v chromium || command -v chromium-browser || true";
-  const chromiumPath = execFileSync("sh", ["-c", command], { encoding: "utf8" }).trim();
-  if (!chromiumPath) throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.");
-  return chromiumPath;
-}
