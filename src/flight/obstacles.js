@@ -1,7 +1,7 @@
 import { createLocalProjection } from "../planning/geodesy.js";
 import { EXCLUSION_CLEARANCE_M } from "../planning/limits.js";
 import { getEdges, getLength, getNearestPointOnSegment, getSide } from "../planning/plane.js";
-import { getOrbitCenter, getRingPoints } from "../planning/polygons.js";
+import { getExclusionAreas, getOrbitCenter } from "../planning/polygons.js";
 
 const HOME = { x: 0, y: 0 };
 
@@ -11,9 +11,9 @@ const HOME = { x: 0, y: 0 };
  */
 export function listMappedObstacles(mission, home) {
   const { toLocal } = createLocalProjection(home);
-  const zones = (mission.exclusionZones ?? [])
+  const zones = getExclusionAreas(mission)
     .filter((zone) => zone.heightM > 0)
-    .map((zone) => ({ heightM: zone.heightM, ring: getRingPoints(zone.coordinates[0]).map(toLocal) }));
+    .map((zone) => ({ heightM: zone.heightM, ring: zone.points.map(toLocal) }));
   if (mission.mode !== "orbit" || !(mission.objectHeightM > 0)) return zones;
   return [...zones, { heightM: mission.objectHeightM, ring: [toLocal(getOrbitCenter(mission))], isOrbitObject: true }];
 }
