@@ -3,7 +3,7 @@ import { createAircraft } from "./aircraft.js";
 
 const DEFAULT_POSITION = { lat: 51.45, lon: -0.97 };
 
-export const CARD_CAPACITY_MB = 512_000;
+const CARD_CAPACITY_MB = 512_000;
 export const MAX_SPEED_FACTOR = 50;
 export const POWER_ON_CAMERA = { mode: "video", lens: "wide", aspectRatio: "16:9", shutterSpeedDenominator: 60 };
 

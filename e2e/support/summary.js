@@ -7,7 +7,7 @@ import { getButton } from "./locators.js";
 import { signIn } from "./signIn.js";
 
 /** Stores `record`, a result of `createFlownMission`, in `account` as another device would. Returns the mission's id. */
-export async function pushFlownMission(account, record) {
+async function pushFlownMission(account, record) {
   const repositories = await createTestRepositories();
   const project = await repositories.projects.create(record.project);
   const { id: missionId } = await repositories.missions.save(

@@ -14,7 +14,7 @@ function replaceDatabaseName(databaseUrl, databaseName) {
 const getDatabaseName = (databaseUrl) => decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 
 /** Runs `query` in the `postgres` database of the same server. */
-export function executeOnServer(databaseUrl, query) {
+function executeOnServer(databaseUrl, query) {
   return withDatabase(replaceDatabaseName(databaseUrl, "postgres"), (database) => database.execute(query));
 }
 

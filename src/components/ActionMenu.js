@@ -8,17 +8,11 @@ import { colors, radii } from "./theme.js";
 import { Touchable } from "./Touchable.js";
 
 /** An ellipsis button that opens `items`, each `{ icon, label, onPress, isDestructive? }`. Falsy items are skipped. */
-export function ActionMenu({ label, items, className }) {
+export function ActionMenu({ label, items }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const anchor = (
-    <IconButton
-      icon="ellipsis-horizontal"
-      label={label}
-      color={colors.muted}
-      className={className}
-      onPress={() => setIsOpen(true)}
-    />
+    <IconButton icon="ellipsis-horizontal" label={label} color={colors.muted} onPress={() => setIsOpen(true)} />
   );
   if (!isOpen) return anchor;
   return (

@@ -100,8 +100,6 @@ export const CONNECTION_STATUSES = [
   "registrationFailed", // The manufacturer rejected the app key.
 ];
 
-export const DRONE_ERROR_CODES = ["refused", "timeout", "notConnected", "cancelled"];
-
 export const CALIBRATION_STEPS = {
   compass: ["horizontal", "vertical"],
   imu: ["bottomDown", "rightDown", "leftDown", "noseDown", "tailDown", "topDown"],
@@ -125,7 +123,7 @@ export const COMMAND_TIMEOUTS_MS = {
   cancelCalibration: 5_000,
 };
 
-/** A failed command. `code` is one of DRONE_ERROR_CODES; `message` is for logs, not for the pilot. */
+/** A failed command. `code` is "refused", "timeout", "notConnected" or "cancelled"; `message` is for logs only. */
 export class DroneLinkError extends Error {
   constructor(code, message) {
     super(message);

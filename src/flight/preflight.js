@@ -1,8 +1,8 @@
 import { findDroneModel } from "../drone/droneModels.js";
 
 export const MANUAL_CHECK_KEYS = ["propellers", "siteClear", "airspace"];
-export const MIN_SATELLITE_COUNT = 10;
-export const MIN_START_BATTERY_PCT = 90;
+const MIN_SATELLITE_COUNT = 10;
+const MIN_START_BATTERY_PCT = 90;
 const RESUME_BATTERY_MARGIN_PCT = 15;
 
 /** `value` is the reading that is stored with the flight. */

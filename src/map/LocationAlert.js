@@ -3,7 +3,7 @@ import { InlineAlert } from "../components/InlineAlert.js";
 import { useServices } from "../state/ServicesContext.js";
 
 /** Explains why `operator`, the result of `useOperatorPosition`, has no position, and what to do about it. */
-export function LocationAlert({ operator: { status, locate, dismiss }, className }) {
+export function LocationAlert({ operator: { status, locate, dismiss } }) {
   const { t } = useTranslation();
   const { location } = useServices();
   if (status !== "denied" && status !== "unavailable") return null;
@@ -24,7 +24,6 @@ export function LocationAlert({ operator: { status, locate, dismiss }, className
       icon="location-outline"
       message={t(`map.location.${status}`)}
       action={actions[status]}
-      className={className}
     />
   );
 }

@@ -8,7 +8,7 @@ export const MIN_ZOOM = 3;
 export const MAX_ZOOM = 21;
 /** The zoom at which a single point is shown: about 1 km across a tablet. */
 export const SITE_ZOOM = 17;
-export const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 const MAX_FIT_ZOOM = 19.5;
 /** Free space around fitted content, as a fraction of the shorter visible side. */

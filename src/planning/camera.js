@@ -1,5 +1,5 @@
 import { DEFAULT_GIMBAL_PITCH_DEG } from "./limits.js";
-import { roundDown, roundUp } from "./rounding.js";
+import { roundDown } from "./rounding.js";
 
 /** Denominators of the shutter speeds that DJI cameras offer, from the slowest that is usable in flight. */
 const SHUTTER_DENOMINATORS = [
@@ -9,11 +9,6 @@ const SHUTTER_DENOMINATORS = [
 /** Returns the exact ground sample distance, in cm per pixel, of a vertical photo. */
 export function getGsdCm(droneModel, altitudeM) {
   return (droneModel.sensorWidthMm * altitudeM * 100) / (droneModel.focalMm * droneModel.imageWidthPx);
-}
-
-/** Rounds a GSD up to two decimals, so that the displayed value never promises more than is delivered. */
-export function roundUpGsdCm(gsdCm) {
-  return roundUp(gsdCm, 2);
 }
 
 /** Returns the highest altitude, to 0.1 m, whose GSD is no coarser than `gsdCm`. */

@@ -1,22 +1,8 @@
 import { createGridMission, PHANTOM } from "../../test/planningFixtures.js";
-import {
-  getAltitudeForGsd,
-  getEffectiveSpeed,
-  getGsdCm,
-  getShutterDenominator,
-  getSpacing,
-  roundUpGsdCm,
-} from "./camera.js";
+import { getAltitudeForGsd, getEffectiveSpeed, getGsdCm, getShutterDenominator, getSpacing } from "./camera.js";
 
 test("a Phantom 4 Pro at 60 m has a GSD of 1.6447 cm", () => {
   expect(getGsdCm(PHANTOM, 60)).toBeCloseTo(1.6447, 4);
-});
-
-test.each([
-  [1.6447, 1.65],
-  [1.1, 1.1],
-])("a GSD of %f is displayed as %f", (gsdCm, expected) => {
-  expect(roundUpGsdCm(gsdCm)).toBe(expected);
 });
 
 test("the altitude for a target GSD is rounded down", () => {

@@ -1,7 +1,7 @@
 import { getDistanceM } from "./geodesy.js";
 import { roundUp } from "./rounding.js";
 
-export const TURN_DURATION_S = 30;
+const TURN_DURATION_S = 30;
 /** Climb and descent together, once for each battery. */
 export const CLIMB_DURATION_S = 60;
 const USABLE_BATTERY_FRACTION = 0.8;

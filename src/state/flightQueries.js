@@ -23,15 +23,6 @@ export function useMissionPhotos(missionId) {
   });
 }
 
-/** Queries the pre-flight results of a flight. */
-export function useChecklistResults(flightId) {
-  return useLocalQuery(
-    ["flights", "checklistResults", flightId],
-    ({ checklistResults }) => checklistResults.listByFlight(flightId),
-    { enabled: Boolean(flightId) },
-  );
-}
-
 /** Queries the number of flights that belong to deleted projects. */
 export function usePurgeableFlightCount() {
   return useLocalQuery(["flights", "purgeableCount"], ({ flights }) => flights.countPurgeable());

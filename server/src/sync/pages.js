@@ -1,5 +1,5 @@
 export const MAX_ROWS_PER_PAGE = 2000;
-export const MAX_PLAN_BYTES_PER_PAGE = 1024 * 1024;
+const MAX_PLAN_BYTES_PER_PAGE = 1024 * 1024;
 
 const RECORD_BUILDER_BY_TABLE = {
   settings: ({ data }) => ({ type: "user", data }),

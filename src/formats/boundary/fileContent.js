@@ -1,7 +1,7 @@
 import { MAX_IMPORT_BYTES } from "../../planning/limits.js";
 import { BoundaryImportError } from "./BoundaryImportError.js";
 
-export const MAX_FILE_SIZE_MB = MAX_IMPORT_BYTES / 2 ** 20;
+const MAX_FILE_SIZE_MB = MAX_IMPORT_BYTES / 2 ** 20;
 
 /** Throws a `BoundaryImportError` with `errorCode` when `sizeBytes` exceeds the import limit. */
 export function assertFileSize(sizeBytes, errorCode = "fileTooLarge") {

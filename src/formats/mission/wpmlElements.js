@@ -1,7 +1,7 @@
 import { normalizeLongitude } from "../../planning/geodesy.js";
 import { formatCoordinate, formatDecimal, formatSpeed } from "./numbers.js";
 
-export const STOP_TURN_MODE = "toPointAndStopWithDiscontinuityCurvature";
+const STOP_TURN_MODE = "toPointAndStopWithDiscontinuityCurvature";
 export const PASS_TURN_MODE = "toPointAndPassWithContinuityCurvature";
 
 const RC_LOST_ACTIONS = { rth: "goBack", hover: "hover", land: "landing" };

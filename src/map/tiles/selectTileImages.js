@@ -7,7 +7,7 @@ import { fromScreen } from "../viewport.js";
 import { getChildTiles, getParentTile, getTileRange, isTileInRange, listTiles } from "./tileGrid.js";
 
 /** Above this zoom, tiles are scaled up. */
-export const MAX_TILE_ZOOM = 20;
+const MAX_TILE_ZOOM = 20;
 /** How many lower zoom levels are requested from a server that lacks a tile. */
 const MAX_ONLINE_FALLBACK_DEPTH = 3;
 

@@ -9,7 +9,7 @@ import { useSaveSettings } from "./useSaveSettings.js";
  * Edits the numeric setting `name` within `limits`. The value is saved when editing ends or the screen closes, never
  * on a keystroke: typing 600 passes through 60, which is in range.
  */
-export function SettingSlider({ name, limits: { min, max, step, default: defaultValue }, quantity, label, hint }) {
+export function SettingSlider({ name, limits: { min, max, step, default: defaultValue }, quantity, label }) {
   const { t } = useTranslation();
   const savedValue = useSettings()[name];
   const saveSettings = useSaveSettings();
@@ -34,7 +34,6 @@ export function SettingSlider({ name, limits: { min, max, step, default: default
   return (
     <SliderField
       label={label}
-      hint={hint}
       error={draft?.value === null ? t("common.notANumber") : undefined}
       quantity={quantity}
       value={draft ? draft.value : (savedValue ?? defaultValue)}
