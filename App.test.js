@@ -1,8 +1,8 @@
-import { act, fireEvent, render, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { App } from "./App.js";
-import { MANUAL_CHECK_KEYS } from "./src/flight/preflight.js";
 import { createI18n } from "./src/i18n/createI18n.js";
 import { createAppServices, TEST_LOGIN } from "./test/createAppServices.js";
+import { findButton, findText, prepareTakeOff, press, WAIT_OPTIONS } from "./test/renderMissionApp.js";
 
 jest.mock(
   "react-native-safe-area-context",
@@ -11,8 +11,6 @@ jest.mock(
 
 const { t } = createI18n("en");
 const SITE_COORDINATES = "51.4600N 0.9780W\n51.4600N 0.9770W\n51.4605N 0.9770W\n51.4605N 0.9780W";
-/** Timers are fake, so this is simulated time and does not depend on the machine's load. */
-const WAIT_OPTIONS = { timeout: 120_000, interval: 250 };
 
 // The first run on a machine compiles each screen as it opens.
 jest.setTimeout(600_000);
@@ -24,13 +22,6 @@ beforeEach(async () => {
 });
 
 afterEach(() => jest.useRealTimers());
-
-const findByRole = (role, name) => screen.findByRole(role, { name }, WAIT_OPTIONS);
-const findByText = (text) => screen.findByText(text, {}, WAIT_OPTIONS);
-
-async function press(name, role = "button") {
-  await userEvent.press(await screen.findByRole(role, { name, disabled: false }, WAIT_OPTIONS));
-}
 
 async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label, {}, WAIT_OPTIONS), text);
@@ -68,13 +59,9 @@ async function planMission() {
 
 async function takeOff() {
   await press(t("planner.preflight"));
-  for (const key of MANUAL_CHECK_KEYS) await press(t(`preflight.manual.${key}`), "checkbox");
-  await press(t("common.continue"));
-  await press(t("safety.obstacleOptions.none"), "radio");
-  await press(t("safety.confirm"));
-  await press(t("safety.takeOff"));
+  await prepareTakeOff();
   await press(t("safety.takeOffNow"));
-  await findByRole("button", t("flight.emergencyLand"));
+  await findButton(t("flight.emergencyLand"));
 }
 
 async function startFlight() {
@@ -86,13 +73,13 @@ async function startFlight() {
 async function crashFlightScreen() {
   const consoleError = jest.spyOn(console, "error").mockImplementation(() => {});
   act(() => app.crashCameraView());
-  await findByText(t("common.crashTitle"));
+  await findText(t("common.crashTitle"));
   consoleError.mockRestore();
 }
 
 async function flyToSummary() {
   act(() => app.simulator.setSpeed(50));
-  return findByText("Mission complete");
+  return findText("Mission complete");
 }
 
 test("a mission planned and flown to the end appears in Analytics", async () => {
@@ -110,7 +97,7 @@ test("a mission planned and flown to the end appears in Analytics", async () => 
 test("Settings shows the signed-in account", async () => {
   await signIn();
   await press(t("common.tabs.settings"), "tab");
-  expect(await findByText(TEST_LOGIN.email)).toBeOnTheScreen();
+  expect(await findText(TEST_LOGIN.email)).toBeOnTheScreen();
 });
 
 test("a crash of the Flight screen does not end the flight", async () => {
@@ -123,6 +110,6 @@ test("VoiceOver's double tap on Emergency land asks before landing, also after a
   await startFlight();
   await crashFlightScreen();
   fireEvent(screen.getByRole("button", { name: t("flight.emergencyLand") }), "accessibilityTap");
-  expect(await findByText(t("flight.landDialog.title"))).toBeOnTheScreen();
+  expect(await findText(t("flight.landDialog.title"))).toBeOnTheScreen();
   expect(app.simulator.getState().commandLog).not.toContain("land");
 });

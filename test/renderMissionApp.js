@@ -10,7 +10,7 @@ import { saveMission, SMALL_GRID } from "./flightRig.js";
 
 const { t } = createI18n("en");
 /** Timers are fake, so this is simulated time and does not depend on the machine's load. */
-const WAIT_OPTIONS = { timeout: 120_000, interval: 250 };
+export const WAIT_OPTIONS = { timeout: 120_000, interval: 250 };
 
 export const findText = (text) => screen.findByText(text, {}, WAIT_OPTIONS);
 export const findButton = (name) => screen.findByRole("button", { name }, WAIT_OPTIONS);

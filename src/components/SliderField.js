@@ -1,4 +1,5 @@
 import Slider from "@react-native-community/slider";
+import { clampToLimits } from "../planning/limits.js";
 import { useFormatter } from "../state/useFormatter.js";
 import { playTapHaptic } from "./haptics.js";
 import { NumberField } from "./NumberField.js";
@@ -13,7 +14,7 @@ export function SliderField({ step = 1, sliderMax, onSlideStart, ...fieldProps }
   const max = sliderMax ?? fieldProps.max;
   const { getInputUnit, formatQuantity } = useFormatter();
   const { siPerUnit } = getInputUnit(quantity);
-  const clampValue = (siValue) => Math.min(max, Math.max(min, siValue));
+  const clampValue = (siValue) => clampToLimits(siValue, { min, max });
   const snapValue = (siValue) => Number((Math.round(siValue / siPerUnit / step) * step * siPerUnit).toFixed(6));
   const sliderValue = Number.isFinite(value) ? clampValue(value) : min;
   const color = disabled ? colors.outline : colors.primary;

@@ -1,5 +1,5 @@
 import { getDistanceM } from "../planning/geodesy.js";
-import { clampToLimits, DEFAULT_LOW_BATTERY_PCT } from "../planning/limits.js";
+import { clampToLimits, DEFAULT_LOW_BATTERY_PCT, MIN_OBSTACLE_CLEARANCE_M } from "../planning/limits.js";
 import { roundUp } from "../planning/rounding.js";
 import { getDistanceFromHomeM, isOnReturnPath, listMappedObstacles } from "./obstacles.js";
 
@@ -11,7 +11,6 @@ export const SAFETY_LIMITS = {
   maxDistanceM: { min: 15, max: 8000 },
 };
 export const SIGNAL_LOSS_ACTIONS = ["rth", "hover", "land"];
-export const MIN_CLEARANCE_M = 10;
 
 const DEFAULT_RTH_CLEARANCE_M = 15;
 /** Within this distance of home the aircraft returns at its present altitude and ignores the RTH altitude. */
@@ -93,12 +92,12 @@ function findAltitudeBlockers({ route, obstacles, returnObstacleM, returnAltM, a
     blockers.push(createFinding("missionAboveLimit", { altitudeM: route.highestAltM, altitudeLimitM }));
   }
   const missionClearanceM = route.lowestAltM - obstacles.unmappedHeightM;
-  if (missionClearanceM < MIN_CLEARANCE_M) {
-    const requiredAltM = roundUp(obstacles.unmappedHeightM + MIN_CLEARANCE_M);
+  if (missionClearanceM < MIN_OBSTACLE_CLEARANCE_M) {
+    const requiredAltM = roundUp(obstacles.unmappedHeightM + MIN_OBSTACLE_CLEARANCE_M);
     blockers.push(createFinding("missionClearance", { clearanceM: missionClearanceM, requiredAltM }));
   }
-  if (returnAltM - returnObstacleM < MIN_CLEARANCE_M) {
-    const requiredAltM = roundUp(returnObstacleM + MIN_CLEARANCE_M);
+  if (returnAltM - returnObstacleM < MIN_OBSTACLE_CLEARANCE_M) {
+    const requiredAltM = roundUp(returnObstacleM + MIN_OBSTACLE_CLEARANCE_M);
     const rthAltM = getDefaultRthAltM(route, returnObstacleM, altitudeLimitM);
     const fix = rthAltM >= requiredAltM ? { rthAltM } : null;
     blockers.push(createFinding("returnClearance", { clearanceM: returnAltM - returnObstacleM, requiredAltM }, fix));
@@ -108,7 +107,9 @@ function findAltitudeBlockers({ route, obstacles, returnObstacleM, returnAltM, a
 
 function findDistanceBlockers({ route, obstacles, maxDistanceM }) {
   const blockers = [];
-  const tallObstacles = obstacles.mapped.filter((obstacle) => route.lowestAltM - obstacle.heightM < MIN_CLEARANCE_M);
+  const tallObstacles = obstacles.mapped.filter(
+    (obstacle) => route.lowestAltM - obstacle.heightM < MIN_OBSTACLE_CLEARANCE_M,
+  );
   const nearestM = Math.min(...tallObstacles.map(getDistanceFromHomeM));
   if (nearestM <= RTH_ALTITUDE_RADIUS_M) {
     blockers.push(createFinding("homeNearObstacle", { distanceM: nearestM, minimumM: RTH_ALTITUDE_RADIUS_M }));
@@ -127,7 +128,7 @@ function findDistanceBlockers({ route, obstacles, maxDistanceM }) {
 function findWarnings({ route, isObstacleAvoided, tallestM, settings }) {
   return [
     isObstacleAvoided &&
-      route.lowestAltM - tallestM < MIN_CLEARANCE_M &&
+      route.lowestAltM - tallestM < MIN_OBSTACLE_CLEARANCE_M &&
       createFinding("obstacleAboveMission", { heightM: tallestM }),
     settings.rthAltM < Math.floor(route.lowestAltM) && createFinding("rthBelowMission"),
     settings.signalLossAction === "hover" && createFinding("signalLossHover"),
@@ -149,7 +150,7 @@ export function evaluateSafety({ mission, waypoints, home, altitudeLimitM, profi
   // An aircraft that is already above its RTH altitude returns without descending.
   const returnAltM = Math.max(settings.rthAltM || 0, route.lowestAltM);
   const obstaclesInTheWay = obstacles.mapped.filter(
-    (obstacle) => returnAltM - obstacle.heightM < MIN_CLEARANCE_M && isOnReturnPath(obstacle, waypoints, home),
+    (obstacle) => returnAltM - obstacle.heightM < MIN_OBSTACLE_CLEARANCE_M && isOnReturnPath(obstacle, waypoints, home),
   );
   const returnObstacleM = Math.max(unmappedHeightM, getTallestM(obstaclesInTheWay));
 

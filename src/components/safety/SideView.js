@@ -5,7 +5,7 @@ import { Card } from "../Card.js";
 import { Icon } from "../Icon.js";
 import { Text } from "../Text.js";
 import { colors, tones } from "../theme.js";
-import { MIN_CLEARANCE_M } from "../../flight/safety.js";
+import { MIN_OBSTACLE_CLEARANCE_M } from "../../planning/limits.js";
 import { useFormatter } from "../../state/useFormatter.js";
 
 const HEIGHT = 120;
@@ -41,7 +41,7 @@ function ChartLabel({ text, color, top, className }) {
 function Clearance({ label, clearanceM, isAvoided }) {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
-  const isClear = clearanceM >= MIN_CLEARANCE_M;
+  const isClear = clearanceM >= MIN_OBSTACLE_CLEARANCE_M;
   const tone = tones[isClear ? "success" : isAvoided ? "warning" : "error"];
   return (
     <View accessible className="flex-1">

@@ -12,6 +12,7 @@ import { CoverageLegend } from "../../map/CoverageLegend.js";
 import { getMissionPoints } from "../../map/layers.js";
 import { LocationAlert } from "../../map/LocationAlert.js";
 import { useOperatorPosition } from "../../map/useOperatorPosition.js";
+import { getSitePoints } from "../projectForm/projectFields.js";
 import { CaptureStandardBadge } from "./CaptureStandardBadge.js";
 import { LeaveDialog } from "./dialogs/LeaveDialog.js";
 import { PlannerDialogs } from "./dialogs/PlannerDialogs.js";
@@ -39,9 +40,8 @@ function selectPanelName(state) {
 }
 
 /** Returns the points of the first of these that exists: the mission's area, the project's areas, its site. */
-function getSitePoints(draft, project, projectMissions) {
-  const sitePoints = project.siteLat === null ? [] : [{ lat: project.siteLat, lon: project.siteLon }];
-  const candidates = [getMissionPoints(draft), projectMissions.flatMap(getMissionPoints), sitePoints];
+function getFramedPoints(draft, project, projectMissions) {
+  const candidates = [getMissionPoints(draft), projectMissions.flatMap(getMissionPoints), getSitePoints(project)];
   return candidates.find((points) => points.length > 0) ?? [];
 }
 
@@ -55,7 +55,7 @@ export function Planner({ project, projectMissions }) {
   const panelName = usePlannerState(selectPanelName);
   const operator = useOperatorPosition();
   const mapRef = useRef(null);
-  const getCurrentSitePoints = () => getSitePoints(store.getState().editor.draft, project, projectMissions);
+  const getCurrentSitePoints = () => getFramedPoints(store.getState().editor.draft, project, projectMissions);
   const [frame, setFrame] = useState(getCurrentSitePoints);
   const [dialogName, setDialogName] = useState(null);
   const [isCoverageShown, setIsCoverageShown] = useState(false);
