@@ -46,7 +46,7 @@ test.describe("gestures", () => {
   });
 
   test("a corner that is tapped just before Save is saved", async ({ page, t }) => {
-    await page.mouse.click(760, 330);
+    await page.mouse.click(180, 330);
     await getButton(page, t("common.save")).dispatchEvent("click");
     await getButton(page, t("common.edit")).click();
     await expect(getVertex(page, 5)).toBeVisible();

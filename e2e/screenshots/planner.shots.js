@@ -51,9 +51,30 @@ test("drawing", async ({ page, t }) => {
   await captureScreen(page, "planner-corner-selected-out-of-range");
   await chooseMenuItem(page, t, "export");
   await captureScreen(page, "planner-nothing-to-export");
-  await pressDialogButton(page, t("common.close"));
+});
+
+test("a hole and a dividing zone", async ({ page, t }) => {
+  await createProject(page, t);
+  await startMission(page, t);
+  const coordinates = [...createRectangle(400, 100).coordinates, ...createRectangle(40, 30).coordinates];
+  await importBoundary(page, t, { type: "Polygon", coordinates });
+  await getButton(page, new RegExp(`^${t("planner.zone.holeTitle", { number: 1 })}`)).click();
+  await getTextbox(page, t("planner.zone.height")).fill("45");
+  await captureScreen(page, "planner-hole");
+  await getButton(page, t("common.done")).click();
+  await getButton(page, t("planner.tools.addZone")).click();
+  await tapCorners(page, [
+    [620, 170],
+    [680, 170],
+    [680, 600],
+    [620, 600],
+  ]);
+  await getButton(page, t("common.done")).click();
+  await page.getByTestId("plan-error").waitFor();
+  await chooseMenuItem(page, t, "frameSite");
+  await captureScreen(page, "planner-route-blocked");
   await getButton(page, t("common.back")).click();
-  await captureScreen(page, "planner-discard");
+  await captureScreen(page, "planner-leave");
 });
 
 test("editing", async ({ page, t }) => {
