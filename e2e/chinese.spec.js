@@ -19,8 +19,8 @@ import { openPhotoPositions } from "./support/summary.js";
 const PROJECT_NAME = "滨江物流园";
 const MISSION_NAME = "每周测绘";
 
-/** Returns the checks that the tour makes at each screen and dialog. */
-function createTour(page, t) {
+/** Returns the checks that the audit makes at each screen and dialog. */
+function createScreenAudit(page, t) {
   const dialog = page.getByRole("dialog").last();
   const press = (key, values) => getButton(page, t(key, values)).last().click();
 
@@ -149,12 +149,12 @@ test("acceptance check 11: with the language set to Chinese, every screen and di
   account,
 }) => {
   test.slow();
-  const tour = createTour(page, t);
+  const audit = createScreenAudit(page, t);
   await page.getByRole("radio", { name: "简体中文" }).click({ timeout: 90_000 });
-  await tour.expectChinese("Sign-in", page.getByRole("heading", { name: "登录" }));
+  await audit.expectChinese("Sign-in", page.getByRole("heading", { name: "登录" }));
   await signIn(page, t, account);
-  await visitProjects(tour);
-  await visitPlanner(tour);
-  await visitFlight(tour);
-  await visitOffice(tour);
+  await visitProjects(audit);
+  await visitPlanner(audit);
+  await visitFlight(audit);
+  await visitOffice(audit);
 });

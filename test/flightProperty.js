@@ -7,7 +7,7 @@ import { DRONE_MODELS } from "../src/drone/droneModels.js";
 import { createFlightRig } from "./flightRig.js";
 import { createGridMission, createOrbitMission, createRectangle, toPolygon } from "./planningFixtures.js";
 
-/** The spec's list, written out so that it does not depend on the state machine under test. */
+/** The allowed transitions, written out so that they do not depend on the state machine under test. */
 const ALLOWED_STATE_CHANGES = [
   "ready→inProgress",
   "inProgress→paused",
@@ -159,7 +159,7 @@ function createUnreliableDatabase(writeDelayMs) {
 }
 
 /** Does what a pilot would, with no further faults, until the mission is over and the drone is on the ground. */
-async function finishAsPilot(rig) {
+async function flyRemainingMission(rig) {
   for (const faultName of rig.simulator.getState().faults) rig.simulator.clearFault(faultName);
   for (let attemptCount = 0; attemptCount < MAX_RESUME_ATTEMPT_COUNT; attemptCount++) {
     await rig.clock.runUntil(() => ["idle", "landed", "hovering", "manual"].includes(rig.getState().phase));
@@ -248,7 +248,7 @@ async function flyScenario({ plan, signalLossAction, speedFactor, writeDelayMs, 
     }
     await rig.clock.advance(Math.round(15_000 / speedFactor) + 1500);
     rig.simulator.setSpeed(MAX_SPEED_FACTOR);
-    await finishAsPilot(rig);
+    await flyRemainingMission(rig);
 
     const { mission, summary, storedFileNumbers } = await checkRecords(rig);
     assert.deepEqual(
@@ -266,7 +266,7 @@ async function flyScenario({ plan, signalLossAction, speedFactor, writeDelayMs, 
     if (mission.state !== "completed" || summary.gapCount === 0) return;
 
     await takeOffFromHome(rig, { isGapReflight: true });
-    await finishAsPilot(rig);
+    await flyRemainingMission(rig);
     assert.equal((await checkRecords(rig)).summary.gapCount, 0, "a gap remains after the re-flight");
     totals.gapReflightCount++;
   } finally {

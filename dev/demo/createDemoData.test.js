@@ -2,9 +2,9 @@ import { createDemoData } from "./createDemoData.js";
 import { DEMO_PROJECTS } from "./demoProjects.js";
 
 test("every demo survey can be planned", async () => {
-  const leaveUnflown = (survey) => ({ ...survey, flownDaysAgo: [], hasNextRun: true });
+  const removeFlights = (survey) => ({ ...survey, flownDaysAgo: [], hasNextRun: true });
   const repositories = await createDemoData(
-    DEMO_PROJECTS.map((project) => ({ ...project, surveys: project.surveys.map(leaveUnflown) })),
+    DEMO_PROJECTS.map((project) => ({ ...project, surveys: project.surveys.map(removeFlights) })),
   );
   const missions = await repositories.database.getAll("SELECT state FROM missions");
   expect(missions).toEqual(DEMO_PROJECTS.flatMap((project) => project.surveys).map(() => ({ state: "ready" })));

@@ -51,8 +51,8 @@ export function readTelemetry(state, nowMs) {
 /** Writes a photo to the card and queues its event. Returns false if the camera did not shoot. */
 export function takePhoto(state, nowMs) {
   const { photoSizeMb } = getDroneModel(state);
-  const canShoot = state.camera.mode === "photo" && readHealth(state).storageFreeMb >= photoSizeMb;
-  if (!canShoot || consumeFault(state, "missedPhoto")) return false;
+  const canTakePhoto = state.camera.mode === "photo" && readHealth(state).storageFreeMb >= photoSizeMb;
+  if (!canTakePhoto || consumeFault(state, "missedPhoto")) return false;
   state.storageFreeMb -= photoSizeMb;
   const fileNumber = ++state.photoCount;
   const event = { fileNumber, fileName: `DJI_${String(fileNumber).padStart(4, "0")}.JPG`, takenAt: nowMs };

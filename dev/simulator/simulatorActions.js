@@ -17,7 +17,7 @@ const CONTROLLER_FAULT_MODES = { controllerRth: "returning", takeOver: "manual" 
 
 const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
 
-function placeAircraft(aircraft, position) {
+function setAircraftPosition(aircraft, position) {
   Object.assign(aircraft, { position, home: position });
 }
 
@@ -29,14 +29,14 @@ export function prepareForMission(state, target) {
   if (state.siteAnchor !== null && getDistanceM(state.siteAnchor, anchor) < SAME_SITE_DISTANCE_M) return;
   if (state.siteAnchor !== null && state.isAutoSwapEnabled) state.aircraft.batteryPct = FULL_BATTERY_PCT;
   state.siteAnchor = { lat: anchor.lat, lon: anchor.lon };
-  placeAircraft(state.aircraft, getDestination(anchor, 270, DISTANCE_FROM_SITE_M));
+  setAircraftPosition(state.aircraft, getDestination(anchor, 270, DISTANCE_FROM_SITE_M));
 }
 
 /** Powers the aircraft off, which erases its route and camera settings, and on again with a full battery. */
 export function swapBattery(state, nowMs) {
   if (isAirborne(state.aircraft)) return;
   loadRoute(state.aircraft, null);
-  placeAircraft(state.aircraft, state.aircraft.position);
+  setAircraftPosition(state.aircraft, state.aircraft.position);
   state.aircraft.batteryPct = FULL_BATTERY_PCT;
   state.batteryNumber++;
   Object.assign(state, { camera: POWER_ON_CAMERA, calibration: null, autoSwapAt: null });
@@ -66,7 +66,7 @@ export function createSimulatorActions({ state, clock, onChange }) {
     swapBattery: () => swapBattery(state, clock.now()),
     moveHome(eastM, northM) {
       if (isAirborne(state.aircraft)) return;
-      placeAircraft(state.aircraft, getDestination(getDestination(state.aircraft.home, 90, eastM), 0, northM));
+      setAircraftPosition(state.aircraft, getDestination(getDestination(state.aircraft.home, 90, eastM), 0, northM));
     },
     injectFault: (faultName) => injectFault(state, faultName),
     clearFault: (faultName) => clearFault(state, faultName),

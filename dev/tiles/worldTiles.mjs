@@ -44,12 +44,12 @@ const rings = feature(topology, topology.objects.land).features[0].geometry.coor
 /** Resolves to the tile's pixels, in which red marks the land and green the shallow water beside it. */
 function renderLandMask(zoom, column, row) {
   const tilesPerSide = 2 ** zoom;
-  const overlaps = (min, max, index) => max * tilesPerSide > index - 0.1 && min * tilesPerSide < index + 1.1;
+  const overlapsTile = (min, max, index) => max * tilesPerSide > index - 0.1 && min * tilesPerSide < index + 1.1;
   const toPixel = (coordinate, index) => ((coordinate * tilesPerSide - index) * TILE_SIZE_PX).toFixed(1);
   const pathData = [column - tilesPerSide, column, column + tilesPerSide]
     .flatMap((shiftedColumn) =>
       rings
-        .filter((ring) => overlaps(ring.minX, ring.maxX, shiftedColumn) && overlaps(ring.minY, ring.maxY, row))
+        .filter((ring) => overlapsTile(ring.minX, ring.maxX, shiftedColumn) && overlapsTile(ring.minY, ring.maxY, row))
         .map(({ vertices }) => `M${vertices.map(({ x, y }) => `${toPixel(x, shiftedColumn)} ${toPixel(y, row)}`)}Z`),
     )
     .join("");
@@ -65,7 +65,7 @@ function hashLatticePoint(x, y) {
   return (Math.imul(hash ^ (hash >>> 13), 1274126177) >>> 8) / 2 ** 24 - 0.5;
 }
 
-const mix = (from, to, fraction) => from + (to - from) * Math.min(1, Math.max(0, fraction));
+const interpolate = (from, to, fraction) => from + (to - from) * Math.min(1, Math.max(0, fraction));
 
 /** Returns a seamless square of value noise, about ±0.5, row by row. */
 function createNoiseTexture() {
@@ -78,9 +78,9 @@ function createNoiseTexture() {
       const y = Math.floor(index / NOISE_SIZE_PX) / cellSizePx;
       const left = Math.floor(x);
       const top = Math.floor(y);
-      const upperValue = mix(getLatticeValue(left, top), getLatticeValue(left + 1, top), x - left);
-      const lowerValue = mix(getLatticeValue(left, top + 1), getLatticeValue(left + 1, top + 1), x - left);
-      texture[index] += amplitude * mix(upperValue, lowerValue, y - top);
+      const upperValue = interpolate(getLatticeValue(left, top), getLatticeValue(left + 1, top), x - left);
+      const lowerValue = interpolate(getLatticeValue(left, top + 1), getLatticeValue(left + 1, top + 1), x - left);
+      texture[index] += amplitude * interpolate(upperValue, lowerValue, y - top);
     }
   }
   return texture;
@@ -106,10 +106,14 @@ function colorPixel(pixels, offset, lat, lon, noise) {
   const desertFraction = 1.5 - getDesertDistance(lat, lon) + 0.6 * noise;
   const iceFraction = (Math.abs(lat) - 66) / 8 + noise;
   for (let channel = 0; channel < 3; channel++) {
-    const water = mix(COLORS.ocean[channel], COLORS.shelf[channel], shelfFraction);
-    const vegetation = mix(COLORS.forest[channel], COLORS.field[channel], 0.4 + noise);
-    const land = mix(mix(vegetation, COLORS.desert[channel], desertFraction), COLORS.ice[channel], iceFraction);
-    pixels[offset + channel] = mix(water, land, landFraction);
+    const water = interpolate(COLORS.ocean[channel], COLORS.shelf[channel], shelfFraction);
+    const vegetation = interpolate(COLORS.forest[channel], COLORS.field[channel], 0.4 + noise);
+    const land = interpolate(
+      interpolate(vegetation, COLORS.desert[channel], desertFraction),
+      COLORS.ice[channel],
+      iceFraction,
+    );
+    pixels[offset + channel] = interpolate(water, land, landFraction);
   }
 }
 

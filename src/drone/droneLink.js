@@ -146,8 +146,8 @@ export function splitIntoChunks(waypoints) {
   const chunks = [];
   let startIndex = 0;
   while (startIndex < flyableWaypoints.length) {
-    const wouldLeaveOne = flyableWaypoints.length - startIndex === MAX_CHUNK_WAYPOINT_COUNT + 1;
-    const endIndex = startIndex + MAX_CHUNK_WAYPOINT_COUNT - (wouldLeaveOne ? 1 : 0);
+    const leavesSingleWaypoint = flyableWaypoints.length - startIndex === MAX_CHUNK_WAYPOINT_COUNT + 1;
+    const endIndex = startIndex + MAX_CHUNK_WAYPOINT_COUNT - (leavesSingleWaypoint ? 1 : 0);
     chunks.push(flyableWaypoints.slice(startIndex, endIndex));
     startIndex = endIndex;
   }

@@ -12,7 +12,7 @@ const MIN_DOT_SPACING_DP = 6;
 const MAX_DOT_COUNT = 4000;
 const SPACING_SAMPLE_COUNT = 15;
 
-const formatCoordinate = (value) => Math.round(value * 10) / 10;
+const roundCoordinate = (value) => Math.round(value * 10) / 10;
 
 /** Returns the screen bounds of `points` and `getVertex(index)`, which gives the screen position of one of them. */
 function projectToScreen(points, viewport) {
@@ -73,7 +73,7 @@ function clipPath(path, canvas) {
 }
 
 function formatVertex({ x, y }, canvas) {
-  return `${formatCoordinate(x - canvas.left)} ${formatCoordinate(y - canvas.top)}`;
+  return `${roundCoordinate(x - canvas.left)} ${roundCoordinate(y - canvas.top)}`;
 }
 
 /** Returns the SVG data of `paths` and `spacingDp`, the mean distance between their strokes on `canvas`. */

@@ -20,14 +20,14 @@ const RADIUS_FACTORS = [1, 1.25, 1.5, 2, 3, 4, 6];
  * @property {number} altitudeLimitM
  */
 
-/** Returns the first of `patches` that leaves the mission valid and satisfies `passes`, without its unchanged fields. */
-function findFix({ mission, droneModel, altitudeLimitM }, patches, passes) {
+/** Returns the first of `patches` that leaves the mission valid and satisfies `isPassing`, without its unchanged fields. */
+function findFix({ mission, droneModel, altitudeLimitM }, patches, isPassing) {
   for (const patch of patches) {
     const changes = Object.entries(patch).filter(([field, value]) => value !== (mission[field] ?? null));
     if (changes.length === 0) continue;
     const fix = capPatchSpeed(mission, Object.fromEntries(changes), droneModel);
     const fixedMission = { ...mission, ...fix };
-    if (validateMission(fixedMission, droneModel, { altitudeLimitM }).isValid && passes(fixedMission)) return fix;
+    if (validateMission(fixedMission, droneModel, { altitudeLimitM }).isValid && isPassing(fixedMission)) return fix;
   }
   return null;
 }
@@ -41,7 +41,7 @@ function listAltitudes(firstAltitudeM, altitudeLimitM) {
 }
 
 /** Raises the overlaps, and the altitude too when the largest overlaps are not enough. */
-export function findOverlapFix(context, passes) {
+export function findOverlapFix(context, isPassing) {
   const { mission, jobType, altitudeLimitM } = context;
   const patches = listAltitudes(mission.altitudeM, altitudeLimitM).map((altitudeM) => {
     const heightFraction = (altitudeM - (mission.highestGroundM ?? 0)) / altitudeM;
@@ -53,14 +53,14 @@ export function findOverlapFix(context, passes) {
       sideOverlapPct: getOverlapPct("sideOverlapPct"),
     };
   });
-  return findFix(context, patches, passes);
+  return findFix(context, patches, isPassing);
 }
 
 /** Climbs by the height of the highest ground, or as far as the limit allows. */
-export function findGroundClearanceFix(context, passes) {
+export function findGroundClearanceFix(context, isPassing) {
   const { mission, altitudeLimitM } = context;
   const altitudeM = Math.min(altitudeLimitM, Math.ceil(mission.altitudeM + mission.highestGroundM));
-  return findFix(context, [{ altitudeM }], passes);
+  return findFix(context, [{ altitudeM }], isPassing);
 }
 
 /** Tries the preset's overlaps, then a margin of one line, then the largest overlaps, then a higher flight. */
@@ -95,7 +95,7 @@ function isCovered(mission, droneModel) {
 }
 
 /** Tries more front overlap, then automatic rings, then aiming again from ever farther out. */
-export function findOrbitFix(context, passes) {
+export function findOrbitFix(context, isPassing) {
   const { mission, droneModel, altitudeLimitM } = context;
   const frontOverlapPct = findOrbitOverlapPct(mission, droneModel, mission.frontOverlapPct);
   const aimedPatches = RADIUS_FACTORS.map((factor) => {
@@ -105,5 +105,5 @@ export function findOrbitFix(context, passes) {
     };
     return { ...circle, ...getOrbitAimPatch({ ...mission, ...circle }, droneModel, { altitudeLimitM }) };
   });
-  return findFix(context, [{ frontOverlapPct }, { frontOverlapPct, orbitRingCount: null }, ...aimedPatches], passes);
+  return findFix(context, [{ frontOverlapPct }, { frontOverlapPct, orbitRingCount: null }, ...aimedPatches], isPassing);
 }

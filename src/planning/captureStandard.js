@@ -46,9 +46,9 @@ function createUnansweredCheck(code, field) {
 function checkHighestGround(context) {
   const highestGroundM = context.mission.highestGroundM ?? null;
   if (highestGroundM === null) return createUnansweredCheck("highestGround", "highestGroundM");
-  const passes = (mission) => mission.altitudeM - highestGroundM >= MIN_OBSTACLE_CLEARANCE_M;
-  return createCheck("highestGround", { highestGroundM }, passes(context.mission), () =>
-    findGroundClearanceFix(context, passes),
+  const isPassing = (mission) => mission.altitudeM - highestGroundM >= MIN_OBSTACLE_CLEARANCE_M;
+  return createCheck("highestGround", { highestGroundM }, isPassing(context.mission), () =>
+    findGroundClearanceFix(context, isPassing),
   );
 }
 
@@ -63,7 +63,7 @@ function getOverlapOverHighestGround(mission) {
 function checkOverlap(context) {
   const { mission, jobType } = context;
   const { frontOverlapPct: requiredFrontPct, sideOverlapPct: requiredSidePct } = JOB_PRESETS[jobType].standard;
-  const passes = (candidate) => {
+  const isPassing = (candidate) => {
     const { frontPct, sidePct } = getOverlapOverHighestGround(candidate);
     return frontPct >= requiredFrontPct && sidePct >= requiredSidePct;
   };
@@ -75,7 +75,7 @@ function checkOverlap(context) {
     requiredSidePct,
     highestGroundM: mission.highestGroundM ?? 0,
   };
-  return createCheck("overlap", params, passes(mission), () => findOverlapFix(context, passes));
+  return createCheck("overlap", params, isPassing(mission), () => findOverlapFix(context, isPassing));
 }
 
 function checkCoverage(context, { coveredPct, isCovered }) {

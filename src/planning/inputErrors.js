@@ -84,14 +84,14 @@ function findZoneError(zone, zoneIndex) {
 
 /** Returns `{ error }` for the `coordinates` of an invalid GeoJSON Polygon, and `{ areaM2 }` for those of a valid one. */
 function checkShape(coordinates, field) {
-  const reject = (code, params) => ({ error: createIssue(code, field, params) });
+  const createErrorResult = (code, params) => ({ error: createIssue(code, field, params) });
   const rings = coordinates.map(getRingPoints);
   const points = rings.flat();
   if (rings.length === 0 || rings.some((ring) => ring.length < MIN_VERTEX_COUNT)) {
-    return reject("tooFewVertices", { min: MIN_VERTEX_COUNT });
+    return createErrorResult("tooFewVertices", { min: MIN_VERTEX_COUNT });
   }
-  if (points.length > MAX_VERTEX_COUNT) return reject("tooManyVertices", { max: MAX_VERTEX_COUNT });
-  if (!points.every(isValidPoint)) return reject("invalidCoordinates");
+  if (points.length > MAX_VERTEX_COUNT) return createErrorResult("tooManyVertices", { max: MAX_VERTEX_COUNT });
+  if (!points.every(isValidPoint)) return createErrorResult("invalidCoordinates");
 
   const { toLocal, toGeographic } = createLocalProjection(getCenter(points));
   const [outerRing, ...holes] = rings.map((ring) => ring.map(toLocal));
@@ -101,5 +101,5 @@ function checkShape(coordinates, field) {
   }
   const areaM2 = getNetArea(outerRing, holes);
   const perimeterM = getPolylineLength([...outerRing, outerRing[0]]);
-  return areaM2 < (MIN_MEAN_WIDTH_M * perimeterM) / 2 ? reject("zeroArea") : { areaM2 };
+  return areaM2 < (MIN_MEAN_WIDTH_M * perimeterM) / 2 ? createErrorResult("zeroArea") : { areaM2 };
 }

@@ -17,10 +17,11 @@ const RUN_OPTIONS = { seed: 20_260, numRuns: Number(process.env.PROPERTY_RUN_COU
 const SITE_RADIUS_M = 250;
 
 const integerBetween = (min, max) => fc.noBias(fc.integer({ min, max }));
-const pairWithin = (radiusM) => fc.tuple(integerBetween(-radiusM, radiusM), integerBetween(-radiusM, radiusM));
+const createOffsetArbitrary = (radiusM) =>
+  fc.tuple(integerBetween(-radiusM, radiusM), integerBetween(-radiusM, radiusM));
 
 /** Vertices in order of bearing around a centre, which makes a simple and usually concave ring. */
-function starRing(center, maxRadiusM, maxVertexCount) {
+function createRingArbitrary(center, maxRadiusM, maxVertexCount) {
   const vertex = fc.tuple(integerBetween(Math.ceil(maxRadiusM / 8), maxRadiusM), integerBetween(0, 45));
   const vertices = fc.array(vertex, { minLength: 3, maxLength: maxVertexCount, size: "max" });
   return fc.tuple(center, vertices).map(([[centerX, centerY], polarVertices]) =>
@@ -33,9 +34,9 @@ function starRing(center, maxRadiusM, maxVertexCount) {
 
 const scenarios = fc.record({
   origin: fc.record({ lat: integerBetween(-80, 80), lon: fc.constantFrom(-180, -74, 0, 114, 179.999) }),
-  boundary: starRing(fc.constant([0, 0]), SITE_RADIUS_M, 24),
-  zones: fc.array(starRing(pairWithin(SITE_RADIUS_M), 60, 7), { maxLength: 4 }),
-  home: pairWithin(2 * SITE_RADIUS_M),
+  boundary: createRingArbitrary(fc.constant([0, 0]), SITE_RADIUS_M, 24),
+  zones: fc.array(createRingArbitrary(createOffsetArbitrary(SITE_RADIUS_M), 60, 7), { maxLength: 4 }),
+  home: createOffsetArbitrary(2 * SITE_RADIUS_M),
   droneModel: fc.constantFrom(...DRONE_MODELS),
   settings: fc.record({
     mode: fc.constantFrom("grid", "doubleGrid"),

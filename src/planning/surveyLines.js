@@ -58,17 +58,20 @@ function layOutSegments(site, directionDeg, { lineSpacingM, photoSpacingM }) {
   const { minY, maxY } = getBounds(surveyRegion.flat());
   const count = countSpacings(maxY - minY, lineSpacingM);
   const lines = { count, spacingM: lineSpacingM, firstY: (minY + maxY - (count - 1) * lineSpacingM) / 2 };
-  const sitePieces = getStripIntervals(surveyRegion, { ...lines, halfWidthM: lineSpacingM / 2 - LENGTH_TOLERANCE_M });
+  const siteIntervals = getStripIntervals(surveyRegion, {
+    ...lines,
+    halfWidthM: lineSpacingM / 2 - LENGTH_TOLERANCE_M,
+  });
   const obstacles = getStripIntervals(rotateRegion(site.clearanceRegion), {
     ...lines,
     halfWidthM: CLEARANCE_PADDING_M,
   });
 
   const segments = [];
-  sitePieces.forEach((pieces, stripIndex) => {
+  siteIntervals.forEach((intervals, stripIndex) => {
     const y = lines.firstY + stripIndex * lineSpacingM;
-    for (const piece of pieces) {
-      for (const { minX, maxX, photoCount } of placePhotoRuns(piece, obstacles[stripIndex], photoSpacingM)) {
+    for (const interval of intervals) {
+      for (const { minX, maxX, photoCount } of layOutPhotoRuns(interval, obstacles[stripIndex], photoSpacingM)) {
         const start = unrotate({ x: minX, y });
         const end = unrotate({ x: maxX, y });
         segments.push({ stripIndex, minX, maxX, photoCount, start, end });
@@ -79,12 +82,12 @@ function layOutSegments(site, directionDeg, { lineSpacingM, photoSpacingM }) {
 }
 
 /**
- * Centres photos on `piece` and returns the runs that remain between `obstacles`. The photos beside an obstacle are not
+ * Centres photos on `interval` and returns the runs that remain between `obstacles`. The photos beside an obstacle are not
  * moved closer together, because the camera could not take them at the planned speed.
  */
-function placePhotoRuns(piece, obstacles, photoSpacingM) {
-  const lastIndex = countSpacings(piece.maxX - piece.minX, photoSpacingM);
-  const firstX = (piece.minX + piece.maxX - lastIndex * photoSpacingM) / 2;
+function layOutPhotoRuns(interval, obstacles, photoSpacingM) {
+  const lastIndex = countSpacings(interval.maxX - interval.minX, photoSpacingM);
+  const firstX = (interval.minX + interval.maxX - lastIndex * photoSpacingM) / 2;
   const runs = [];
   const addRun = (fromIndex, toIndex) => {
     if (toIndex < fromIndex) return;

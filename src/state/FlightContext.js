@@ -9,7 +9,7 @@ import { useSettings } from "./useSettings.js";
 const FlightContext = createContext(null);
 
 /** True from the upload until the mission is closed, so that neither a sign-out nor a pull changes it meanwhile. */
-const isMissionUnderway = (state) => state.phase !== "idle";
+const isMissionActive = (state) => state.phase !== "idle";
 
 /** Supplies the signed-in account's mission executor, which outlives every screen. */
 export function FlightProvider({ children }) {
@@ -27,7 +27,7 @@ export function FlightProvider({ children }) {
     executor.start();
     return executor.stop;
   }, [executor]);
-  useSignOutLock(useStore(executor.store, isMissionUnderway));
+  useSignOutLock(useStore(executor.store, isMissionActive));
 
   return <FlightContext.Provider value={executor}>{children}</FlightContext.Provider>;
 }

@@ -12,7 +12,7 @@ const SQUARE_METRES_PER_ACRE = 4046.8564224;
  */
 
 const createUnit = (key, siPerUnit, decimals, options) => ({ key, siPerUnit, decimals, ...options });
-const forBothSystems = (...units) => ({ metric: units, imperial: units });
+const createSharedUnits = (...units) => ({ metric: units, imperial: units });
 
 /** The units of each quantity from small to large. Stored values are SI, except `gsd`, which is in cm/px. */
 const QUANTITIES = {
@@ -29,25 +29,25 @@ const QUANTITIES = {
     ],
   },
   speed: { metric: [createUnit("ms", 1, 1)], imperial: [createUnit("mph", METRES_PER_MILE / 3600, 1)] },
-  // Rounded up, so that the figure never promises more detail than is delivered.
+  // Rounded up, so that the displayed GSD is never finer than the actual one.
   gsd: {
     metric: [createUnit("cmPx", 1, 2, { roundsUp: true })],
     imperial: [createUnit("inPx", 2.54, 2, { roundsUp: true })],
   },
-  duration: forBothSystems(
+  duration: createSharedUnits(
     createUnit("s", 1, 0, { below: 59.5 }),
     createUnit("min", 60, 0, { below: 180 }),
     createUnit("h", 3600, 1),
   ),
-  hours: forBothSystems(createUnit("h", 3600, 1)),
-  bytes: forBothSystems(
+  hours: createSharedUnits(createUnit("h", 3600, 1)),
+  bytes: createSharedUnits(
     createUnit("kb", 1e3, 0, { below: 999.5 }),
     createUnit("mb", 1e6, 1, { below: 999.5 }),
     createUnit("gb", 1e9, 1),
   ),
-  percent: forBothSystems(createUnit("percent", 1, 0)),
-  angle: forBothSystems(createUnit("degree", 1, 0)),
-  count: forBothSystems(createUnit(null, 1, 0)),
+  percent: createSharedUnits(createUnit("percent", 1, 0)),
+  angle: createSharedUnits(createUnit("degree", 1, 0)),
+  count: createSharedUnits(createUnit(null, 1, 0)),
 };
 
 /** Returns the Unit in which `siValue` of `quantity` is shown under `unitSystem`, "metric" or "imperial". */

@@ -28,9 +28,9 @@ export function SyncDetailsDialog({ state, rowId, onDismiss }) {
     onSuccess: onDismiss,
   });
 
-  const concernsRow = (item) => !rowId || [item.projectId, item.missionId, item.copyMissionId].includes(rowId);
-  const rejections = state === "failed" ? (summary?.rejections.filter(concernsRow) ?? []) : [];
-  const conflicts = state === "conflict" ? (summary?.conflicts.filter(concernsRow) ?? []) : [];
+  const referencesRow = (item) => !rowId || [item.projectId, item.missionId, item.copyMissionId].includes(rowId);
+  const rejections = state === "failed" ? (summary?.rejections.filter(referencesRow) ?? []) : [];
+  const conflicts = state === "conflict" ? (summary?.conflicts.filter(referencesRow) ?? []) : [];
   const items = [
     ...rejections.map((rejection) => describeRejection(t, rejection)),
     ...conflicts.map((conflict) => describeConflict(t, conflict)),

@@ -24,8 +24,8 @@ const MAX_SITE_SPAN_DEG = 1;
 export function findCoordinateColumns(rows) {
   const headerColumns = findHeaderColumns(rows);
   const dataRows = rows.filter(hasAnglePair);
-  const holdsAngles = ({ index }) => isMajority(dataRows, (cells) => parseAngle(cells[index])?.isInteger === false);
-  if (headerColumns && (dataRows.length === 0 || headerColumns.every(holdsAngles))) return headerColumns;
+  const containsAngles = ({ index }) => isMajority(dataRows, (cells) => parseAngle(cells[index])?.isInteger === false);
+  if (headerColumns && (dataRows.length === 0 || headerColumns.every(containsAngles))) return headerColumns;
   if (dataRows.length === 0 && rows.some(hasGridPair)) throw new BoundaryImportError("projectedCoordinates");
 
   // A typed header with spaces in its titles is not aligned with the values, but it still gives their order.

@@ -66,7 +66,7 @@ function readVertexRows(rows, columns) {
   const contentRows = parsedRows.filter(
     ({ cells }) => cells.some((cell) => cell !== "") && !COMMENT_CELL.test(cells[0]),
   );
-  const vertexFlags = contentRows.map(looksLikeVertex);
+  const vertexFlags = contentRows.map(isVertexRow);
   const startIndex = vertexFlags.indexOf(true);
   // Joined files and printed pages repeat their header.
   const headerTexts = new Set(contentRows.slice(0, startIndex).map(({ cells }) => cells.join()));
@@ -92,7 +92,7 @@ function readAngle(cells, { index, axis, isNegated }) {
 }
 
 /** A first or last row with a mistake must count, but a title such as "Lot 12 2024" must not. */
-function looksLikeVertex({ cells, angles }) {
+function isVertexRow({ cells, angles }) {
   const hasPreciseNumber = cells.some((cell) => /\d[.,]\d{5}/.test(cell));
   const textCellCount = cells.filter((cell) => cell !== "" && !parseAngle(cell)).length;
   if (angles.includes(null))

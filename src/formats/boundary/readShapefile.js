@@ -90,7 +90,12 @@ function readProjection({ layerName, prj }) {
 }
 
 /** proj4 treats a datum without shift parameters as WGS 84, which holds only for a geocentric datum. */
-function findUnshiftedDatumName({ a, datumCode = "", datum_params: shiftParameters, name = datumCode }) {
-  const isGeocentric = a === WGS84_SEMI_MAJOR_AXIS_M && !OFFSET_GRS80_DATUMS.test(datumCode);
+function findUnshiftedDatumName({
+  a: semiMajorAxisM,
+  datumCode = "",
+  datum_params: shiftParameters,
+  name = datumCode,
+}) {
+  const isGeocentric = semiMajorAxisM === WGS84_SEMI_MAJOR_AXIS_M && !OFFSET_GRS80_DATUMS.test(datumCode);
   return shiftParameters || isGeocentric ? undefined : name.replace(/_/g, " ");
 }

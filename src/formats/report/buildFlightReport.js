@@ -33,7 +33,7 @@ export function buildFlightReport(report) {
         </style>
       </head>
       <body>
-        ${renderMasthead(report)} ${renderTitle(report)} ${renderFigures(report)} ${renderSitePicture(report)}
+        ${renderPageHeader(report)} ${renderTitle(report)} ${renderFigures(report)} ${renderSitePicture(report)}
         ${renderFindings(report)}
         <div class="details">
           <div class="columns">
@@ -47,8 +47,8 @@ export function buildFlightReport(report) {
   return { fileName: buildFileName(mission.name, `-${t("report.fileSuffix")}.pdf`), html: page.text };
 }
 
-function renderMasthead({ createdAt, t, formatter }) {
-  return html`<header class="masthead row">
+function renderPageHeader({ createdAt, t, formatter }) {
+  return html`<header class="page-header row">
     <svg width="28" height="28" viewBox="0 0 48 48" fill="none" stroke-width="3.4" stroke-linecap="round">
       <rect width="48" height="48" rx="13" fill="${colors.primary}" />
       <path d="M34 14H19a5 5 0 0 0 0 10h10a5 5 0 0 1 0 10H14" stroke="${colors.white}" />
@@ -63,12 +63,12 @@ function renderTitle({ project, mission, flights, t, formatter }) {
     formatter.formatDatePattern(startedAt, "date"),
   );
   const date = firstDate === lastDate ? firstDate : `${firstDate} – ${lastDate}`;
-  const facts = [t(`common.jobTypes.${project.jobType}`), project.siteLabel, t("report.flown", { date })];
+  const subtitleParts = [t(`common.jobTypes.${project.jobType}`), project.siteLabel, t("report.flown", { date })];
   return html`<div class="row">
     <div class="grow">
       <p class="project">${project.name}</p>
       <h1>${mission.name}</h1>
-      <p class="subtitle muted">${facts.filter(Boolean).join(" · ")}</p>
+      <p class="subtitle muted">${subtitleParts.filter(Boolean).join(" · ")}</p>
     </div>
     <span class="badge ${STATE_TONES[mission.state]}">${t(`common.missionStates.${mission.state}`)}</span>
   </div>`;

@@ -20,12 +20,12 @@ svg { display: block; }
 .note { margin-top: 2mm; font-size: 8pt; color: ${colors.muted}; }
 .row { display: flex; align-items: center; gap: 3mm; }
 .grow { flex: 1; min-width: 0; }
-.masthead { margin-bottom: 7mm; padding-bottom: 3.5mm; border-bottom: 0.6pt solid ${colors.line}; }
+.page-header { margin-bottom: 7mm; padding-bottom: 3.5mm; border-bottom: 0.6pt solid ${colors.line}; }
 .brand { font-size: 13pt; font-weight: 800; }
 .project { margin-bottom: 1mm; color: ${colors.primaryText}; font-size: 11pt; font-weight: 700; }
 .subtitle { margin-top: 1.5mm; }
 .badge { display: inline-block; padding: 0.5mm 2.5mm; border-radius: 5mm; font-size: 8pt; font-weight: 700; white-space: nowrap; }
-.masthead + .row .badge { padding: 1.5mm 4mm; font-size: 10pt; }
+.page-header + .row .badge { padding: 1.5mm 4mm; font-size: 10pt; }
 .metrics { display: flex; margin: 6mm 0 5mm; padding: 4mm 0; border-radius: 3mm; background: ${colors.canvas}; }
 .metric { flex: 1 1 auto; padding: 0 4.5mm; font-size: 8.5pt; white-space: nowrap; }
 .metric + .metric { border-left: 0.6pt solid ${colors.line}; }

@@ -20,8 +20,9 @@ export function selectSpacedIndexes(points, viewport, spacingDp, marginDp) {
     const chosenItems = [];
     for (const item of visibleItems) {
       // The latest chosen point is the likeliest to be too close, so the search runs backward.
-      const isCrowded = chosenItems.findLastIndex(({ screen }) => getLength(screen, item.screen) < minSpacingDp) >= 0;
-      if (!isCrowded && chosenItems.push(item) > MAX_ITEM_COUNT) break;
+      const isWithinMinSpacing =
+        chosenItems.findLastIndex(({ screen }) => getLength(screen, item.screen) < minSpacingDp) >= 0;
+      if (!isWithinMinSpacing && chosenItems.push(item) > MAX_ITEM_COUNT) break;
     }
     if (chosenItems.length <= MAX_ITEM_COUNT) return chosenItems.map(({ index }) => index);
   }

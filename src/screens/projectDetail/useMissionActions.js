@@ -14,7 +14,7 @@ export function useMissionActions(mission) {
   const flyAgain = useFlyAgain(mission);
   const { id: missionId, projectId } = mission;
 
-  const isAirborneHere = useFlightStore((state) => state.isAirborne && state.mission.id === missionId);
+  const isMissionAirborne = useFlightStore((state) => state.isAirborne && state.mission.id === missionId);
 
   const duplicate = useSaveMutation(
     ({ missions }) =>
@@ -49,6 +49,6 @@ export function useMissionActions(mission) {
     openPlanner,
     openSummary,
     duplicateMission: () => duplicate.mutate(),
-    nextAction: isAirborneHere ? returnToFlightAction : nextActionsByState[mission.state],
+    nextAction: isMissionAirborne ? returnToFlightAction : nextActionsByState[mission.state],
   };
 }

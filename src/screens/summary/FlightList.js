@@ -49,7 +49,7 @@ function FlightRow({ flight, number }) {
   const { t } = useTranslation();
   const { formatDatePattern, formatDuration } = useFormatter();
   const durationS = getFlightDurationS(flight);
-  const facts = [
+  const captionParts = [
     `${formatDatePattern(flight.startedAt, "day")} ${formatDatePattern(flight.startedAt, "time")}`,
     durationS !== null && formatDuration(durationS),
     t("common.photoCount", { count: flight.photosTaken }),
@@ -64,7 +64,7 @@ function FlightRow({ flight, number }) {
         <StatusBadge label={describeFlightEnd(flight, t)} {...(END_BADGES[flight.endReason] ?? OPEN_BADGE)} />
       </View>
       <Text variant="caption" className="text-muted">
-        {facts.filter(Boolean).join(" · ")}
+        {captionParts.filter(Boolean).join(" · ")}
       </Text>
     </View>
   );

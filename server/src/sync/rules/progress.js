@@ -5,7 +5,7 @@ import { APPLIED, rejectMissingParent } from "./results.js";
 const isFlown = ({ state }) => state !== "draft" && state !== "ready";
 
 /** Returns true if `left` is further along the same route than `right`. */
-function isFurther(left, right) {
+function hasMoreProgress(left, right) {
   if (isFlown(left) !== isFlown(right)) return isFlown(left);
   if ((left.state === "completed") !== (right.state === "completed")) return left.state === "completed";
   if (left.resumeWaypointIndex !== right.resumeWaypointIndex)
@@ -26,7 +26,7 @@ export async function applyProgress(store, change) {
 
   const { missionId, conflict } = await resolveFlownMission(store, plan);
   const progress = await store.get("missionProgress", missionId);
-  const data = isFurther(progress.data, change.data) ? progress.data : change.data;
+  const data = hasMoreProgress(progress.data, change.data) ? progress.data : change.data;
   store.publish("missionProgress", { ...progress, data });
   if (missionId !== change.missionId) await republishRow(store, "missionProgress", change.missionId);
   const result = await recordMissionEdit(store, missionId, change);

@@ -15,7 +15,7 @@ function FlyableActions({ mission, waypoints }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const store = usePlannerStore();
-  const [isAskingToEdit, setIsAskingToEdit] = useState(false);
+  const [isEditDialogVisible, setIsEditDialogVisible] = useState(false);
   const isPaused = mission.state === "paused";
   const photoNumber = isPaused ? getNextPhotoNumber(waypoints, mission.resumeWaypointIndex) : null;
   return (
@@ -23,7 +23,7 @@ function FlyableActions({ mission, waypoints }) {
       <Button
         variant="secondary"
         label={t("common.edit")}
-        onPress={isPaused ? () => setIsAskingToEdit(true) : store.startEditing}
+        onPress={isPaused ? () => setIsEditDialogVisible(true) : store.startEditing}
       />
       <Button
         className="flex-1 px-3"
@@ -32,14 +32,14 @@ function FlyableActions({ mission, waypoints }) {
         onPress={() => navigation.navigate("Preflight", { missionId: mission.id })}
       />
       <ConfirmDialog
-        visible={isAskingToEdit}
+        visible={isEditDialogVisible}
         tone="warning"
         icon="pause"
         title={t("planner.editPaused.title")}
         message={t("planner.editPaused.message")}
         confirmLabel={t("planner.editPaused.confirm")}
         onConfirm={store.startEditing}
-        onDismiss={() => setIsAskingToEdit(false)}
+        onDismiss={() => setIsEditDialogVisible(false)}
       />
     </View>
   );
