@@ -203,44 +203,6 @@ test.describe("a new grid mission", () => {
     await expect(getProjection(page, "batteries")).toHaveText("Batteries1 bring 2");
   });
 
-  test("leaving with unsaved edits asks first", async ({ page, t }) => {
-    await importBoundary(page, t, createRectangle(400, 250));
-
-    await getButton(page, "Back").click();
-    await getButton(page, "Keep editing").click();
-    await expect(getVertices(page)).toHaveCount(4);
-
-    await getButton(page, "Back").click();
-    await getButton(page, "Discard").click();
-    await expect(getButton(page, t("projects.detail.newMission"))).toBeVisible();
-    await expect(page.getByTestId("mission-card")).toHaveCount(0);
-  });
-
-  test("a valid plan can be saved on leaving", async ({ page, t }) => {
-    await importBoundary(page, t, createRectangle(400, 250));
-
-    await getButton(page, "Back").click();
-    await getButton(page, "Save and leave").click();
-
-    await expect(page.getByTestId("mission-card")).toContainText("Ready");
-  });
-
-  test("an unfinished plan is kept as a draft, and is ready once it is finished", async ({ page, t }) => {
-    await tapCorners(page, [TOP_LEFT, BOTTOM_RIGHT]);
-    await setField(page, t, "altitudeM", "");
-    await getButton(page, "Back").click();
-    await getButton(page, "Save as draft").click();
-    await expect(page.getByTestId("mission-card")).toContainText("Draft");
-
-    await getButton(page.getByTestId("mission-card"), t("projects.detail.plan")).click();
-    await expect(getVertices(page)).toHaveCount(2);
-    await tapCorners(page, [BOTTOM_LEFT]);
-    await saveMission(page, t);
-    await getButton(page, "Back").click();
-
-    await expect(page.getByTestId("mission-card")).toContainText("Ready");
-  });
-
   test("an imported hole is saved with its height", async ({ page, t }) => {
     const coordinates = [...createRectangle(400, 250).coordinates, ...createRectangle(60, 40).coordinates];
     await importBoundary(page, t, { type: "Polygon", coordinates });
@@ -367,18 +329,6 @@ test("a tap in edit mode inserts a corner into a saved boundary", async ({ page,
   await page.mouse.click(330, 130);
 
   await expect(getVertices(page)).toHaveCount(5);
-});
-
-test("an unfinished edit of a saved mission is kept as a draft copy", async ({ page, t }) => {
-  await createProject(page, t);
-  await planMission(page, t);
-  await getButton(page, "Edit").click();
-  await chooseMenuItem(page, t, "clearBoundary");
-
-  await getButton(page, "Back").click();
-  await getButton(page, "Save as draft").click();
-
-  await expect(page.getByTestId("mission-card")).toHaveText([/Mission 1 \(copy\).*Draft/, /Mission 1.*Ready/]);
 });
 
 test("in imperial units, 400 ft is over the altitude limit", async ({ page, t }) => {

@@ -92,6 +92,13 @@ describe("the return path", () => {
     ]);
   });
 
+  test("needs 10 m over a boundary hole that it crosses", () => {
+    const holes = [createRectangle(40, 40, [150, 100])];
+    const polygon = { ...toPolygon(createRectangle(400, 250), { holes }), holeHeightsM: [80] };
+    const plan = createPlan({ mission: createGridMission({ polygon }) });
+    expect(evaluate(plan, { rthAltM: 89 }).blockers).toMatchObject([{ code: "returnClearance" }]);
+  });
+
   test("has no fix when the clearance would exceed the altitude limit", () => {
     expect(evaluate(createPlanWithZone(115)).blockers).toMatchObject([{ code: "returnClearance", fix: null }]);
   });

@@ -1,5 +1,5 @@
 /** The layers that screens share. Each builder returns null when there is nothing to draw. */
-import { createCirclePolygon, getMissionOutline, getRingPoints } from "../planning/polygons.js";
+import { createCirclePolygon, getExclusionRings, getMissionOutline, getRingPoints } from "../planning/polygons.js";
 import { createGeoJsonShape, createLayer, createShape } from "./createLayer.js";
 import { getTurnIndexes } from "./routeTurns.js";
 
@@ -33,12 +33,9 @@ export function buildAreasLayer(missions, selectedMissionId = null) {
   ]);
 }
 
-/** Returns the layer of the mission's drawn exclusion zones. */
+/** Returns the layer of the mission's exclusion zones and of its boundary's holes. */
 export function buildZonesLayer(mission) {
-  return createLayer(
-    "zones",
-    (mission.exclusionZones ?? []).map((zone) => createGeoJsonShape("zone", [zone])),
-  );
+  return buildPolygonsLayer("zones", getExclusionRings(mission), "zone");
 }
 
 /** Returns the layer of a route through `waypoints`, reduced to its turns. */

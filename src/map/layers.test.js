@@ -7,6 +7,7 @@ import {
   buildCoverageLayer,
   buildFlownLayer,
   buildRouteLayer,
+  buildZonesLayer,
   getMissionPoints,
 } from "./layers.js";
 import { SHAPE_STYLES } from "./shapeStyles.js";
@@ -75,4 +76,10 @@ test("each coverage band has a fill of its own", () => {
   const bands = ["low", "medium", "high"].map((id) => ({ id, polygons: [createPolygon(RECTANGLE)] }));
   const fills = buildCoverageLayer({ bands }).shapes.map(({ style }) => SHAPE_STYLES[style].fill);
   expect(new Set(fills).size).toBe(3);
+});
+
+test("a hole in the boundary is drawn as an exclusion zone", () => {
+  const hole = createRectangle(40, 30);
+  const { shapes } = buildZonesLayer({ mode: "grid", polygon: createPolygon(RECTANGLE, [hole]) });
+  expect(shapes).toMatchObject([{ style: "zone", polygons: [[hole]] }]);
 });

@@ -36,6 +36,13 @@ function useBoundaryLayer() {
   );
 }
 
+function useZonesLayer() {
+  const mode = useDraftField("mode");
+  const polygon = useDraftField("polygon");
+  const exclusionZones = useDraftField("exclusionZones");
+  return useMemo(() => buildZonesLayer({ mode, polygon, exclusionZones }), [mode, polygon, exclusionZones]);
+}
+
 /**
  * The mission on the map. The preview's lines stand in for the route during an edit. `operator` is the result of
  * `useOperatorPosition`, whose alert a pan or an edit on the map dismisses.
@@ -43,7 +50,6 @@ function useBoundaryLayer() {
 export function PlannerMap({ ref, frame, isCoverageShown, operator }) {
   const { dispatch } = usePlannerStore();
   const isEditing = usePlannerState((state) => state.isEditing);
-  const exclusionZones = useDraftField("exclusionZones");
   const waypoints = usePlannerState((state) => state.route?.waypoints);
   const previewLines = usePlannerState((state) => (state.route || state.routeError ? undefined : state.preview?.lines));
   const coverage = usePlannerState((state) => (isCoverageShown ? state.coverage : null));
@@ -52,7 +58,7 @@ export function PlannerMap({ ref, frame, isCoverageShown, operator }) {
   const layers = [
     useMemo(() => buildCoverageLayer(coverage), [coverage]),
     useBoundaryLayer(),
-    useMemo(() => buildZonesLayer({ exclusionZones }), [exclusionZones]),
+    useZonesLayer(),
     useMemo(() => previewLines && buildLinesLayer("route", previewLines, "route"), [previewLines]),
     useMemo(() => buildRouteLayer(waypoints), [waypoints]),
     useMemo(() => waypoints && buildFlownLayer(waypoints, flownEndIndex), [waypoints, flownEndIndex]),
