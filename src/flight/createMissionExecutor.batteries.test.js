@@ -18,6 +18,13 @@ describe("low battery", () => {
     expect(await rig.readFlights()).toMatchObject([{ endReason: "lowBattery" }]);
   });
 
+  test("returns at the safety profile's threshold when it is above the default", async () => {
+    const rig = await createFlyingRig({ profile: { lowBatteryPct: 45 } });
+    rig.simulator.setBattery(45);
+    await rig.clock.advance(2000);
+    expect(rig.getState()).toMatchObject({ phase: "returning", pauseReason: "lowBattery" });
+  });
+
   test("keeps flying one point above the threshold", async () => {
     const rig = await createFlyingRig();
     rig.simulator.setBattery(31);

@@ -105,6 +105,17 @@ describe("take-off", () => {
     expect(rig.simulator.getState().camera).toMatchObject({ mode: "photo", aspectRatio: "3:2" });
   });
 
+  test.each([
+    ["another aspect ratio", { aspectRatio: "16:9" }, "cameraMismatch"],
+    ["a slower shutter speed", { shutterSpeedDenominator: 30 }, "cameraMismatch"],
+    ["a faster shutter speed", { shutterSpeedDenominator: 8000 }, null],
+  ])("with a camera that reads back %s (%j) gives the error %s", async (_description, changes, expectedCode) => {
+    const rig = await createFlightRig();
+    await rig.passWizard();
+    jest.spyOn(rig.droneLink, "readCamera").mockResolvedValue({ ...rig.simulator.getState().camera, ...changes });
+    expect(await rig.getErrorCode(rig.executor.takeOff())).toBe(expectedCode);
+  });
+
   test("needs every manual check", async () => {
     const rig = await createFlightRig();
     await rig.passWizard();
