@@ -145,6 +145,7 @@ test("Abort after a landing ends the mission", async ({ page }) => {
 });
 
 test("re-flying a gap completes the mission's photos", async ({ page, t }) => {
+  await callSimulator(page, "setAutoSwap", false);
   await callSimulator(page, "injectFault", "missedPhoto");
   await flyToSummary(page);
   await getButton(page, /^Re-fly the gap/).click();
