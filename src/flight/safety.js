@@ -161,7 +161,6 @@ export function evaluateSafety({ mission, waypoints, home, altitudeLimitM, profi
       ...findDistanceBlockers({ route, obstacles, maxDistanceM: settings.maxDistanceM }),
     ],
     warnings: findWarnings({ route, isObstacleAvoided, tallestM, settings }),
-    farthestWaypointM: route.farthestM,
     sideView: {
       obstacleHeightM: tallestM,
       missionAltM: route.lowestAltM,

@@ -10,27 +10,12 @@ export function findGapWaypoints(waypoints, capturedIndexes) {
   return waypoints.filter((waypoint) => waypoint.takePhoto && !capturedIndexes.has(waypoint.index));
 }
 
-function groupGapsByLine(gapWaypoints, photoCountsBefore) {
-  const gapsByLine = [];
-  for (const { index, lineIndex } of gapWaypoints) {
-    if (gapsByLine.at(-1)?.lineIndex !== lineIndex) gapsByLine.push({ lineIndex, photoCount: 0, photoRanges: [] });
-    const line = gapsByLine.at(-1);
-    const photoNumber = photoCountsBefore[index] + 1;
-    const lastRange = line.photoRanges.at(-1);
-    if (lastRange?.lastPhotoNumber === photoNumber - 1) lastRange.lastPhotoNumber = photoNumber;
-    else line.photoRanges.push({ firstPhotoNumber: photoNumber, lastPhotoNumber: photoNumber });
-    line.photoCount++;
-  }
-  return gapsByLine;
-}
-
 /**
  * Compares a mission's plan with what its `flights` (oldest first) captured. A gap is a planned photo that is not
  * captured. `durationS` is time in the air, so it leaves out battery swaps and a flight that has not ended.
  */
 export function summarizeMission({ waypoints, flights, photos }) {
-  const photoCountsBefore = countPhotosBefore(waypoints);
-  const plannedPhotoCount = photoCountsBefore[waypoints.length];
+  const plannedPhotoCount = countPhotosBefore(waypoints)[waypoints.length];
   const gapWaypoints = findGapWaypoints(waypoints, getCapturedIndexes(photos));
   const endedFlights = flights.filter((flight) => flight.endedAt !== null);
   return {
@@ -39,7 +24,6 @@ export function summarizeMission({ waypoints, flights, photos }) {
     unmatchedPhotoCount: photos.filter((photo) => photo.waypointIndex === null).length,
     gapCount: gapWaypoints.length,
     gapWaypoints,
-    gapsByLine: groupGapsByLine(gapWaypoints, photoCountsBefore),
     durationS: endedFlights.reduce((totalS, flight) => totalS + (flight.endedAt - flight.startedAt) / 1000, 0),
     batteryCount: new Set(flights.map((flight) => flight.batteryIndex)).size,
     flightCount: flights.length,

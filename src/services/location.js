@@ -18,13 +18,13 @@ async function readPosition() {
 }
 
 export const location = {
-  /** Resolves to `{ status: "granted", lat, lon, accuracyM }`, or to the status "denied" or "unavailable". */
+  /** Resolves to `{ status: "granted", lat, lon }`, or to the status "denied" or "unavailable". */
   async getCurrentPosition() {
     try {
       const { granted } = await Location.requestForegroundPermissionsAsync();
       if (!granted) return { status: "denied" };
       const { coords } = await readPosition();
-      return { status: "granted", lat: coords.latitude, lon: coords.longitude, accuracyM: coords.accuracy };
+      return { status: "granted", lat: coords.latitude, lon: coords.longitude };
     } catch {
       return { status: "unavailable" };
     }

@@ -13,8 +13,6 @@ export const PHOTO_FIELDS = [
   "fileNumber",
 ];
 
-const MISSION_PHOTOS = "FROM flights JOIN photos ON flightId = flights.id WHERE missionId = ?";
-
 /** Inserts those of a flight's `photos` that are not stored yet, without queuing a change. Returns their number. */
 export function writePhotos(transaction, flightId, photos) {
   const rows = photos.map((photo) => ({ ...photo, flightId }));
@@ -25,17 +23,12 @@ export function createPhotoRepository({ database }) {
   return {
     /** Lists the photos of all of a mission's flights, in the order taken. */
     listByMission: (missionId) =>
-      database.getAll(`SELECT photos.* ${MISSION_PHOTOS} ORDER BY startedAt, flights.rowid, "index"`, [missionId]),
+      database.getAll(
+        `SELECT photos.* FROM flights JOIN photos ON flightId = flights.id WHERE missionId = ?
+         ORDER BY startedAt, flights.rowid, "index"`,
+        [missionId],
+      ),
 
     listByFlight: (flightId) => database.getAll(`SELECT * FROM photos WHERE flightId = ? ORDER BY "index"`, [flightId]),
-
-    /** Lists the distinct waypoint indexes that have a photo, ascending. */
-    async listCapturedWaypointIndexes(missionId) {
-      const rows = await database.getAll(
-        `SELECT DISTINCT waypointIndex ${MISSION_PHOTOS} AND waypointIndex IS NOT NULL ORDER BY waypointIndex`,
-        [missionId],
-      );
-      return rows.map((row) => row.waypointIndex);
-    },
   };
 }

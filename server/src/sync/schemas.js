@@ -6,7 +6,7 @@ import { settingsSchema } from "../auth/schemas.js";
 
 export const MAX_PUSH_BODY_BYTES = 16 * 1024 * 1024;
 export const MAX_CHANGES_PER_PUSH = 500;
-export const MAX_PHOTOS_PER_CHANGE = 1000;
+const MAX_PHOTOS_PER_CHANGE = 1000;
 const MAX_WAYPOINTS_PER_PLAN = 100_000;
 
 export const idSchema = z.guid().lowercase();
