@@ -1,6 +1,24 @@
-import { strToU8, Zip, ZipDeflate } from "fflate";
+import { strToU8, Zip, ZipPassThrough } from "fflate";
+import pako from "pako";
 
 const BUFFER_LENGTH = 32_768;
+const ZIP_DEFLATE_METHOD = 8;
+/** Up to this level, pako does not hash the bytes inside a long match, which are most of a mission file. */
+const DEFLATE_LEVEL = 3;
+
+/** A ZIP entry that pako compresses, because fflate's own ZipDeflate hashes every byte at every level. */
+class DeflatedEntry extends ZipPassThrough {
+  constructor(name) {
+    super(name);
+    this.compression = ZIP_DEFLATE_METHOD;
+    this.deflater = new pako.Deflate({ raw: true, level: DEFLATE_LEVEL });
+  }
+
+  process(chunk, isFinal) {
+    this.deflater.push(chunk, isFinal);
+    if (isFinal) this.ondata(null, this.deflater.result, true);
+  }
+}
 
 function concatenateBytes(chunks) {
   const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
@@ -26,7 +44,7 @@ export function* generateZip(files, expectedFragmentCount) {
   });
   let fragmentCount = 0;
   for (const { name, fragments } of files) {
-    const entry = new ZipDeflate(name);
+    const entry = new DeflatedEntry(name);
     zip.add(entry);
     let buffer = "";
     for (const fragment of fragments) {
