@@ -7,18 +7,13 @@ import {
   closeRing,
 } from "../test/boundaryFiles.js";
 import { createSitePolygon } from "../test/flownMission.js";
+import { createRectangle } from "../test/planningFixtures.js";
 import { chooseBoundaryFile, openBoundaryImport, pasteCoordinates } from "./support/boundaryImport.js";
 import { expect, test } from "./support/fixtures.js";
 import { getButton, getTextbox, getVisibleText } from "./support/locators.js";
 
-const createRectangle = (width, height) =>
-  createSitePolygon([
-    [0, 0],
-    [width, 0],
-    [width, height],
-    [0, height],
-  ]).coordinates[0];
-const TEN_HECTARES = createRectangle(400, 250);
+const createRectangleRing = (widthM, heightM) => createSitePolygon(createRectangle(widthM, heightM)).coordinates[0];
+const TEN_HECTARES = createRectangleRing(400, 250);
 const GRID_SHP = buildShp([
   closeRing([
     [500_000, 2_490_000],

@@ -3,11 +3,10 @@ import { createTestRepositories } from "../../test/database.js";
 import { addFlight, addFlightHistory } from "../../test/flightHistory.js";
 import { createSampleMission, createSampleProject } from "../../test/storageFixtures.js";
 import { openAnalytics, openAnalyticsOf, openProjectFilter, selectMetric, selectPeriod } from "../support/analytics.js";
-import { captureScreen } from "../support/captureScreen.js";
+import { captureScreen, LONG_NAME } from "../support/captureScreen.js";
 import { expect, test } from "../support/fixtures.js";
 import { signIn } from "../support/signIn.js";
 
-const LONG_NAME = "Riverside Logistics Park 滨江物流园 phase two, northern earthworks and haul road";
 const DAY_MS = 86_400_000;
 
 test.use({ isSignedIn: false });

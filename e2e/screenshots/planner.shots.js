@@ -1,4 +1,4 @@
-import { captureScreen } from "../support/captureScreen.js";
+import { captureScreen, LONG_NAME } from "../support/captureScreen.js";
 import { test } from "../support/fixtures.js";
 import { getButton, getTextbox } from "../support/locators.js";
 import {
@@ -17,12 +17,10 @@ import {
 import { createProject } from "../support/projects.js";
 import { openSeededMission } from "../support/seedMission.js";
 
-const LONG_NAME = "Riverside Logistics Park 滨江物流园 phase two, northern earthworks and haul road";
-
 const pressDialogButton = (page, name) => getButton(page.getByRole("dialog"), name).click();
 
 async function planSite(page, t) {
-  await createProject(page, t, { name: t("projects.form.namePlaceholder") });
+  await createProject(page, t, { name: "Riverside Logistics Park" });
   await startMission(page, t);
   await importBoundary(page, t, SITE.polygon, t("planner.defaultName", { number: 1 }));
   await chooseDroneModel(page, "Phantom 4 Pro");

@@ -1,11 +1,9 @@
 import { DEV_LOGINS } from "../../dev/logins.js";
-import { captureScreen } from "../support/captureScreen.js";
+import { captureScreen, LONG_NAME } from "../support/captureScreen.js";
 import { test } from "../support/fixtures.js";
 import { getButton, getTextbox } from "../support/locators.js";
 import { submitProject } from "../support/projects.js";
 import { signIn, submitLogin } from "../support/signIn.js";
-
-const LONG_NAME = "Riverside Logistics Park 滨江物流园 phase two, northern earthworks and haul road";
 
 test.describe("signed out", () => {
   test.use({ isSignedIn: false });
@@ -41,7 +39,7 @@ test("new project", async ({ page, t }) => {
   await getButton(page, t("projects.create")).click();
   await getButton(page, t("projects.form.submitNew")).click();
   await captureScreen(page, "project-form-error");
-  await getTextbox(page, t("projects.form.name")).fill(t("projects.form.namePlaceholder"));
+  await getTextbox(page, t("projects.form.name")).fill("Riverside Logistics Park");
   await getTextbox(page, t("projects.form.site")).fill("Reading");
   await getButton(page, /^Reading/)
     .first()

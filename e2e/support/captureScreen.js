@@ -3,6 +3,9 @@ import AxeBuilder from "@axe-core/playwright";
 import { expect, test } from "@playwright/test";
 import { ROOT_DIRECTORY } from "./environment.js";
 
+/** A project or mission name of nearly the maximum length, in both scripts. */
+export const LONG_NAME = "Riverside Logistics Park 滨江物流园 phase two, northern earthworks and haul road";
+
 const SIZES = (process.env.SCREENSHOT_SIZES ?? "1280x800,820x1180,844x390,390x844").split(",");
 /** Time for the layout's springs and the map's tiles after a resize. */
 const SETTLE_DELAY_MS = 900;

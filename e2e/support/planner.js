@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { findNearestSite } from "../../dev/tiles/imagery.js";
 import { toPolygon } from "../../test/planningFixtures.js";
-
+import { chooseBoundaryFile } from "./boundaryImport.js";
 import { getButton, getTextbox } from "./locators.js";
 
 /** The construction site in the preview imagery at which test projects are created: `{ lat, lon, polygon }`. */
@@ -45,10 +45,7 @@ export async function chooseMenuItem(page, t, toolName) {
 /** Imports `polygon` as a GeoJSON file. A new mission takes `name` from it. */
 export async function importBoundary(page, t, polygon, name = "boundary") {
   await chooseMenuItem(page, t, "import");
-  const fileChooser = page.waitForEvent("filechooser");
-  await getButton(page, new RegExp(`^${t("import.chooseFile")}`)).click();
-  const buffer = Buffer.from(JSON.stringify(polygon));
-  await (await fileChooser).setFiles({ name: `${name}.geojson`, mimeType: "application/json", buffer });
+  await chooseBoundaryFile(page, t, { name: `${name}.geojson`, content: JSON.stringify(polygon) });
   await getButton(page, t("import.useBoundary")).click();
 }
 

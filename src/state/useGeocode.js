@@ -4,7 +4,7 @@ import { useAccount } from "./AccountContext.js";
 import { useServices } from "./ServicesContext.js";
 import { useIsOnline } from "./useIsOnline.js";
 
-const MIN_QUERY_LENGTH = 2;
+export const MIN_QUERY_LENGTH = 2;
 const MAX_QUERY_LENGTH = 100;
 const DEBOUNCE_MS = 250;
 const CACHE_DURATION_MS = 60_000;

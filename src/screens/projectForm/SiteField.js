@@ -12,11 +12,10 @@ import { Touchable } from "../../components/Touchable.js";
 import { LocationAlert } from "../../map/LocationAlert.js";
 import { useOperatorPosition } from "../../map/useOperatorPosition.js";
 import { useFormatter } from "../../state/useFormatter.js";
-import { useGeocode } from "../../state/useGeocode.js";
+import { MIN_QUERY_LENGTH, useGeocode } from "../../state/useGeocode.js";
 import { parseSiteCoordinates } from "./parseSiteCoordinates.js";
 import { getSitePoints, MAX_SITE_LABEL_LENGTH } from "./projectFields.js";
 
-const MIN_SEARCH_LENGTH = 2;
 const MAX_RESULT_COUNT = 5;
 
 function PlaceResults({ searchText, onSelect }) {
@@ -53,7 +52,7 @@ export function SiteField({ site, onChange, onPin, onReveal }) {
   const operator = useOperatorPosition();
   // The search ends when the pin moves, whatever moved it.
   const [search, setSearch] = useState(null);
-  const isSearching = search?.siteLat === site.siteLat && search.text.length >= MIN_SEARCH_LENGTH;
+  const isSearching = search?.siteLat === site.siteLat && search.text.length >= MIN_QUERY_LENGTH;
   const [sitePoint] = getSitePoints(site);
 
   function setSite(siteLabel, point) {
