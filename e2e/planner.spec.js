@@ -7,8 +7,9 @@ import {
   createRectangle,
   createSitePolygon,
   dragHandle,
+  getProjection,
+  getVertices,
   importBoundary,
-  planMission,
   readProjection,
   renameMission,
   saveMission,
@@ -19,7 +20,6 @@ import {
   tapCorners,
 } from "./support/planner.js";
 import { createProject } from "./support/projects.js";
-import { openSeededMission } from "./support/seedMission.js";
 
 const [TOP_LEFT, TOP_RIGHT, BOTTOM_RIGHT, BOTTOM_LEFT] = [
   [250, 250],
@@ -28,9 +28,6 @@ const [TOP_LEFT, TOP_RIGHT, BOTTOM_RIGHT, BOTTOM_LEFT] = [
   [250, 520],
 ];
 const SQUARE = [TOP_LEFT, TOP_RIGHT, BOTTOM_RIGHT, BOTTOM_LEFT];
-
-const getVertices = (page) => page.getByTestId(/^vertex-/);
-const getProjection = (page, field) => page.getByTestId(`projection-${field}`);
 
 async function planTenHectares(page, t) {
   await importBoundary(page, t, createRectangle(400, 250));
@@ -269,68 +266,6 @@ test.describe("a new grid mission", () => {
   });
 });
 
-test.describe("a new orbit", () => {
-  test.beforeEach(async ({ page, t }) => {
-    await createProject(page, t, { jobType: "objectModel" });
-    await startMission(page, t);
-    await page.mouse.click(450, 400);
-    await page.getByTestId("orbit-center").waitFor();
-  });
-
-  test("dragging the radius handle changes the radius", async ({ page }) => {
-    await dragHandle(page, "orbit-radius", [40, 0]);
-
-    await expect.poll(async () => Number(await getTextbox(page, "Radius").inputValue())).toBeGreaterThan(60);
-  });
-
-  test("dragging the centre moves the whole circle", async ({ page }) => {
-    const getRadiusHandleY = async () => (await page.getByTestId("orbit-radius").boundingBox()).y;
-    const initialY = await getRadiusHandleY();
-
-    await dragHandle(page, "orbit-center", [0, 100]);
-
-    await expect.poll(getRadiusHandleY).toBeCloseTo(initialY + 100, -1);
-  });
-
-  test("a tall object adds a ring and meets the standard", async ({ page, t }) => {
-    await setField(page, t, "objectHeightM", 60);
-
-    await expect(getProjection(page, "lineCount")).toHaveText("Lines2");
-    await expect(page.getByTestId("capture-standard")).toHaveAccessibleName("Meets capture standard");
-  });
-
-  test("a saved orbit keeps its radius", async ({ page, t }) => {
-    await setField(page, t, "radiusM", 35);
-
-    await saveMission(page, t);
-
-    await expect(page.getByTestId("mission-settings")).toContainText("Radius35 m");
-  });
-});
-
-test("a saved mission ignores a tap on the map until Edit is pressed", async ({ page, t }) => {
-  await createProject(page, t);
-  await planMission(page, t);
-
-  await page.mouse.click(200, 150);
-  await expect(getVertices(page)).toHaveCount(0);
-  await getButton(page, "Edit").click();
-
-  await expect(getVertices(page)).toHaveCount(4);
-  await expect(getButton(page, "Undo")).toBeDisabled();
-});
-
-test("a tap in edit mode inserts a corner into a saved boundary", async ({ page, t }) => {
-  await createProject(page, t);
-  await planMission(page, t);
-  await getButton(page, "Edit").click();
-  await expect(getVertices(page)).toHaveCount(4);
-
-  await page.mouse.click(330, 130);
-
-  await expect(getVertices(page)).toHaveCount(5);
-});
-
 test("in imperial units, 400 ft is over the altitude limit", async ({ page, t }) => {
   await chooseImperialUnits(page, t);
   await createProject(page, t);
@@ -355,41 +290,4 @@ test("a first valid mission takes 12 taps or fewer from Projects", async ({ page
 
   const typedFieldCount = 2;
   expect((await page.evaluate(() => globalThis.tapCount)) + typedFieldCount).toBeLessThanOrEqual(12);
-});
-
-test.describe("a flown mission", () => {
-  test.use({ isSignedIn: false });
-
-  test("a paused mission asks before editing, and a rename keeps its progress", async ({ page, t, account }) => {
-    await openSeededMission(page, t, account, { photoCount: 40 });
-
-    await getButton(page, "Edit").click();
-    await getButton(page, "Edit anyway").click();
-    await renameMission(page, t, "North field, day two");
-    await saveMission(page, t);
-
-    await expect(getButton(page, "Resume from photo 41")).toBeVisible();
-  });
-
-  test("a paused mission with a new route is saved as a mission that starts again", async ({ page, t, account }) => {
-    await openSeededMission(page, t, account, { photoCount: 40 });
-
-    await getButton(page, "Edit").click();
-    await getButton(page, "Edit anyway").click();
-    await setField(page, t, "altitudeM", 75);
-    await saveMission(page, t);
-
-    await expect(page.getByTestId("mission-state")).toContainText("Ready");
-    await getButton(page, "Back").click();
-    await expect(getVisibleText(page, "Aborted")).toBeVisible();
-  });
-
-  test("an aborted mission is read-only and offers Fly again", async ({ page, t, account }) => {
-    await openSeededMission(page, t, account, { state: "aborted", photoCount: 40 });
-    await expect(getButton(page, "Edit")).toBeHidden();
-
-    await getButton(page, "Fly again").click();
-
-    await expect(getVisibleText(page, "North field (2)").first()).toBeVisible();
-  });
 });

@@ -23,6 +23,9 @@ export function createRectangle(widthM, heightM) {
   ]);
 }
 
+export const getVertices = (page) => page.getByTestId(/^vertex-/);
+export const getProjection = (page, field) => page.getByTestId(`projection-${field}`);
+
 /** Switches to imperial units from the Projects screen and returns there. */
 export async function chooseImperialUnits(page, t) {
   await page.getByRole("tab", { name: t("common.tabs.settings") }).click();
@@ -73,7 +76,7 @@ export async function saveMission(page, t) {
 
 /** Resolves to the figure that the projections card shows for `field`, without its unit. */
 export async function readProjection(page, field) {
-  const metric = page.getByTestId(`projection-${field}`);
+  const metric = getProjection(page, field);
   await expect(metric).toContainText(/\d/);
   return Number((await metric.textContent()).replaceAll(",", "").match(/[\d.]+/)[0]);
 }
@@ -98,7 +101,7 @@ export async function openPreflight(page, t) {
 
 /** Taps the map at each of `positions`, `[x, y]` in CSS pixels, and waits for the vertex that each tap adds. */
 export async function tapCorners(page, positions) {
-  const handles = page.getByTestId(/^vertex-/);
+  const handles = getVertices(page);
   for (const [x, y] of positions) {
     const handleCount = await handles.count();
     await page.mouse.click(x, y);
