@@ -20,7 +20,7 @@ export function createApp(dependencies) {
   app.openAPIRegistry.registerComponent("securitySchemes", "bearerAuth", { type: "http", scheme: "bearer" });
 
   app.use(logRequests(logger));
-  app.use(cors({ origin: config.corsOrigins, maxAge: 7200 }));
+  if (config.corsOrigins.length > 0) app.use(cors({ origin: config.corsOrigins, maxAge: 7200 }));
   app.use(async (context, next) => {
     context.header("Cache-Control", "no-store");
     await next();

@@ -36,7 +36,7 @@ export function createMemoryStore({ userId, settings }) {
     userId,
     getVersion: () => version,
     get: async (tableName, id) => getTable(tableName).get(id),
-    getMany: async (tableName, ids) => ids.map((id) => getTable(tableName).get(id)),
+    preload: async () => {},
     list: async (tableName, fields) => listRows(tableName, fields),
     put,
     publish,

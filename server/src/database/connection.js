@@ -3,6 +3,8 @@ import pg from "pg";
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+/** A new connection must prepare its statements again, so the pool outlasts the pauses between syncs. */
+const IDLE_CONNECTION_TIMEOUT_MS = 600_000;
 
 const connectionsByClient = new WeakMap();
 const createQueryBuilder = (client) => drizzle({ client, casing: "snake_case" });
@@ -13,6 +15,7 @@ export function connectDatabase(databaseUrl, { onConnectionError = () => {} } = 
     connectionString: databaseUrl,
     application_name: "swathline-server",
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     // Releases the account's row lock if this instance is cut off in the middle of a push.
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,

@@ -6,7 +6,7 @@ import { applyProgress, applySafetyProfile } from "./rules/progress.js";
 import { applyProject } from "./rules/projects.js";
 import { createRejection } from "./rules/results.js";
 import { applySettings } from "./rules/settings.js";
-import { changeSchema } from "./schemas.js";
+import { changeSchema, idSchema } from "./schemas.js";
 
 /**
  * One account's rows during a push. The rules depend only on this interface, not on PostgreSQL.
@@ -15,8 +15,8 @@ import { changeSchema } from "./schemas.js";
  * @typedef {object} AccountStore
  * @property {string} userId
  * @property {() => number} getVersion The account's counter.
+ * @property {(ids: string[]) => Promise<void>} preload Reads ahead for `get`. It must precede the first write.
  * @property {(table: string, id: string) => Promise<object | undefined>} get
- * @property {(table: string, ids: string[]) => Promise<(object | undefined)[]>} getMany
  * @property {(table: string, fields: object) => Promise<object[]>} list Rows whose columns equal `fields`.
  * @property {(table: string, row: object) => void} put Writes a row without making devices pull it.
  * @property {(table: string, row: object) => void} publish Writes a row under the next version, so devices pull it.
@@ -37,6 +37,14 @@ const RULE_BY_CHANGE_TYPE = {
   purge: applyPurge,
 };
 
+const ID_FIELDS = ["id", "projectId", "missionId", "planVersion", "basePlanVersion", "flightId"];
+
+/** Lists the distinct valid ids in `uncheckedChanges`. */
+function listNamedIds(uncheckedChanges) {
+  const values = new Set(uncheckedChanges.flatMap((change) => ID_FIELDS.map((field) => change[field])));
+  return [...values].filter((value) => value && idSchema.safeParse(value).success);
+}
+
 async function applyChange(store, uncheckedChange) {
   const receipt = await store.get("receipts", uncheckedChange.id);
   if (receipt?.result) return receipt.result;
@@ -56,11 +64,7 @@ async function applyChange(store, uncheckedChange) {
  * @param {AccountStore} store
  */
 export async function applyChanges(store, changes) {
-  // Loads all receipts in one query.
-  await store.getMany(
-    "receipts",
-    changes.map((change) => change.id),
-  );
+  await store.preload(listNamedIds(changes));
   const results = [];
   for (const change of changes) results.push({ id: change.id, ...(await applyChange(store, change)) });
   return results;

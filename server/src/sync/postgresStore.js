@@ -2,7 +2,7 @@ import { and, eq } from "drizzle-orm";
 import { withTransaction } from "../database/connection.js";
 import { photos } from "../database/schema.js";
 import { getPushStatements } from "./pushStatements.js";
-import { KEYED_TABLES } from "./tables.js";
+import { KEYED_TABLES, PRELOADED_TABLES } from "./tables.js";
 
 /** Bounds the memory that one write statement takes. */
 const MAX_UNSAVED_PHOTOS = 1000;
@@ -21,15 +21,20 @@ async function openPostgresStore(connection, userId) {
     return and(...Object.entries({ ...fields, userId }).map(([key, value]) => eq(table[key], value)));
   }
 
-  async function getMany(tableName, ids) {
+  async function preload(ids) {
+    for (const tableName of Object.keys(PRELOADED_TABLES)) {
+      for (const id of ids) cachedRows[tableName].set(id, undefined);
+    }
+    for (const { tableName, ...row } of await statements.selectRelated(userId, ids)) {
+      cachedRows[tableName].set(row.id, row);
+    }
+  }
+
+  async function get(tableName, id) {
     if (unsavedRows.photos.size >= MAX_UNSAVED_PHOTOS) await flush();
     const cache = cachedRows[tableName];
-    const uncachedIds = ids.filter((id) => !cache.has(id));
-    if (uncachedIds.length > 0) {
-      for (const id of uncachedIds) cache.set(id, undefined);
-      for (const row of await statements.selectRows(tableName, userId, uncachedIds)) cache.set(row.id, row);
-    }
-    return ids.map((id) => cache.get(id));
+    if (!cache.has(id)) cache.set(id, await statements.selectRow(tableName, userId, id));
+    return cache.get(id);
   }
 
   function put(tableName, row) {
@@ -47,8 +52,8 @@ async function openPostgresStore(connection, userId) {
   return {
     userId,
     getVersion: () => version,
-    get: async (tableName, id) => (await getMany(tableName, [id]))[0],
-    getMany,
+    preload,
+    get,
     put,
     publish,
     flush,

@@ -1,6 +1,7 @@
 import { and, eq, getTableColumns, gt, lte, sql } from "drizzle-orm";
 import { unionAll } from "drizzle-orm/pg-core";
 import { missions, plans, routes } from "../database/schema.js";
+import { buildRowJson } from "./buildRowJson.js";
 import { buildPullResponse, MAX_ROWS_PER_PAGE, selectPage } from "./pages.js";
 import { PULLED_TABLES } from "./tables.js";
 
@@ -12,11 +13,11 @@ function matchVersionRange(table) {
   );
 }
 
-/** Selects `{ tableName, version, sizeBytes }` of the first rows in the range, without reading their payloads. */
+/** Selects the first rows in the range from all tables. A mission's row has no plan yet, only its `sizeBytes`. */
 function selectEntries(database) {
   const tableQueries = Object.entries(PULLED_TABLES).map(([tableName, table]) =>
     database
-      .select({ tableName: sql`${tableName}::text`, version: table.version, sizeBytes: table.sizeBytes ?? sql`0` })
+      .select({ version: table.version, row: buildRowJson(tableName, table) })
       .from(table)
       .where(matchVersionRange(table))
       .orderBy(table.version)
@@ -27,10 +28,9 @@ function selectEntries(database) {
     .limit(MAX_ROWS_PER_PAGE);
 }
 
-function selectRows(database, table) {
-  if (table !== missions) return database.select().from(table).where(matchVersionRange(table));
+function selectMissionsWithPlans(database) {
   return database
-    .select({ ...getTableColumns(missions), data: plans.data, waypoints: routes.waypoints })
+    .select({ ...getTableColumns(missions), tableName: sql`'missions'`, data: plans.data, waypoints: routes.waypoints })
     .from(missions)
     .innerJoin(plans, and(eq(plans.userId, missions.userId), eq(plans.id, missions.planVersion)))
     .innerJoin(routes, and(eq(routes.userId, missions.userId), eq(routes.id, missions.routeId)))
@@ -44,26 +44,16 @@ function selectRows(database, table) {
  */
 export function preparePullChanges(database) {
   const entryStatement = selectEntries(database).prepare("pull_entries");
-  const rowStatements = Object.fromEntries(
-    Object.entries(PULLED_TABLES).map(([tableName, table]) => [
-      tableName,
-      selectRows(database, table).prepare(`pull_${tableName}`),
-    ]),
-  );
-
-  async function readRows(tableName, range) {
-    const rows = await rowStatements[tableName].execute(range);
-    return rows.map((row) => ({ ...row, tableName }));
-  }
+  const missionStatement = selectMissionsWithPlans(database).prepare("pull_missions");
 
   return async function pullChanges({ userId, since, latestVersion }) {
-    const changedEntries =
-      since < latestVersion ? await entryStatement.execute({ userId, since, until: latestVersion }) : [];
+    const results = since < latestVersion ? await entryStatement.execute({ userId, since, until: latestVersion }) : [];
+    const changedEntries = results.map((result) => result.row);
     const { entries, cursor } = selectPage(changedEntries, latestVersion);
-    const tableNames = [...new Set(entries.map((entry) => entry.tableName))];
-    const rowsByTable = await Promise.all(
-      tableNames.map((tableName) => readRows(tableName, { userId, since, until: cursor })),
-    );
-    return buildPullResponse({ rows: rowsByTable.flat(), cursor, latestVersion });
+
+    const otherRows = entries.filter((entry) => entry.tableName !== "missions");
+    const hasMissions = otherRows.length < entries.length;
+    const missionRows = hasMissions ? await missionStatement.execute({ userId, since, until: cursor }) : [];
+    return buildPullResponse({ rows: [...otherRows, ...missionRows], cursor, latestVersion });
   };
 }

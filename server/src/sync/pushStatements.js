@@ -1,8 +1,9 @@
 import { and, eq, getTableColumns, sql } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
-import { getTableConfig } from "drizzle-orm/pg-core";
-import { photos, users } from "../database/schema.js";
-import { KEYED_TABLES } from "./tables.js";
+import { getTableConfig, unionAll } from "drizzle-orm/pg-core";
+import { missions, photos, plans, users } from "../database/schema.js";
+import { buildRowJson } from "./buildRowJson.js";
+import { KEYED_TABLES, PRELOADED_TABLES } from "./tables.js";
 
 // Building and planning queries would otherwise be most of a push's time, so each connection prepares these once.
 
@@ -35,6 +36,26 @@ function toColumnArrays(tableName, rows) {
   ]);
 }
 
+const matchIds = (table, ids) => and(eq(table.userId, USER_ID), sql`${table.id} = any(${ids})`);
+
+/** Selects the rows of PRELOADED_TABLES whose id is in the placeholder "ids", and the parents of those plans and missions. */
+function selectRelatedRows(connection) {
+  const namedIds = sql`${sql.placeholder("ids")}::uuid[]`;
+  const addParentIds = (ids, table, column) =>
+    sql`${ids} || array(select ${column} from ${table} where ${matchIds(table, ids)})`;
+  const missionIds = addParentIds(namedIds, plans, plans.missionId);
+  const projectIds = addParentIds(missionIds, missions, missions.projectId);
+  const idsByTable = { missions: missionIds, missionProgress: missionIds, projects: projectIds };
+
+  const tableQueries = Object.entries(PRELOADED_TABLES).map(([tableName, table]) =>
+    connection
+      .select({ row: buildRowJson(tableName, table) })
+      .from(table)
+      .where(matchIds(table, idsByTable[tableName] ?? namedIds)),
+  );
+  return unionAll(...tableQueries);
+}
+
 function prepareStatements(connection) {
   const isAccount = eq(users.id, USER_ID);
   const lock = connection
@@ -45,10 +66,11 @@ function prepareStatements(connection) {
     .prepare("lock_account");
 
   const prepareSelect = ([tableName, table]) => {
-    const hasKey = and(eq(table.userId, USER_ID), sql`${table.id} = any(${sql.placeholder("ids")})`);
+    const hasKey = and(eq(table.userId, USER_ID), eq(table.id, sql.placeholder("id")));
     return [tableName, connection.select().from(table).where(hasKey).prepare(`select_${tableName}`)];
   };
   const selectByTable = Object.fromEntries(Object.entries(KEYED_TABLES).map(prepareSelect));
+  const selectRelated = selectRelatedRows(connection).prepare("select_related");
 
   const upserts = Object.entries(WRITTEN_TABLES).map(([tableName, table]) =>
     connection.$with(`upsert_${tableName}`).as(buildUpsert(connection, tableName, table)),
@@ -67,7 +89,16 @@ function prepareStatements(connection) {
       return syncVersion;
     },
 
-    selectRows: (tableName, userId, ids) => selectByTable[tableName].execute({ userId, ids }),
+    async selectRow(tableName, userId, id) {
+      const [row] = await selectByTable[tableName].execute({ userId, id });
+      return row;
+    },
+
+    /** Returns the rows that `selectRelatedRows` describes, each with its `tableName`. */
+    async selectRelated(userId, ids) {
+      const results = await selectRelated.execute({ userId, ids });
+      return results.map((result) => result.row);
+    },
 
     /** Upserts `getRows(tableName)` of every table and sets the account's counter, in one statement. */
     writeAccount(userId, version, getRows) {

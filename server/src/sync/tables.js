@@ -24,5 +24,8 @@ export const KEYED_TABLES = {
   receipts,
 };
 
+/** The keyed tables that nearly every push reads. */
+export const PRELOADED_TABLES = { receipts, projects, missions, plans, missionProgress, flights };
+
 /** The tables that devices pull. */
 export const PULLED_TABLES = { settings, projects, missions, missionProgress, safetyProfiles, flights, photos };
