@@ -65,12 +65,12 @@ describeContract("deletions", (backend) => {
     expect(await readMissions()).toMatchObject([{ deletedAt: null }]);
   });
 
-  async function createFlownAccount() {
+  async function createFlownAccount({ endedAt = 1234 } = {}) {
     const account = await createSyncedAccount(backend);
-    const flight = createFlight(account.plan);
+    const flight = createFlight(account.plan, { endedAt });
     await account.tablet.push(flight, createPhotos(flight, 3));
     await account.office.pull();
-    return account;
+    return { ...account, flight };
   }
 
   test("a deleted project keeps its flights", async () => {
@@ -94,6 +94,15 @@ describeContract("deletions", (backend) => {
     expect(purgeResult.code).toBe("deletionCancelled");
     expect(filterRecords(records, "flight")).toHaveLength(2);
     expect(filterRecords(records, "photos")).toMatchObject([{ photos: { length: 3 } }]);
+  });
+
+  test("a flight that was in the air during a purge comes back with all its photos", async () => {
+    const { tablet, office, project, plan, flight } = await createFlownAccount({ endedAt: null });
+    await office.push(deleteProject(project), purgeProject(project));
+    await office.pull();
+    const endedFlight = { ...createFlight(plan, { endedAt: 1234 }), flightId: flight.flightId };
+    await tablet.push(endedFlight, createPhotos(flight, 2, 3));
+    expect(filterRecords(await office.pull(), "photos").flatMap((record) => record.photos)).toHaveLength(5);
   });
 
   test("a flight that arrives after a purge is kept", async () => {

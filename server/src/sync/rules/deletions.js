@@ -1,5 +1,5 @@
 import { hasUnseenEdits } from "./edits.js";
-import { publishPhoto } from "./flights.js";
+import { republishPhotos } from "./flights.js";
 import { APPLIED, createConflict, rejectMissingParent } from "./results.js";
 
 /** Writes `change.deletedAt` to `row` unless that would delete unseen edits of `editedRow`. */
@@ -38,14 +38,14 @@ export async function applyPurge(store, change) {
     // The device has already erased its own rows, so it must pull them again.
     for (const flight of flights) {
       store.publish("flights", flight);
-      for (const photo of await store.list("photos", { flightId: flight.id }))
-        publishPhoto(store, flight.id, photo.data);
+      await republishPhotos(store, flight.id);
     }
     return createConflict("deletionCancelled", { projectId });
   }
 
   for (const flight of flights) {
-    await store.deletePhotos(flight.id);
+    // A flight that has not ended may be in the air. Its device sends each photo once, so they must outlast the purge.
+    if (typeof flight.data.endedAt === "number") await store.deletePhotos(flight.id);
     store.publish("flights", { ...flight, data: null });
   }
   return APPLIED;

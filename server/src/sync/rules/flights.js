@@ -10,13 +10,20 @@ export async function applyFlight(store, change) {
 
   const { missionId, conflict } = await resolveFlownMission(store, plan);
   const { projectId } = await store.get("missions", missionId);
+  const wasPurged = (await store.get("flights", flightId))?.data === null;
   store.publish("flights", { id: flightId, projectId, missionId, planVersion, data });
+  if (wasPurged) await republishPhotos(store, flightId);
   const result = await recordMissionEdit(store, missionId, change);
   return conflict ?? result;
 }
 
-export function publishPhoto(store, flightId, photo) {
+function publishPhoto(store, flightId, photo) {
   store.publish("photos", { id: `${flightId}:${photo.index}`, flightId, index: photo.index, data: photo });
+}
+
+/** Makes devices pull a flight's photos again, after a purge erased their copies. */
+export async function republishPhotos(store, flightId) {
+  for (const photo of await store.list("photos", { flightId })) publishPhoto(store, flightId, photo.data);
 }
 
 export async function applyPhotos(store, change) {
