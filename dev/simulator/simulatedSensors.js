@@ -48,7 +48,7 @@ export function readTelemetry(state, nowMs) {
   };
 }
 
-/** Writes a photo to the card and queues its event. Returns false if the camera did not shoot. */
+/** Writes a photo to the card and queues its event. Returns false if no photo was taken. */
 export function takePhoto(state, nowMs) {
   const { photoSizeMb } = getDroneModel(state);
   const canTakePhoto = state.camera.mode === "photo" && readHealth(state).storageFreeMb >= photoSizeMb;

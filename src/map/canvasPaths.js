@@ -109,7 +109,7 @@ export function traceShapes(shapes, viewport, overscanDp) {
   };
 }
 
-/** Returns whether consecutive `points` are, by the median of a sample, too close on the screen to tell apart. */
+/** Returns whether consecutive `points` are, by the median of a sample, too close on the screen to distinguish. */
 export function arePointsTooDense(points, viewport) {
   if (points.length <= SPACING_SAMPLE_COUNT) return false;
   const { getVertex } = projectToScreen(points, viewport);

@@ -66,7 +66,7 @@ export function createSession(services) {
     syncEngine.start();
   }
 
-  /** Forgets the token. The account's database stays, with its unsent changes. */
+  /** Deletes the token. The account's database stays, with its unsent changes. */
   async function endSession({ expiredEmail }) {
     const { account, settings } = store.getState();
     if (account === null) return;

@@ -33,7 +33,7 @@ export async function reserveLoginAttempt(database, { email, address }) {
   );
 }
 
-/** Takes back the attempt of a successful login: only failures count. */
+/** Decrements the attempt count after a successful login: only failures count. */
 export async function releaseLoginAttempt(database, { email, address }) {
   await database.delete(loginAttempts).where(eq(loginAttempts.keyHash, hashEmailKey(email)));
   await database

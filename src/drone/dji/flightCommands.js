@@ -214,7 +214,7 @@ export function createFlightCommands({ nativeModule, sdk, values, tracker, getAi
       () => tracker.getPhase() !== "changingFile" || !isFlyingRoute() || values.missionState === "INTERRUPTED",
     );
     try {
-      // Only the mission state tells the end of a file from the controller's pause button, and it can arrive later.
+      // Only the mission state distinguishes the end of a file from the controller's pause button, and it can arrive later.
       await waitUntil(() => values.missionState !== "EXECUTING");
       await loadFile(file, upload.route, assertActive);
       await startFile(file);

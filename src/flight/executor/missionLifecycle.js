@@ -64,7 +64,7 @@ export async function abortMission(context) {
   await context.writeQueue.flush();
 }
 
-/** Lets go of the mission. With the link lost this ends the open Flight row, because no landing will be seen. */
+/** Closes the session. With the link lost this ends the open Flight row, because no landing will be seen. */
 export async function closeMission(context) {
   const { session, repositories, writeQueue } = context;
   if (session === null) return;

@@ -6,7 +6,7 @@ import { BoundaryImportError, MAX_QUOTED_LENGTH } from "./BoundaryImportError.js
 
 /** A path closed by hand in Google Earth ends near its start, not on it. */
 const CLOSURE_TOLERANCE_M = 2;
-/** Leaves room for an ordinal within a mission name's 80 characters. */
+/** Leaves room for an ordinal in the mission's name. */
 const MAX_NAME_LENGTH = 70;
 
 /**

@@ -8,7 +8,7 @@ export function assertFileSize(sizeBytes, errorCode = "fileTooLarge") {
   if (sizeBytes > MAX_IMPORT_BYTES) throw new BoundaryImportError(errorCode, { limitMb: MAX_FILE_SIZE_MB });
 }
 
-/** Decodes UTF-8. Bytes of a legacy encoding become U+FFFD, which costs names and headers but no digits. */
+/** Decodes UTF-8. Bytes of a legacy encoding become U+FFFD, which corrupts names and headers but no digits. */
 export function decodeText(bytes) {
   const text = new TextDecoder().decode(bytes);
   if (text.includes("\0")) throw new BoundaryImportError("notUtf8");

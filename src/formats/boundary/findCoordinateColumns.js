@@ -11,7 +11,7 @@ const AXIS_HEADERS = {
 const NEGATIVE_HEMISPHERE_HEADER = /[\s(°_](s|w|south|west)\)?$|^[南西][纬经]/;
 const EITHER_HEMISPHERE_HEADER = /[/+-]|negative/;
 
-/** A site of 5 km² spans far less, which tells its coordinates from heights and other measurements. */
+/** A site of 5 km² spans far less, which distinguishes its coordinates from heights and other measurements. */
 const MAX_SITE_SPAN_DEG = 1;
 
 /**

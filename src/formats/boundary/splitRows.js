@@ -30,7 +30,7 @@ function isFractionalAngle(cell) {
 
 function splitDelimitedLines(lines, delimiter) {
   const { data, errors } = Papa.parse(lines.join("\n"), { delimiter, newline: "\n" });
-  // A stray quote would swallow the rows after it, so such text is split without quoting.
+  // An unmatched quote would merge the rows after it into one cell, so such text is split without quoting.
   const rows = errors.length === 0 ? data : lines.map((line) => line.split(delimiter));
   return rows.map((cells) => cells.map(unquoteCell));
 }

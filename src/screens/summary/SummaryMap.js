@@ -58,7 +58,7 @@ export const SummaryMap = memo(function SummaryMap({ mission, waypoints, photos,
   );
 });
 
-/** Tells an exclusion zone from uncovered ground, which is also red. */
+/** Distinguishes an exclusion zone from uncovered ground, which is also red. */
 function ZoneLabels({ mission }) {
   const { t } = useTranslation();
   const centers = useMemo(() => getExclusionRings(mission).map(getCenter), [mission]);

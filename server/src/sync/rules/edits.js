@@ -1,6 +1,6 @@
 import { APPLIED, createConflict } from "./results.js";
 
-// A project and a mission remember the account version of each device's last edit to them or to their contents.
+// A project and a mission store the account version of each device's last edit to them or to their contents.
 // A deletion compares these with its `baseVersion` to learn whether it would remove work that its device has not seen.
 
 function addEdit(store, row, change) {

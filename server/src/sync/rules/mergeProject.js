@@ -24,14 +24,14 @@ function mergeNotes(current, base, incoming) {
  * Applies the fields that differ between `base` and `incoming` to `current`.
  * A name or site that this replaces without its device having seen it is appended to the notes.
  */
-export function mergeProject({ current, base, incoming, wording }) {
+export function mergeProject({ current, base, incoming, labels }) {
   const changedFields = Object.keys(incoming).filter((field) => differsIn(incoming, base, [field]));
   const isChangedOnBoth = (fields) =>
     differsIn(incoming, base, fields) && differsIn(current, base, fields) && differsIn(current, incoming, fields);
 
   const replacedTexts = [];
-  if (isChangedOnBoth(["name"])) replacedTexts.push(wording.otherName + current.name);
-  if (isChangedOnBoth(SITE_FIELDS) && formatSite(current)) replacedTexts.push(wording.otherSite + formatSite(current));
+  if (isChangedOnBoth(["name"])) replacedTexts.push(labels.otherName + current.name);
+  if (isChangedOnBoth(SITE_FIELDS) && formatSite(current)) replacedTexts.push(labels.otherSite + formatSite(current));
   const { notes, hasConflict } = mergeNotes(current.notes ?? "", base.notes ?? "", incoming.notes ?? "");
 
   return {

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { createConflict } from "./results.js";
-import { getWording } from "./wording.js";
+import { getConflictLabels } from "./conflictLabels.js";
 
 /** Makes `plan` the current plan of `mission`. */
 export function publishMission(store, mission, plan) {
@@ -24,7 +24,7 @@ export async function createMission(store, { plan, state, ...fields }) {
 export async function copyMission(store, { mission, plan, state }) {
   const { id: missionId, projectId } = mission;
   const copyMissionId = randomUUID();
-  const { copySuffix: nameSuffix } = await getWording(store);
+  const { copySuffix: nameSuffix } = await getConflictLabels(store);
   await createMission(store, { id: copyMissionId, projectId, copyOfMissionId: missionId, nameSuffix, plan, state });
 
   const safetyProfile = await store.get("safetyProfiles", missionId);

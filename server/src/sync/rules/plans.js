@@ -13,7 +13,7 @@ async function findBasePlan(store, planVersion) {
   return receipt?.basePlanVersion ? store.get("plans", receipt.basePlanVersion) : undefined;
 }
 
-/** Remembers the base of a rejected plan, so that the device's next edit does not conflict with its own history. */
+/** Stores the base of a rejected plan, so that the device's next edit does not conflict with its own history. */
 export async function recordRejectedPlan(store, { id, basePlanVersion }) {
   const basePlan = await findBasePlan(store, idSchema.safeParse(basePlanVersion).data);
   if (basePlan) store.put("receipts", { id, result: null, basePlanVersion: basePlan.id });

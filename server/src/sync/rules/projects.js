@@ -1,7 +1,7 @@
 import { recordProjectEdit } from "./edits.js";
 import { mergeProject } from "./mergeProject.js";
 import { createConflict } from "./results.js";
-import { getWording } from "./wording.js";
+import { getConflictLabels } from "./conflictLabels.js";
 
 /** Creates a project, or merges an edit into it field by field. */
 export async function applyProject(store, change) {
@@ -16,7 +16,7 @@ export async function applyProject(store, change) {
     current: project.data,
     base: change.baseData ?? {},
     incoming: change.data,
-    wording: await getWording(store),
+    labels: await getConflictLabels(store),
   });
   store.publish("projects", { ...project, data });
   const result = await recordProjectEdit(store, projectId, change);

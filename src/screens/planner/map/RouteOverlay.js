@@ -11,7 +11,7 @@ const ABOVE_POINT = { x: 0, y: -26 };
 const BELOW_POINT = { x: 0, y: 26 };
 const SWAP_LABEL_SPACING_DP = 88;
 /** With more swaps than this, each label is only its icon and number. */
-const MAX_WORDED_SWAP_COUNT = 4;
+const MAX_FULL_SWAP_LABEL_COUNT = 4;
 
 function SwapLabels({ swapPoints }) {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ function SwapLabels({ swapPoints }) {
       icon="battery-half"
       label={t("planner.map.swap", { number: index + 1 })}
       text={
-        swapPoints.length > MAX_WORDED_SWAP_COUNT ? String(index + 1) : t("planner.map.swap", { number: index + 1 })
+        swapPoints.length > MAX_FULL_SWAP_LABEL_COUNT ? String(index + 1) : t("planner.map.swap", { number: index + 1 })
       }
     />
   ));
