@@ -5,6 +5,7 @@ import { joinClassNames } from "./joinClassNames.js";
 import { Text } from "./Text.js";
 import { shadows } from "./theme.js";
 import { useLayout } from "./useLayout.js";
+import { useScrollDivider } from "./useScrollDivider.js";
 
 /**
  * The surface of a dialog: icon, title, message, scrolling `children`, a pinned `footer`, and pinned `actions`, each
@@ -22,6 +23,7 @@ export function DialogCard({
   children,
 }) {
   const { isShort, isNarrow } = useLayout();
+  const dividerProps = useScrollDivider();
   const shownActions = actions.filter(Boolean);
   const hasActionRow = isShort || (isWide && !isNarrow);
   return (
@@ -39,7 +41,8 @@ export function DialogCard({
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         className="grow-0"
-        contentContainerClassName="gap-3 p-5 pb-3"
+        contentContainerClassName="gap-3 p-5 pb-2"
+        {...dividerProps}
       >
         <View className="items-center gap-2 pb-1">
           {icon && !isShort && <IconTile icon={icon} tone={tone} size={60} isRound />}
@@ -50,8 +53,10 @@ export function DialogCard({
         </View>
         {children}
       </ScrollView>
-      {footer && <View className="px-5 py-2">{footer}</View>}
-      <View className={joinClassNames("gap-2 px-5 pb-5 pt-1", hasActionRow && "flex-row-reverse")}>
+      {footer && <View className="px-5 pt-2">{footer}</View>}
+      <View
+        className={joinClassNames("gap-2 px-5 pt-2", isShort ? "pb-3" : "pb-5", hasActionRow && "flex-row-reverse")}
+      >
         {shownActions.map((action) => (
           <Button key={action.label} className={hasActionRow ? "flex-1" : undefined} {...action} />
         ))}

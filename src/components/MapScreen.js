@@ -7,6 +7,7 @@ import { MapInsetsContext } from "./MapInsetsContext.js";
 import { MapPanel, SHEET_HANDLE_HEIGHT } from "./MapPanel.js";
 import { MapTitle } from "./MapTitle.js";
 import { useLayout } from "./useLayout.js";
+import { useScrollDivider } from "./useScrollDivider.js";
 
 const TOOLBAR_WIDTH = 50;
 const CAPTIONED_TOOLBAR_WIDTH = 74;
@@ -51,6 +52,7 @@ export function MapScreen({
   const [footerHeight, handleFooterLayout] = useMeasuredHeight();
   const [legendHeight, handleLegendLayout] = useMeasuredHeight();
   const [snapIndex, setSnapIndex] = useState(1);
+  const dividerProps = useScrollDivider();
 
   const gap = isShort || isNarrow ? 12 : 16;
   const panelWidth = isShort ? 340 : Math.min(420, Math.max(384, width * 0.3));
@@ -85,6 +87,7 @@ export function MapScreen({
           keyboardShouldPersistTaps="handled"
           className="flex-1"
           contentContainerClassName="grow gap-3 px-4 pb-3"
+          {...dividerProps}
         >
           {children}
         </ScrollView>
