@@ -1,13 +1,16 @@
 import { View } from "react-native";
 import { Button } from "./Button.js";
 import { IconTile } from "./IconTile.js";
+import { joinClassNames } from "./joinClassNames.js";
 import { Text } from "./Text.js";
+import { useLayout } from "./useLayout.js";
 
 /** A centred explanation of why there is nothing to show. `action` is the props of a Button. */
 export function EmptyState({ icon, tone, illustration, title, message, action }) {
+  const { isShort } = useLayout();
   return (
-    <View className="grow items-center justify-center gap-2 p-6">
-      {illustration ?? <IconTile icon={icon} tone={tone} size={72} isRound />}
+    <View className={joinClassNames("grow items-center justify-center px-6", isShort ? "gap-1 py-2" : "gap-2 py-6")}>
+      {illustration ?? <IconTile icon={icon} tone={tone} size={isShort ? 44 : 72} isRound />}
       <Text variant="heading" role="heading" className="mt-2 max-w-md text-center">
         {title}
       </Text>

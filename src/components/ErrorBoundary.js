@@ -1,18 +1,14 @@
-import { useNavigation } from "@react-navigation/native";
 import { Component } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { ServicesContext } from "../state/ServicesContext.js";
-import { Button } from "./Button.js";
 import { EmptyState } from "./EmptyState.js";
-import { ScreenBackground } from "./ScreenBackground.js";
+import { FallbackScreen } from "./FallbackScreen.js";
 
 function CrashNotice({ onReload }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const reloadAction = { label: t("common.crashReload"), icon: "refresh", onPress: onReload };
   return (
-    <ScreenBackground>
+    <FallbackScreen>
       <EmptyState
         icon="bug-outline"
         tone="error"
@@ -20,12 +16,7 @@ function CrashNotice({ onReload }) {
         message={t("common.crashHelp")}
         action={reloadAction}
       />
-      {navigation.canGoBack() && (
-        <View className="items-center pb-4">
-          <Button variant="plain" label={t("common.back")} onPress={() => navigation.goBack()} />
-        </View>
-      )}
-    </ScreenBackground>
+    </FallbackScreen>
   );
 }
 

@@ -1,3 +1,4 @@
+import { FallbackScreen } from "./FallbackScreen.js";
 import { QueryState } from "./QueryState.js";
 import { ScreenBackground } from "./ScreenBackground.js";
 
@@ -5,5 +6,7 @@ import { ScreenBackground } from "./ScreenBackground.js";
 export function QueryScreen({ queries, children }) {
   const state = <QueryState queries={queries}>{children}</QueryState>;
   const hasData = queries.every((query) => query.data !== undefined && query.data !== null);
-  return hasData ? state : <ScreenBackground>{state}</ScreenBackground>;
+  if (hasData) return state;
+  const Background = queries.some((query) => query.isError) ? FallbackScreen : ScreenBackground;
+  return <Background>{state}</Background>;
 }
