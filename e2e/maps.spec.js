@@ -193,7 +193,7 @@ test.describe("offline maps", () => {
   test("Settings lists a stored map with its size and removes it", async ({ page, t }) => {
     await downloadOfflineMap(page, t);
     await openSettings(page, t);
-    await expect(page.getByTestId("offline-area")).toContainText(/\d\.\d MB/);
+    await expect(page.getByTestId("offline-area")).toContainText(/\d\.\d\sMB/);
     await page.getByRole("button", { name: /^Remove the map/ }).click();
     await getButton(page, t("settings.offline.removeConfirm")).click();
     await expect(page.getByText(t("settings.offline.empty"))).toBeVisible();

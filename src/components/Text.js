@@ -1,4 +1,5 @@
 import { Text as NativeText } from "react-native";
+import { joinUnitsToNumbers } from "../utils/joinUnitsToNumbers.js";
 import { joinClassNames } from "./joinClassNames.js";
 import { FONT_FAMILY } from "./theme.js";
 
@@ -17,13 +18,15 @@ const TEXT_STYLE = { fontFamily: FONT_FAMILY };
 const NUMBER_STYLE = { fontFamily: FONT_FAMILY, fontVariant: ["tabular-nums"] };
 
 /** Text in the app's typeface. `isNumeric` selects tabular figures. */
-export function Text({ variant = "body", isNumeric = false, className, style, ...textProps }) {
+export function Text({ variant = "body", isNumeric = false, className, style, children, ...textProps }) {
   return (
     <NativeText
       maxFontSizeMultiplier={1.6}
       className={joinClassNames("text-ink", VARIANT_CLASS_NAMES[variant], className)}
       style={[isNumeric ? NUMBER_STYLE : TEXT_STYLE, style]}
       {...textProps}
-    />
+    >
+      {typeof children === "string" ? joinUnitsToNumbers(children) : children}
+    </NativeText>
   );
 }
