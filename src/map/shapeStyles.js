@@ -33,6 +33,7 @@ export const SHAPE_STYLES = {
     halo: DARK_CASING,
   },
   route: { stroke: colors.routePlanned, width: 2, halo: DARK_CASING, thinsWhenDense: true },
+  routePreview: { stroke: withOpacity(colors.routePlanned, 0.8), width: 1.25 },
   remaining: { stroke: colors.routePlanned, width: 1.75, dash: [7, 7], halo: DARK_CASING, thinsWhenDense: true },
   flown: { stroke: colors.routeFlown, width: 3.5, halo: DARK_CASING, thinsWhenDense: true },
   transit: { stroke: colors.returnHome, width: 2, dash: [4, 6], halo: DARK_CASING },

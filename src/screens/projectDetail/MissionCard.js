@@ -63,7 +63,7 @@ export const MissionCard = memo(function MissionCard({ mission, onExport, onDele
 
   return (
     <Card testID="mission-card" className="gap-1 p-0 pb-3">
-      <Touchable aria-label={mission.name} onPress={openPlanner} className="gap-0.5 pl-4 pr-12 pt-3.5">
+      <Touchable aria-label={mission.name} onPress={openPlanner} className="gap-0.5 pl-4 pb-1 pr-12 pt-3.5">
         <Text variant="subheading" numberOfLines={2}>
           {mission.name}
         </Text>

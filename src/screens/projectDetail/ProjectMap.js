@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
+import { buildRoutePreviewLayer } from "../../map/buildRoutePreviewLayer.js";
 import { buildAreasLayer, getMissionPoints } from "../../map/layers.js";
 import { MapLabel } from "../../map/overlay/MapLabel.js";
 import { SiteMarker } from "../../map/overlay/markers.js";
@@ -34,15 +35,16 @@ function MissionLabels({ missions }) {
   });
 }
 
-/** Every mission area of the project, or the site's pin while there is none. */
+/** Every mission area of the project with the newest mission's lines, or the site's pin while there is none. */
 export function ProjectMap({ project, missions }) {
   const drawnMissions = useMemo(() => missions.filter((mission) => getMissionPoints(mission).length > 0), [missions]);
   const missionPoints = useMemo(() => drawnMissions.flatMap(getMissionPoints), [drawnMissions]);
   const areasLayer = useMemo(() => buildAreasLayer(drawnMissions), [drawnMissions]);
+  const routeLayer = useMemo(() => buildRoutePreviewLayer(drawnMissions[0]), [drawnMissions]);
   const sitePoints = getSitePoints(project);
   const hasAreas = drawnMissions.length > 0;
   return (
-    <SiteMap frame={hasAreas ? missionPoints : sitePoints} layers={[areasLayer]}>
+    <SiteMap frame={hasAreas ? missionPoints : sitePoints} layers={[areasLayer, routeLayer]}>
       {hasAreas ? <MissionLabels missions={drawnMissions} /> : <SiteMarker point={sitePoints[0] ?? null} />}
     </SiteMap>
   );
