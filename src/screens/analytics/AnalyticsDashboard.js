@@ -33,14 +33,15 @@ function MetricChart({ metric, intervals, step }) {
 
 function PlannedTimeChart({ totals, intervals, step }) {
   const { t } = useTranslation();
-  const { formatQuantity } = useFormatter();
+  const { formatDuration, formatQuantity } = useFormatter();
   const getDurationTexts = ({ plannedDurationS, durationS }) => ({
     planned: formatQuantity("duration", plannedDurationS),
     actual: formatQuantity("duration", durationS),
   });
+  const totalTexts = { planned: formatDuration(totals.plannedDurationS), actual: formatDuration(totals.durationS) };
   const series = [
-    { field: "plannedDurationS", color: colors.planned, label: t("analytics.planned", getDurationTexts(totals)) },
-    { field: "durationS", color: colors.primary, label: t("analytics.actual", getDurationTexts(totals)) },
+    { field: "plannedDurationS", color: colors.planned, label: t("analytics.planned", totalTexts) },
+    { field: "durationS", color: colors.primary, label: t("analytics.actual", totalTexts) },
   ];
   return (
     <ChartCard
