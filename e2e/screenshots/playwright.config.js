@@ -6,5 +6,6 @@ export default {
   testMatch: "*.shots.js",
   outputDir: "../../test-results",
   timeout: 600_000,
-  projects: ["en", "zh"].map((language) => ({ name: language, use: { language } })),
+  // With reduced motion, no screenshot catches a sheet between two heights.
+  projects: ["en", "zh"].map((language) => ({ name: language, use: { language, reducedMotion: "reduce" } })),
 };
