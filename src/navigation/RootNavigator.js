@@ -14,6 +14,7 @@ import { FlightProvider } from "../state/FlightContext.js";
 import { useSession } from "../state/SessionContext.js";
 import { FlightRecovery } from "./FlightRecovery.js";
 import { ACCOUNT_SCREENS } from "./screens.js";
+import { UnmountedBelowFlight } from "./UnmountedBelowFlight.js";
 
 const Stack = createNativeStackNavigator();
 const NAVIGATION_THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.canvas } };
@@ -23,13 +24,17 @@ function renderScreenLayout({ children }) {
   return <ErrorBoundary>{children}</ErrorBoundary>;
 }
 
-function ScreenStack({ screens, navigationRef, children }) {
+function renderAccountScreenLayout(props) {
+  return <UnmountedBelowFlight>{renderScreenLayout(props)}</UnmountedBelowFlight>;
+}
+
+function ScreenStack({ screens, screenLayout = renderScreenLayout, navigationRef, children }) {
   const animation = useReducedMotion() ? "none" : "default";
   return (
     <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEME} documentTitle={DOCUMENT_TITLE}>
       <SnackbarProvider>
         <Portal.Host>
-          <Stack.Navigator screenOptions={{ headerShown: false, animation }} screenLayout={renderScreenLayout}>
+          <Stack.Navigator screenOptions={{ headerShown: false, animation }} screenLayout={screenLayout}>
             {screens.map((screen) => (
               <Stack.Screen key={screen.name} {...screen} />
             ))}
@@ -49,7 +54,7 @@ export function RootNavigator({ navigationRef }) {
   if (status === "signedIn") {
     return (
       <FlightProvider key={user.id}>
-        <ScreenStack screens={ACCOUNT_SCREENS} navigationRef={navigationRef}>
+        <ScreenStack screens={ACCOUNT_SCREENS} screenLayout={renderAccountScreenLayout} navigationRef={navigationRef}>
           <FlightRecovery />
         </ScreenStack>
       </FlightProvider>
