@@ -51,6 +51,7 @@ const RECORD_FACTORIES = {
     const record = createFlownMission(SITE);
     return { ...record, photos: record.photos.slice(0, 200) };
   },
+  "in-progress": () => createFlownMission({ ...SITE, state: "inProgress", resumeWaypointIndex: 150 }),
   "not-flown": () => createFlownMission({ ...SITE, state: "ready", resumeWaypointIndex: 0 }),
 };
 

@@ -67,7 +67,11 @@ export function trackSample(context, sample) {
 
   if (sample.flightMode !== session.flightMode || session.isReconciling) trackModeChange(context, sample);
   Object.assign(session, { flightMode: sample.flightMode, isReconciling: false });
-  if (!isAirborne) return endFlight(context);
+  if (!isAirborne) {
+    endFlight(context);
+    // The reason why a resume failed in the air does not apply on the ground.
+    return context.publish({ telemetry: sample, launchError: null });
+  }
 
   session.lastAirborneAt = sample.t;
   session.firstFlightSample ??= sample;

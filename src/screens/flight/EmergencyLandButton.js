@@ -16,7 +16,7 @@ const FILL_TIMING = { duration: HOLD_DURATION_MS, easing: Easing.linear, reduceM
 const FILL_STYLE = { right: "auto", backgroundColor: colors.emergencyPressed };
 
 /** Calls `onHold` after a press of one second. A shorter press does nothing. */
-export function EmergencyLandButton({ onHold, onAccessibilityActivate }) {
+export function EmergencyLandButton({ onHold, onAccessibilityActivate, disabled }) {
   const { t } = useTranslation();
   const heldFraction = useSharedValue(0);
   const fillStyle = useAnimatedStyle(() => ({ width: `${heldFraction.get() * 100}%` }));
@@ -28,6 +28,7 @@ export function EmergencyLandButton({ onHold, onAccessibilityActivate }) {
 
   const holdGesture = Gesture.LongPress()
     .withTestId("emergency-land-hold")
+    .enabled(!disabled)
     .minDuration(HOLD_DURATION_MS)
     .maxDistance(MAX_DRIFT_DP)
     .onBegin(() => {
@@ -44,6 +45,7 @@ export function EmergencyLandButton({ onHold, onAccessibilityActivate }) {
         collapsable={false}
         role="button"
         aria-label={t("flight.emergencyLand")}
+        aria-disabled={disabled}
         accessibilityActions={[{ name: "activate", label: t("flight.emergencyLand") }]}
         // TalkBack's double tap sends the "activate" action, and VoiceOver's an accessibility tap.
         onAccessibilityAction={onAccessibilityActivate}

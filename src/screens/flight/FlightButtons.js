@@ -8,14 +8,19 @@ import { Touchable } from "../../components/Touchable.js";
 import { useLayout } from "../../components/useLayout.js";
 import { useFlightStore, useMissionExecutor } from "../../state/FlightContext.js";
 import { EmergencyLandButton } from "./EmergencyLandButton.js";
+import { selectIsParked } from "./flightSelectors.js";
+import { TAP_GUARD_MS, useHasElapsed } from "./useHasElapsed.js";
 
 const COMMAND_TONES = { sending: "info", accepted: "success", failed: "error" };
+const PARKED_OPACITY = 0.35;
+const ACCEPTED_STATUS_DURATION_MS = 5000;
 
-function FlightButton({ icon, label, color, className, onPress }) {
+function FlightButton({ icon, label, color, className, disabled, onPress }) {
   const { hasSidePanel, isShort } = useLayout();
   return (
     <Touchable
       aria-label={label}
+      disabled={disabled}
       onPress={onPress}
       className={`flex-1 items-center justify-center gap-0.5 rounded-card px-1 ${hasSidePanel && !isShort ? "min-h-[84px]" : "min-h-[72px]"} ${className}`}
     >
@@ -27,12 +32,30 @@ function FlightButton({ icon, label, color, className, onPress }) {
   );
 }
 
-function CommandStatus() {
+/** Takes the place of Pause, so it must not receive the second tap of a double tap. */
+function ResumeButton() {
   const { t } = useTranslation();
-  const command = useFlightStore((state) => (state.phase === "landed" ? null : state.command));
-  if (!command) return null;
-  const message = t(`flight.commandStatuses.${command.status}`, { command: t(`flight.commands.${command.name}`) });
-  return <InlineAlert testID="command-status" tone={COMMAND_TONES[command.status]} message={message} />;
+  const executor = useMissionExecutor();
+  const isEnabled = useHasElapsed(TAP_GUARD_MS);
+  return (
+    <FlightButton
+      icon="play"
+      label={t("flight.resume")}
+      color={colors.white}
+      className="bg-success"
+      disabled={!isEnabled}
+      onPress={() => executor.resume()}
+    />
+  );
+}
+
+/** A failure stays until the next command. An acceptance expires, because the drone may since have done more. */
+function CommandStatus({ name, status }) {
+  const { t } = useTranslation();
+  const hasExpired = useHasElapsed(ACCEPTED_STATUS_DURATION_MS);
+  if (status === "accepted" && hasExpired) return null;
+  const message = t(`flight.commandStatuses.${status}`, { command: t(`flight.commands.${name}`) });
+  return <InlineAlert testID="command-status" tone={COMMAND_TONES[status]} message={message} />;
 }
 
 /** Pause or Resume, Return home and Emergency land. `onRequestLand` is a screen reader's way to land. */
@@ -40,26 +63,38 @@ export function FlightButtons({ onRequestLand }) {
   const { t } = useTranslation();
   const executor = useMissionExecutor();
   const canResume = useFlightStore((state) => state.isAirborne && state.canResume);
+  const isParked = useFlightStore(selectIsParked);
+  const command = useFlightStore((state) => state.command);
   return (
-    <>
-      <CommandStatus />
+    <View className="gap-2" style={{ opacity: isParked ? PARKED_OPACITY : 1 }}>
+      {command && !isParked && <CommandStatus key={`${command.name}.${command.status}`} {...command} />}
       <View className="flex-row gap-2.5">
-        <FlightButton
-          icon={canResume ? "play" : "pause"}
-          label={t(canResume ? "flight.resume" : "flight.pause")}
-          color={colors.white}
-          className={canResume ? "bg-success" : "bg-primary"}
-          onPress={() => (canResume ? executor.resume() : executor.pause())}
-        />
+        {canResume ? (
+          <ResumeButton />
+        ) : (
+          <FlightButton
+            icon="pause"
+            label={t("flight.pause")}
+            color={colors.white}
+            className="bg-primary"
+            disabled={isParked}
+            onPress={() => executor.pause()}
+          />
+        )}
         <FlightButton
           icon="home"
           label={t("flight.returnHome")}
           color={colors.ink}
           className="bg-return-home"
+          disabled={isParked}
           onPress={() => executor.returnToHome()}
         />
       </View>
-      <EmergencyLandButton onHold={() => executor.emergencyLand()} onAccessibilityActivate={onRequestLand} />
-    </>
+      <EmergencyLandButton
+        disabled={isParked}
+        onHold={() => executor.emergencyLand()}
+        onAccessibilityActivate={onRequestLand}
+      />
+    </View>
   );
 }

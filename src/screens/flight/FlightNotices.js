@@ -12,6 +12,7 @@ const ANNOUNCED_PAUSE_REASONS = ["lowBattery", "controllerRth", "takeOver", "lin
 /** Returns the catalogue key of the most urgent message about the flight, or null. */
 function selectNoticeKey(state) {
   if (!state.isAirborne) return null;
+  if (state.isLinkLost && state.phase === "landing") return "flight.notices.linkLostHelp.landing";
   if (state.isLinkLost) return `flight.notices.linkLostHelp.${state.safetyProfile.signalLossAction}`;
   if (state.isTelemetryStale) return "flight.notices.stale";
   const isAnnounced = state.outcome === null && ANNOUNCED_PAUSE_REASONS.includes(state.pauseReason);

@@ -11,7 +11,7 @@ import { LoadingState } from "../../components/LoadingState.js";
 import { ScreenBackground } from "../../components/ScreenBackground.js";
 import { useFlightStore, useMissionExecutor } from "../../state/FlightContext.js";
 import { FlightButtons } from "./FlightButtons.js";
-import { selectIsOnGround } from "./flightSelectors.js";
+import { selectCanAbort, selectIsOnGround } from "./flightSelectors.js";
 import { FlightView } from "./FlightView.js";
 
 /** What remains if the map or the panel crashes: the pilot keeps the flight buttons. */
@@ -56,15 +56,17 @@ export function FlightScreen({ navigation, route }) {
   const executor = useMissionExecutor();
   const isMissionOpen = useFlightStore((state) => state.mission?.id === missionId);
   const isOnGround = useFlightStore(selectIsOnGround);
+  const canAbort = useFlightStore(selectCanAbort);
   const outcome = useFlightStore((state) => state.outcome);
   // The question that the pilot has raised: "leave", "abort", "land" or null.
   const [question, setQuestion] = useState(null);
-  if (isOnGround && (question === "leave" || question === "land")) setQuestion(null);
+  const isQuestionObsolete = question === "abort" ? !canAbort : isOnGround;
+  if (question !== null && isQuestionObsolete) setQuestion(null);
 
   usePreventRemove(isMissionOpen, async ({ data }) => {
-    if (!isOnGround) return setQuestion("leave");
-    await executor.close();
-    navigation.dispatch(data.action);
+    if (!selectIsOnGround(executor.store.getState())) return setQuestion("leave");
+    const { error } = await executor.close();
+    if (error?.code !== "droneAirborne") navigation.dispatch(data.action);
   });
 
   useEffect(() => {

@@ -1,5 +1,6 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "../../components/Button.js";
 import { MapScreen } from "../../components/MapScreen.js";
 import { Text } from "../../components/Text.js";
@@ -9,22 +10,26 @@ import { useServices } from "../../state/ServicesContext.js";
 import { FlightButtons } from "./FlightButtons.js";
 import { FlightMap, useFlightFrame } from "./FlightMap.js";
 import { FlightNotices } from "./FlightNotices.js";
+import { selectCanAbort } from "./flightSelectors.js";
 import { FlightStatusBar } from "./FlightStatusBar.js";
 import { Instruments } from "./Instruments.js";
 import { PictureInPicture } from "./PictureInPicture.js";
 import { useFlightDialog } from "./useFlightDialog.js";
 
-/** Fits the compact instruments and the flight buttons, in dp. */
-const SHEET_HEIGHT = 410;
+/** Fits the compact instruments, the Abort button and the flight buttons, in dp. */
+const SHEET_HEIGHT = 440;
+/** Leaves a small phone some map. */
+const MAX_SHEET_FRACTION = 0.62;
 
 /** The layout of the Flight screen. Only its children subscribe to telemetry, so it does not render at 10 Hz. */
 export function FlightView({ question, onQuestionChange }) {
   const { t } = useTranslation();
   const { CameraView } = useServices();
   const { hasSidePanel, isShort, height } = useLayout();
+  const safeArea = useSafeAreaInsets();
   const mapRef = useRef(null);
   const missionName = useFlightStore((state) => state.mission.name);
-  const canAbort = useFlightStore((state) => state.isAirborne && state.pauseReason !== null && state.outcome === null);
+  const canAbort = useFlightStore((state) => state.isAirborne && selectCanAbort(state));
   const frame = useFlightFrame();
   const dialog = useFlightDialog(question, onQuestionChange);
   const [isFollowing, setIsFollowing] = useState(false);
@@ -70,7 +75,7 @@ export function FlightView({ question, onQuestionChange }) {
       header={hasSidePanel && !isShort && title}
       footer={<FlightButtons onRequestLand={() => onQuestionChange("land")} />}
       overlay={dialog}
-      sheetFraction={SHEET_HEIGHT / height}
+      sheetFraction={Math.min(MAX_SHEET_FRACTION, (SHEET_HEIGHT + safeArea.bottom) / height)}
     >
       <Instruments />
       {canAbort && (

@@ -6,12 +6,14 @@ import { DialogCard } from "../../components/DialogCard.js";
 import { InlineAlert } from "../../components/InlineAlert.js";
 import { ProgressBar } from "../../components/ProgressBar.js";
 import { Text } from "../../components/Text.js";
+import { useLayout } from "../../components/useLayout.js";
 import { getFailedItems } from "../../flight/preflight.js";
 import { resetToMission } from "../../navigation/resetToMission.js";
 import { useFlightStore, useMissionExecutor } from "../../state/FlightContext.js";
 import { useFormatter } from "../../state/useFormatter.js";
 import { ItemAdvice } from "../preflight/Checklist.js";
 import { describeFlightError } from "./describeFlightError.js";
+import { TAP_GUARD_MS, useHasElapsed } from "./useHasElapsed.js";
 
 /** The pre-flight items and errors that only the Pre-flight and Safety screens can clear. */
 const WIZARD_CODES = [
@@ -23,29 +25,57 @@ const WIZARD_CODES = [
   "missionChanged",
 ];
 
+const HEADINGS = {
+  notConfirmed: {
+    icon: "help",
+    tone: "error",
+    titleKey: "flight.notConfirmed.title",
+    messageKey: "flight.notConfirmed.message",
+  },
+  notStarted: {
+    icon: "alert-circle-outline",
+    tone: "warning",
+    titleKey: "flight.notStarted.title",
+    messageKey: "flight.notStarted.message",
+  },
+  swapped: {
+    icon: "battery-full-outline",
+    tone: "success",
+    titleKey: "flight.landed.swappedTitle",
+    messageKey: "flight.landed.message",
+  },
+  swapNeeded: {
+    icon: "battery-half-outline",
+    tone: "warning",
+    titleKey: "flight.landed.swapTitle",
+    messageKey: "flight.landed.swapMessage",
+  },
+  landed: { icon: "pause", tone: "info", titleKey: "flight.landed.title", messageKey: "flight.landed.message" },
+};
+
+/** Returns whether the start command may have reached the drone although no answer came back. */
+function isStartUnanswered(launchError) {
+  return launchError?.params.command === "start" && ["timeout", "notConnected"].includes(launchError.code);
+}
+
 function selectHeading(state) {
-  if (state.phase === "idle")
-    return {
-      icon: "alert-circle-outline",
-      tone: "warning",
-      titleKey: "flight.notStarted.title",
-      messageKey: "flight.notStarted.message",
-    };
-  if (state.isBatterySwapped)
-    return {
-      icon: "battery-full-outline",
-      tone: "success",
-      titleKey: "flight.landed.swappedTitle",
-      messageKey: "flight.landed.message",
-    };
-  if (state.pauseReason === "lowBattery")
-    return {
-      icon: "battery-half-outline",
-      tone: "warning",
-      titleKey: "flight.landed.swapTitle",
-      messageKey: "flight.landed.swapMessage",
-    };
-  return { icon: "pause", tone: "info", titleKey: "flight.landed.title", messageKey: "flight.landed.message" };
+  if (isStartUnanswered(state.launchError)) return HEADINGS.notConfirmed;
+  if (state.phase === "idle") return HEADINGS.notStarted;
+  if (state.isBatterySwapped) return HEADINGS.swapped;
+  return state.pauseReason === "lowBattery" ? HEADINGS.swapNeeded : HEADINGS.landed;
+}
+
+/** A DialogCard whose `launchAction` starts the motors, and so ignores a tap that was meant for what it replaced. */
+function LaunchCard({ launchAction, otherActions, ...cardProps }) {
+  const isEnabled = useHasElapsed(TAP_GUARD_MS);
+  const { isShort } = useLayout();
+  const guardedAction = {
+    ...launchAction,
+    // In a row of three, the longest label needs the widest button.
+    className: isShort ? "flex-[1.7] px-2" : undefined,
+    disabled: launchAction.disabled || !isEnabled,
+  };
+  return <DialogCard {...cardProps} actions={[guardedAction, ...otherActions]} />;
 }
 
 function PhotoProgress() {
@@ -68,7 +98,7 @@ export function GroundDialog({ onAbort }) {
   const { formatQuantity } = useFormatter();
   const navigation = useNavigation();
   const executor = useMissionExecutor();
-  const { titleKey, messageKey, ...appearance } = useFlightStore(useShallow(selectHeading));
+  const { titleKey, messageKey, ...appearance } = useFlightStore(selectHeading);
   const { mission, isGapReflight, items, hasLanded, number, launchError } = useFlightStore(
     useShallow((state) => ({
       mission: state.mission,
@@ -83,20 +113,20 @@ export function GroundDialog({ onAbort }) {
   const launch = (options) => (hasLanded ? executor.resume(options) : executor.takeOff(options));
 
   if (launchError?.code === "homeMoved" && launchError !== dismissedError) {
-    const actions = [
-      { label: t("safety.homeMovedConfirm"), onPress: () => launch({ isHomeConfirmed: true }) },
-      { label: t("common.cancel"), variant: "secondary", onPress: () => setDismissedError(launchError) },
-    ];
     const message = t("safety.homeMovedMessage", {
       distance: formatQuantity("distance", launchError.params.distanceM),
     });
     return (
-      <DialogCard
+      <LaunchCard
+        key="homeMoved"
         icon="home-outline"
         tone="warning"
         title={t("safety.homeMovedTitle")}
         message={message}
-        actions={actions}
+        launchAction={{ label: t("safety.homeMovedConfirm"), onPress: () => launch({ isHomeConfirmed: true }) }}
+        otherActions={[
+          { label: t("common.cancel"), variant: "secondary", onPress: () => setDismissedError(launchError) },
+        ]}
       />
     );
   }
@@ -109,12 +139,12 @@ export function GroundDialog({ onAbort }) {
     onPress: () => resetToMission(navigation, "Preflight", mission, { isGapReflight }),
   };
   const getAction = ({ code }) => (WIZARD_CODES.includes(code) ? wizardAction : undefined);
-  const actions = [
-    {
-      label: hasLanded ? t("flight.resumeFrom", { number }) : t("safety.takeOffNow"),
-      disabled: Boolean(failedItem),
-      onPress: () => launch(),
-    },
+  const launchAction = {
+    label: hasLanded ? t("flight.resumeFrom", { number }) : t("safety.takeOffNow"),
+    disabled: Boolean(failedItem),
+    onPress: () => launch(),
+  };
+  const otherActions = [
     {
       label: t(hasLanded ? "flight.resumeLater" : "flight.notStarted.leave"),
       variant: "secondary",
@@ -123,10 +153,17 @@ export function GroundDialog({ onAbort }) {
     hasLanded && !isGapReflight && { label: t("flight.abort"), variant: "plain", isCompact: true, onPress: onAbort },
   ];
   return (
-    <DialogCard testID="ground-dialog" {...appearance} title={t(titleKey)} message={t(messageKey)} actions={actions}>
+    <LaunchCard
+      testID="ground-dialog"
+      {...appearance}
+      title={t(titleKey)}
+      message={t(messageKey)}
+      launchAction={launchAction}
+      otherActions={otherActions}
+    >
       {hasLanded && <PhotoProgress />}
       {errorText ? <InlineAlert tone="error" message={errorText} action={getAction(launchError)} /> : null}
       {advisedItem && <ItemAdvice item={advisedItem} action={getAction(advisedItem)} />}
-    </DialogCard>
+    </LaunchCard>
   );
 }

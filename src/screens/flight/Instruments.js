@@ -39,7 +39,7 @@ function PhotoProgress({ isCompact }) {
   const photoCount = useFlightStore((state) => state.photoCount);
   const total = useFlightStore((state) => state.plannedPhotoCount);
   return (
-    <Card className={isCompact ? "flex-1 justify-between gap-1.5 p-3" : "gap-2"}>
+    <Card className={isCompact ? "flex-1 justify-between gap-1.5 px-2.5 py-3" : "gap-2"}>
       <View className="flex-row flex-wrap items-baseline gap-x-1">
         <Text testID="photo-count" variant={isCompact ? "metric" : "display"} isNumeric>
           {formatNumber(photoCount)}
@@ -70,7 +70,7 @@ function BatteryLevel({ isCompact }) {
   const [batteryPct, number, returnAtPct, willFinish] = useFlightStore(
     useShallow((state) => [
       state.telemetry?.batteryPct,
-      state.batteryIndex,
+      state.isBatterySwapped ? state.batteryIndex + 1 : state.batteryIndex,
       state.returnAtPct,
       state.willBatteryFinish,
     ]),
@@ -80,7 +80,9 @@ function BatteryLevel({ isCompact }) {
     ? { tone: "success", label: t("flight.enoughBattery") }
     : { tone: "warning", icon: "swap-horizontal", label: t("flight.swapNeeded") };
   const hasForecast = willFinish !== null;
-  const returnText = t("flight.returnsAt", { percent: formatQuantity("percent", returnAtPct) });
+  const returnText = t(isCompact ? "flight.returnsAtShort" : "flight.returnsAt", {
+    percent: formatQuantity("percent", returnAtPct),
+  });
   const bar = (
     <ProgressBar
       label={label}
@@ -92,7 +94,7 @@ function BatteryLevel({ isCompact }) {
 
   if (isCompact) {
     return (
-      <Card testID="battery-level" className="flex-1 justify-between gap-1.5 p-3">
+      <Card testID="battery-level" className="flex-1 justify-between gap-1.5 px-2.5 py-3">
         <View className="flex-row flex-wrap items-baseline gap-x-1">
           <Text variant="metric" isNumeric>
             {formatQuantity("percent", batteryPct)}
@@ -143,7 +145,7 @@ export function Instruments() {
         <PhotoProgress isCompact={isCompact} />
         <BatteryLevel isCompact={isCompact} />
       </View>
-      <Card className={isCompact ? "flex-row justify-between px-3 py-2" : "flex-row justify-between"}>
+      <Card className={isCompact ? "flex-row justify-between px-2.5 py-2" : "flex-row justify-between"}>
         <Reading
           label={t("flight.altitude")}
           quantity="length"

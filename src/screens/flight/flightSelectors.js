@@ -9,3 +9,13 @@ export function selectIsLive(state) {
 export function selectIsOnGround(state) {
   return state.phase === "idle" || state.phase === "landed";
 }
+
+/** Returns whether live telemetry confirms that the drone is on the ground, where no flight command applies. */
+export function selectIsParked(state) {
+  return selectIsOnGround(state) && selectIsLive(state) && state.telemetry.flightMode === "onGround";
+}
+
+/** Returns whether the mission is paused, in the air or on the ground. */
+export function selectCanAbort(state) {
+  return state.outcome === null && (state.isAirborne ? state.pauseReason !== null : state.phase === "landed");
+}

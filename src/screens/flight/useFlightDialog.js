@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { DialogCard } from "../../components/DialogCard.js";
@@ -9,6 +9,7 @@ import { GroundDialog } from "./GroundDialog.js";
 function QuestionDialog({ question, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { missionId } = useRoute().params;
   const executor = useMissionExecutor();
   const isLinkLost = useFlightStore((state) => state.isLinkLost);
   const cancelAction = { label: t("common.cancel"), variant: "secondary", onPress: onClose };
@@ -23,7 +24,7 @@ function QuestionDialog({ question, onClose }) {
 
   async function endFlight() {
     const { error } = await executor.close();
-    if (!error) navigation.goBack();
+    if (error?.code !== "droneAirborne") navigation.replace("FlightSummary", { missionId });
   }
 
   const propsByQuestion = {

@@ -16,6 +16,9 @@ import { ConnectionHelp, PERMANENT_STATUSES } from "./ConnectionHelp.js";
 import { LaunchMap } from "./LaunchMap.js";
 import { LaunchStepScreen } from "./LaunchStepScreen.js";
 
+/** Fits the title and the export card, in dp. */
+const EXPORT_SHEET_HEIGHT = 290;
+
 function ManualChecks() {
   const { t } = useTranslation();
   const executor = useMissionExecutor();
@@ -42,7 +45,7 @@ function ManualChecks() {
 export function Preflight() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isNarrow, isShort } = useLayout();
+  const { isNarrow, isShort, height } = useLayout();
   const mission = useFlightStore((state) => state.mission);
   const connectionStatus = useFlightStore((state) => state.connection.status);
   const items = useFlightStore((state) => state.preflightItems);
@@ -51,7 +54,11 @@ export function Preflight() {
 
   if (PERMANENT_STATUSES.includes(connectionStatus)) {
     return (
-      <LaunchStepScreen stepTitle={t("preflight.title")} map={<LaunchMap />} sheetFraction={0.36}>
+      <LaunchStepScreen
+        stepTitle={t("preflight.title")}
+        map={<LaunchMap />}
+        sheetFraction={EXPORT_SHEET_HEIGHT / height}
+      >
         <ConnectionHelp />
       </LaunchStepScreen>
     );
@@ -59,17 +66,19 @@ export function Preflight() {
 
   const [failedItem] = getFailedItems(items);
   const isTicked = MANUAL_CHECK_KEYS.every((key) => manualChecks[key]);
-  // A phone has no room for both lists, and the footer already names a failed item.
+  // A phone has no room for both lists, and the footer names an item that is red or amber.
   const areManualChecksFirst = isNarrow || isShort;
+  const footerItem = failedItem ?? (isTicked ? items.find((item) => item.status === "warn") : undefined);
   const openPlanAction = {
     label: t("preflight.openPlan"),
     onPress: () => resetToMission(navigation, "MissionPlanner", mission),
   };
 
-  function renderBlockingReason() {
+  function renderAdvice() {
     if (failedItem)
       return <ItemAdvice item={failedItem} action={failedItem.code === "modelMismatch" ? openPlanAction : undefined} />;
-    return isTicked ? null : <InlineAlert message={t("preflight.tickAll")} />;
+    if (!isTicked) return <InlineAlert message={t("preflight.tickAll")} />;
+    return footerItem && <ItemAdvice item={footerItem} />;
   }
 
   return (
@@ -80,7 +89,7 @@ export function Preflight() {
         map={<LaunchMap />}
         footer={
           <>
-            {renderBlockingReason()}
+            {renderAdvice()}
             <Button
               label={t("common.continue")}
               disabled={Boolean(failedItem) || !isTicked}
@@ -91,7 +100,7 @@ export function Preflight() {
       >
         {connectionStatus !== "connected" && <ConnectionHelp />}
         {areManualChecksFirst && <ManualChecks />}
-        <Checklist items={items} explainedItem={failedItem} onCalibrate={setCalibratedSensor} />
+        <Checklist items={items} explainedItem={footerItem} onCalibrate={setCalibratedSensor} />
         {!areManualChecksFirst && <ManualChecks />}
       </LaunchStepScreen>
       {calibratedSensor && <CalibrationDialog sensor={calibratedSensor} onClose={() => setCalibratedSensor(null)} />}
