@@ -33,12 +33,16 @@ function MetricChart({ metric, intervals, step }) {
 
 function PlannedTimeChart({ totals, intervals, step }) {
   const { t } = useTranslation();
-  const { formatDuration, formatQuantity } = useFormatter();
-  const getDurationTexts = ({ plannedDurationS, durationS }) => ({
-    planned: formatQuantity("duration", plannedDurationS),
-    actual: formatQuantity("duration", durationS),
-  });
-  const totalTexts = { planned: formatDuration(totals.plannedDurationS), actual: formatDuration(totals.durationS) };
+  const { formatQuantity, getUnit } = useFormatter();
+
+  function getDurationTexts({ plannedDurationS, durationS }) {
+    // The two figures are compared, so the longer one decides whether both are in hours.
+    const isInHours = getUnit("duration", Math.max(plannedDurationS, durationS)).key === "h";
+    const quantity = isInHours ? "hours" : "duration";
+    return { planned: formatQuantity(quantity, plannedDurationS), actual: formatQuantity(quantity, durationS) };
+  }
+
+  const totalTexts = getDurationTexts(totals);
   const series = [
     { field: "plannedDurationS", color: colors.planned, label: t("analytics.planned", totalTexts) },
     { field: "durationS", color: colors.primary, label: t("analytics.actual", totalTexts) },

@@ -26,6 +26,7 @@ export function AnalyticsScreen({ navigation, route }) {
   const padding = useScreenPadding();
   const [projectId, setProjectId] = useState(route.params?.projectId ?? null);
   const [period, setPeriod] = useState("all");
+  const [isFilterOpen, setIsFilterOpen] = useState(false);
   const analyticsQuery = useAnalytics({ projectId, period });
   const totals = analyticsQuery.data?.totals;
 
@@ -35,6 +36,8 @@ export function AnalyticsScreen({ navigation, route }) {
       <ProjectFilter
         projectId={projectId}
         onChange={setProjectId}
+        isOpen={isFilterOpen}
+        onOpenChange={setIsFilterOpen}
         className={hasHeaderFilters ? "w-64" : "sm:flex-1"}
       />
       <SegmentedControl

@@ -89,7 +89,7 @@ export function ChartPlot({ width, height, intervals, series, unit, axisLabel, i
         tickFormat={(x) => formatTick(intervals[Math.floor(x)])}
         style={TIME_AXIS_STYLE}
       />
-      <VictoryLabel x={PLOT_PADDING.left / 2} y={8} text={axisLabel} style={AXIS_LABEL_STYLE} />
+      <VictoryLabel x={0} y={8} text={axisLabel} textAnchor="start" style={AXIS_LABEL_STYLE} />
       {series.map(renderSeries)}
     </Svg>
   );

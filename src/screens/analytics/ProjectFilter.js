@@ -57,13 +57,15 @@ function ProjectOptions({ projectId, onChange }) {
   );
 }
 
-/** Shows the project that the figures cover, or all projects when `projectId` is null, and opens a chooser. */
-export function ProjectFilter({ projectId, onChange, className }) {
+/**
+ * Shows the project that the figures cover, or all projects when `projectId` is null, and opens a chooser.
+ * The screen holds `isOpen`, because a rotation remounts the filter in another position.
+ */
+export function ProjectFilter({ projectId, onChange, isOpen, onOpenChange, className }) {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
   const { data: project } = useProject(projectId ?? undefined);
   const name = projectId ? (project?.name ?? "") : t("analytics.allProjects");
-  const closeDialog = () => setIsOpen(false);
+  const closeDialog = () => onOpenChange(false);
 
   function selectProject(selectedId) {
     closeDialog();
@@ -74,7 +76,7 @@ export function ProjectFilter({ projectId, onChange, className }) {
     <>
       <Touchable
         aria-label={t("analytics.projectFilter", { name })}
-        onPress={() => setIsOpen(true)}
+        onPress={() => onOpenChange(true)}
         className={joinClassNames("min-h-[54px] flex-row items-center gap-2 rounded-button bg-white px-4", className)}
         style={shadows.card}
       >
