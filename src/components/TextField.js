@@ -6,9 +6,12 @@ import { Icon } from "./Icon.js";
 import { joinClassNames } from "./joinClassNames.js";
 import { Text } from "./Text.js";
 import { colors, radii, textStyles } from "./theme.js";
+import { useLayout } from "./useLayout.js";
 
 const HEIGHT = 52;
 const MULTILINE_HEIGHT = 104;
+/** A phone in landscape needs the room for the message under the field. */
+const SHORT_MULTILINE_HEIGHT = 76;
 
 /** A labelled text input with its error or hint. `icon` leads the text and `trailing` is a 48 dp control after it. */
 export function TextField({
@@ -24,6 +27,7 @@ export function TextField({
   className,
   ...inputProps
 }) {
+  const multilineHeight = useLayout().isShort ? SHORT_MULTILINE_HEIGHT : MULTILINE_HEIGHT;
   // A dialog's portal delivers `value` one commit late, which would cancel an input method's composition.
   const [text, setText] = useState(value);
   const [previousValue, setPreviousValue] = useState(value);
@@ -48,7 +52,7 @@ export function TextField({
           multiline={multiline}
           placeholderTextColor={colors.muted}
           outlineStyle={{ borderRadius: radii.button }}
-          style={{ height: multiline ? MULTILINE_HEIGHT : HEIGHT, fontSize: textStyles.subheading.fontSize }}
+          style={{ height: multiline ? multilineHeight : HEIGHT, fontSize: textStyles.subheading.fontSize }}
           contentStyle={{ paddingLeft: icon ? 44 : 16, paddingRight: trailing ? 52 : 16 }}
           {...inputProps}
         />

@@ -17,6 +17,7 @@ import { useImagerySource } from "./tiles/useImagerySource.js";
 import { MAX_ZOOM, MIN_ZOOM } from "./viewport.js";
 
 export const ZOOM_BUTTONS_WIDTH_DP = 48;
+export const SCALE_BAR_HEIGHT_DP = 24;
 
 function ScaleAndAttribution({ attribution }) {
   const { formatQuantity } = useFormatter();
@@ -28,7 +29,7 @@ function ScaleAndAttribution({ attribution }) {
           {attribution}
         </Text>
       ) : null}
-      <Text testID="map-scale" variant="caption" isNumeric className="text-[11px] font-bold text-white">
+      <Text testID="map-scale" variant="caption" isNumeric className="shrink-0 text-[11px] font-bold text-white">
         {formatQuantity("distance", lengthM, 0)}
       </Text>
       <View className="h-1.5 border-x-2 border-b-2 border-white" style={{ width: widthDp }} />

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from "react-native";
 import { useMapInsets } from "../components/MapInsetsContext.js";
 import { useLayout } from "../components/useLayout.js";
 import { MapContext } from "./MapContext.js";
-import { MapControls, ZOOM_BUTTONS_WIDTH_DP } from "./MapControls.js";
+import { MapControls, SCALE_BAR_HEIGHT_DP, ZOOM_BUTTONS_WIDTH_DP } from "./MapControls.js";
 import { getWorldBounds, toPoint, toWorld, unwrapX } from "./mercator.js";
 import { useBaseMap } from "./useBaseMap.js";
 import { useMapCamera } from "./useMapCamera.js";
@@ -30,11 +30,15 @@ function useMapSize() {
   return [size, handleLayout];
 }
 
-/** Returns the insets that content is fitted in. A narrow map's fit padding alone does not clear the zoom buttons. */
+/** Returns the insets that content is fitted in. On a phone, the fit padding alone does not clear the controls. */
 function useFitInsets(insets, hasControls) {
-  const { isNarrow } = useLayout();
+  const { isNarrow, isShort } = useLayout();
   const extraRightDp = hasControls && isNarrow ? ZOOM_BUTTONS_WIDTH_DP : 0;
-  return useMemo(() => ({ ...insets, right: insets.right + extraRightDp }), [insets, extraRightDp]);
+  const extraBottomDp = hasControls && (isNarrow || isShort) ? SCALE_BAR_HEIGHT_DP : 0;
+  return useMemo(
+    () => ({ ...insets, right: insets.right + extraRightDp, bottom: insets.bottom + extraBottomDp }),
+    [insets, extraRightDp, extraBottomDp],
+  );
 }
 
 /**

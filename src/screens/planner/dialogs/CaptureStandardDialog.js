@@ -46,6 +46,9 @@ export function CaptureStandardDialog({ project, onDismiss, onOpenDialog }) {
   const isEditable = usePlannerState(selectIsEditable);
   const draft = usePlannerState((state) => state.editor.draft);
 
+  // Failures come first, so that a phone shows their fixes without scrolling.
+  const sortedChecks = [...checks].sort((left, right) => (right.status === "fail") - (left.status === "fail"));
+
   function getAction({ code, status: checkStatus, fix }) {
     if (isEditing && fix) {
       const onPress = () => dispatch({ type: "replaceArea", patch: fix });
@@ -68,7 +71,7 @@ export function CaptureStandardDialog({ project, onDismiss, onOpenDialog }) {
       {...STANDARD_STYLES[status]}
     >
       <View className="gap-2">
-        {checks.map((check) => (
+        {sortedChecks.map((check) => (
           <CheckRow
             key={check.code}
             testID={`check-${check.code}`}
