@@ -41,6 +41,23 @@ test("each Chinese text has the placeholders of its English text", () => {
   expect(mapPlaceholders(zh)).toEqual(mapPlaceholders(en));
 });
 
+test.each([
+  ["航摄标准", /拍摄标准|采集标准/],
+  ["失控行为", /失控动作|失联行为/],
+  ["电子围栏", /限远/],
+  ["飞行器", /飞机/],
+  ["桨叶", /螺旋桨/],
+  ["覆盖率", /覆盖度/],
+  ["点按", /点击/],
+])("Chinese uses %s and none of its synonyms", (_term, synonymPattern) => {
+  expect(listEntries(zh).filter(([, text]) => synonymPattern.test(text))).toEqual([]);
+});
+
+test("no text has a metric length that imperial units would leave unconverted", () => {
+  const metricLengthPattern = /\d ?(k?m\b|米|公里)|metres/;
+  expect([...listEntries(en), ...listEntries(zh)].filter(([, text]) => metricLengthPattern.test(text))).toEqual([]);
+});
+
 test("every key that the source names exists", () => {
   const knownKeys = new Set(listKeys(en).map((key) => key.replace(PLURAL_SUFFIX, "")));
   expect(listKeysInSource().filter((key) => !knownKeys.has(key))).toEqual([]);
