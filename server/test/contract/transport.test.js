@@ -198,6 +198,16 @@ describeContract("account scoping", (backend) => {
     expect(await tablet.pull()).toEqual([]);
   });
 
+  test("a purge leaves the photos of another account that uses the same ids", async () => {
+    const { tablet, project, plan, readRecords } = await createSyncedAccount(backend);
+    const flight = createFlight(plan, { endedAt: 1, endReason: "completed" });
+    await tablet.push(flight, createPhotos(flight, 3));
+    const { tablet: otherDevice } = await createSyncedAccount(backend);
+    const changes = [project, plan, flight, deleteProject(project), purgeProject(project)];
+    expect(getStatuses(await otherDevice.push(...changes))).toEqual(changes.map(() => "applied"));
+    expect(await readRecords("photos")).toMatchObject([{ photos: { length: 3 } }]);
+  });
+
   test("a first pull holds only the account's own rows", async () => {
     await createSyncedAccount(backend);
     const { project, readRecords } = await createSyncedAccount(backend);
