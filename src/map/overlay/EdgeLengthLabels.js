@@ -1,4 +1,5 @@
 import { useMemo } from "react";
+import { useMapInsets } from "../../components/MapInsetsContext.js";
 import { getDistanceM } from "../../planning/geodesy.js";
 import { useFormatter } from "../../state/useFormatter.js";
 import { useMap } from "../MapContext.js";
@@ -14,7 +15,11 @@ const MAX_EXACT_LENGTH_M = 10_000;
 export function EdgeLengthLabels({ points, isClosed = true, tone }) {
   const { formatQuantity } = useFormatter();
   const { viewport } = useMap();
-  const labels = useMemo(() => layOutEdgeLabels(points, isClosed, viewport), [points, isClosed, viewport]);
+  const insets = useMapInsets();
+  const labels = useMemo(
+    () => layOutEdgeLabels(points, isClosed, viewport, insets),
+    [points, isClosed, viewport, insets],
+  );
   const labelPoints = useMemo(() => labels.map(({ point }) => point), [labels]);
   return useSpacedIndexes(labelPoints, LABEL_SPACING_DP).map((labelIndex) => {
     const { index, point, offset } = labels[labelIndex];

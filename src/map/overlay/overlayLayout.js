@@ -7,6 +7,7 @@ const MAX_ITEM_COUNT = 80;
 const MIN_LABELLED_EDGE_DP = 88;
 /** From an edge to the centre of its label: half the label's size and room for a midpoint handle. */
 const LABEL_CLEARANCE_DP = { x: 44, y: 28 };
+const LABEL_HALF_WIDTH_DP = 32;
 
 /**
  * Returns the ascending indexes of at most 80 `points` within `marginDp` of the screen, at least `spacingDp` apart.
@@ -31,8 +32,9 @@ export function selectSpacedIndexes(points, viewport, spacingDp, marginDp) {
 /**
  * Returns `{ index, point, offset }` for each edge of `points` that is long enough on the screen for a label: the index
  * of its first vertex, its midpoint, and the offset in dp that moves the label outside the shape.
+ * A label that `insets` would cut off, and so show another figure, moves inside.
  */
-export function layOutEdgeLabels(points, isClosed, viewport) {
+export function layOutEdgeLabels(points, isClosed, viewport, insets = { left: 0, right: 0 }) {
   const vertices = points.map((point) => toScreen(toWorld(point), viewport));
   const outwardSign = vertices.length > 2 && getSignedArea(vertices) < 0 ? -1 : 1;
   const edgeCount = isClosed && vertices.length > 2 ? vertices.length : vertices.length - 1;
@@ -42,13 +44,15 @@ export function layOutEdgeLabels(points, isClosed, viewport) {
     const end = vertices[(index + 1) % vertices.length];
     const lengthDp = getLength(start, end);
     if (lengthDp < MIN_LABELLED_EDGE_DP) continue;
+    const midpoint = interpolate(start, end, 0.5);
+    const x = (outwardSign * LABEL_CLEARANCE_DP.x * (end.y - start.y)) / lengthDp;
+    const y = (outwardSign * LABEL_CLEARANCE_DP.y * (start.x - end.x)) / lengthDp;
+    const marginDp = x < 0 ? midpoint.x - insets.left : viewport.width - insets.right - midpoint.x;
+    const isCutOff = Math.abs(x) + LABEL_HALF_WIDTH_DP > marginDp;
     labels.push({
       index,
-      point: toPoint(fromScreen(interpolate(start, end, 0.5), viewport)),
-      offset: {
-        x: (outwardSign * LABEL_CLEARANCE_DP.x * (end.y - start.y)) / lengthDp,
-        y: (outwardSign * LABEL_CLEARANCE_DP.y * (start.x - end.x)) / lengthDp,
-      },
+      point: toPoint(fromScreen(midpoint, viewport)),
+      offset: isCutOff ? { x: -x, y: -y } : { x, y },
     });
   }
   return labels;

@@ -28,6 +28,12 @@ test.each([
   expect(layOutEdgeLabels(points, true, createViewport(points))[edgeIndex].offset.y).toBeGreaterThan(20);
 });
 
+test("the label of the west edge moves inside when a toolbar would cover it", () => {
+  const viewport = createViewport(RECTANGLE);
+  const insets = { left: viewport.width / 2, right: 0 };
+  expect(layOutEdgeLabels(RECTANGLE, true, viewport, insets)[3].offset.x).toBeGreaterThan(20);
+});
+
 test("an edge too short for its label has none", () => {
   const points = createPoints([
     [0, 0],

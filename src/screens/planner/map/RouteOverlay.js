@@ -1,14 +1,14 @@
-import { memo } from "react";
+import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { MapLabel } from "../../../map/overlay/MapLabel.js";
 import { HomeMarker } from "../../../map/overlay/markers.js";
 import { PhotoPoints } from "../../../map/overlay/PhotoPoints.js";
 import { useSpacedIndexes } from "../../../map/overlay/useSpacedIndexes.js";
+import { getCenter } from "../../../planning/geodesy.js";
 import { selectIsOrbit } from "../editor/selectors.js";
 import { usePlannerState } from "../PlannerContext.js";
 
-const ABOVE_POINT = { x: 0, y: -26 };
-const BELOW_POINT = { x: 0, y: 26 };
+const END_LABEL_OFFSET_DP = { x: 32, y: 24 };
 const SWAP_LABEL_SPACING_DP = 88;
 /** With more swaps than this, each label is only its icon and number. */
 const MAX_FULL_SWAP_LABEL_COUNT = 4;
@@ -29,9 +29,27 @@ function SwapLabels({ swapPoints }) {
   ));
 }
 
+/** Each label lies towards the route's centre, clear of the handles and lengths on the boundary. */
+function EndLabels({ waypoints, hasEnd }) {
+  const { t } = useTranslation();
+  const center = useMemo(() => getCenter(waypoints), [waypoints]);
+  const getPlacement = (point) => ({
+    point,
+    offset: {
+      x: point.lon < center.lon ? END_LABEL_OFFSET_DP.x : -END_LABEL_OFFSET_DP.x,
+      y: point.lat > center.lat ? END_LABEL_OFFSET_DP.y : -END_LABEL_OFFSET_DP.y,
+    },
+  });
+  return (
+    <>
+      <MapLabel {...getPlacement(waypoints[0])} tone="success" text={t("planner.map.start")} />
+      {hasEnd && <MapLabel {...getPlacement(waypoints.at(-1))} tone="dark" text={t("planner.map.end")} />}
+    </>
+  );
+}
+
 /** Marks the route's photos, its ends, the battery swaps and the last take-off point. */
 export const RouteOverlay = memo(function RouteOverlay() {
-  const { t } = useTranslation();
   const waypoints = usePlannerState((state) => state.route?.waypoints);
   const swapPoints = usePlannerState((state) => state.swapPlan?.swapPoints);
   const home = usePlannerState((state) => state.context.home);
@@ -42,10 +60,7 @@ export const RouteOverlay = memo(function RouteOverlay() {
         <>
           <PhotoPoints points={waypoints} />
           {swapPoints && <SwapLabels swapPoints={swapPoints} />}
-          <MapLabel point={waypoints[0]} tone="success" text={t("planner.map.start")} offset={ABOVE_POINT} />
-          {!isOrbit && (
-            <MapLabel point={waypoints.at(-1)} tone="dark" text={t("planner.map.end")} offset={BELOW_POINT} />
-          )}
+          <EndLabels waypoints={waypoints} hasEnd={!isOrbit} />
         </>
       )}
 

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { InlineAlert } from "../../../components/InlineAlert.js";
 import { useFormatter } from "../../../state/useFormatter.js";
-import { selectIsRoutable } from "../editor/selectors.js";
+import { selectIsAreaUndrawn, selectIsRoutable } from "../editor/selectors.js";
 import { usePlannerState } from "../PlannerContext.js";
 
 function BatteryWarning() {
@@ -46,10 +46,11 @@ function selectIsGroundUnanswered({ editor, context }) {
   return context.jobType !== "objectModel" && (editor.draft.highestGroundM ?? context.projectHighestGroundM) === null;
 }
 
-/** Asks for the height of the highest ground until the project or the mission has one. */
+/** Once an area is drawn, asks for the height of its highest ground until the project or the mission has one. */
 export function HighestGroundPrompt({ onPress }) {
   const { t } = useTranslation();
-  if (!usePlannerState(selectIsGroundUnanswered)) return null;
+  const isAsked = usePlannerState((state) => selectIsGroundUnanswered(state) && !selectIsAreaUndrawn(state));
+  if (!isAsked) return null;
   return (
     <InlineAlert
       tone="warning"
