@@ -15,11 +15,12 @@ function Imagery({ viewport }) {
 /**
  * A static picture of `layers` over the tiles around `points`, sized by `className`. One point shows a pin, and none
  * the blank grid. It has no gestures, no animated values and a single SVG view, so that a long list stays light.
+ * `insets` are the dp at each edge that the points are kept out of.
  */
-export const MapThumbnail = memo(function MapThumbnail({ points, layers, className }) {
+export const MapThumbnail = memo(function MapThumbnail({ points, layers, insets, className }) {
   const [size, setSize] = useState(null);
   const bounds = getWorldBounds(points);
-  const viewport = useMemo(() => size && { ...fitCamera(bounds, size), ...size }, [bounds, size]);
+  const viewport = useMemo(() => size && { ...fitCamera(bounds, size, insets), ...size }, [bounds, size, insets]);
   const layer = useMemo(
     () => ({ id: "thumbnail", shapes: (layers ?? []).filter(Boolean).flatMap(({ shapes }) => shapes) }),
     [layers],

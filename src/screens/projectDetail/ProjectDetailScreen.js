@@ -5,6 +5,7 @@ import { Button } from "../../components/Button.js";
 import { MapScreen } from "../../components/MapScreen.js";
 import { QueryScreen } from "../../components/QueryScreen.js";
 import { SegmentedControl } from "../../components/SegmentedControl.js";
+import { useLayout } from "../../components/useLayout.js";
 import { useProjectFlights } from "../../state/flightQueries.js";
 import { useMissions } from "../../state/missionQueries.js";
 import { useProject } from "../../state/projectQueries.js";
@@ -15,6 +16,7 @@ import { ProjectMap } from "./ProjectMap.js";
 
 function ProjectDetail({ navigation, project, missions, flights }) {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   const [listName, setListName] = useState("missions");
   const params = { projectId: project.id };
   const listOptions = Object.entries({ missions, flights }).map(([value, rows]) => {
@@ -27,7 +29,7 @@ function ProjectDetail({ navigation, project, missions, flights }) {
       title={project.name}
       subtitle={project.siteLabel}
       onBack={navigation.goBack}
-      sheetFraction={0.62}
+      sheetFraction={isNarrow ? 0.62 : 0.5}
       map={<ProjectMap project={project} missions={missions} />}
       header={
         <SegmentedControl
