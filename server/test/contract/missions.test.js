@@ -126,6 +126,28 @@ describeContract("flights and progress", (backend) => {
     expect(await readMissions()).toMatchObject([{ name: "North field", state: "completed", flightIds: { length: 2 } }]);
   });
 
+  test.each([
+    ["fewer photos", 4],
+    ["as many photos", 9],
+  ])("a link loss with %s from another device does not replace a flight's landing", async (_, photosTaken) => {
+    const { tablet, office, plan } = await createSyncedAccount(backend);
+    const flight = createFlight(plan, { photosTaken: 9, endedAt: 2000, endReason: "completed" });
+    await tablet.push(flight);
+    await office.pull();
+    const linkLoss = createFlight(plan, { photosTaken, endedAt: 1000, endReason: "linkLost" });
+    await office.push({ ...linkLoss, flightId: flight.flightId });
+    expect(filterRecords(await office.pull(), "flight")).toMatchObject([{ data: flight.data }]);
+  });
+
+  test("a flight's landing replaces the link loss that another device recorded", async () => {
+    const { tablet, office, plan, readRecords } = await createSyncedAccount(backend);
+    const linkLoss = createFlight(plan, { photosTaken: 9, endedAt: 1000, endReason: "linkLost" });
+    await office.push(linkLoss);
+    const flight = createFlight(plan, { photosTaken: 9, endedAt: 2000, endReason: "completed" });
+    await tablet.push({ ...flight, flightId: linkLoss.flightId });
+    expect(await readRecords("flight")).toMatchObject([{ data: flight.data }]);
+  });
+
   test("the progress of a replaced route that was never flown makes no copy", async () => {
     const { tablet, office, plan, readMissions } = await createSyncedAccount(backend);
     await office.push(editPlan(plan, { altitudeM: 70 }));

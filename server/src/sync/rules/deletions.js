@@ -1,5 +1,5 @@
 import { hasUnseenEdits } from "./edits.js";
-import { republishPhotos } from "./flights.js";
+import { hasEnded, republishPhotos } from "./flights.js";
 import { APPLIED, createConflict, rejectMissingParent } from "./results.js";
 
 /** Writes `change.deletedAt` to `row` unless that would delete unseen edits of `editedRow`. */
@@ -45,7 +45,7 @@ export async function applyPurge(store, change) {
 
   for (const flight of flights) {
     // A flight that has not ended may be in the air. Its device sends each photo once, so they must outlast the purge.
-    if (typeof flight.data.endedAt === "number") await store.deletePhotos(flight.id);
+    if (hasEnded(flight.data)) await store.deletePhotos(flight.id);
     store.publish("flights", { ...flight, data: null });
   }
   return APPLIED;
