@@ -70,8 +70,13 @@ test.describe("preferences", () => {
   });
 
   test("the map draws from the user's own imagery source, with its attribution", async ({ page, t }) => {
+    const secureOrigin = "https://tiles.example.com";
+    await page.route(`${secureOrigin}/**`, async (route) => {
+      const url = route.request().url().replace(secureOrigin, TILE_ORIGIN);
+      await route.fulfill({ response: await route.fetch({ url }) });
+    });
     await page.getByRole("button", { name: t("settings.imagery.title") }).click();
-    await getTextbox(page, t("settings.imagery.url")).fill(` ${TILE_ORIGIN}/{Z}/{X}/{Y}.jpg?key=site `);
+    await getTextbox(page, t("settings.imagery.url")).fill(` ${secureOrigin}/{Z}/{X}/{Y}.jpg?key=site `);
     await getTextbox(page, t("settings.imagery.attribution")).fill("© Site survey");
     await getButton(page, t("common.save")).click();
     await openTab(page, t, "projects");
@@ -79,6 +84,14 @@ test.describe("preferences", () => {
     const map = getVisibleByTestId(page, "site-map");
     await expect(map.locator("img").first()).toHaveAttribute("src", /\.jpg\?key=site$/);
     await expect(map).toContainText("© Site survey");
+    await page.unrouteAll({ behavior: "ignoreErrors" });
+  });
+
+  test("an http:// tile address is refused at the field", async ({ page, t }) => {
+    await page.getByRole("button", { name: t("settings.imagery.title") }).click();
+    await getTextbox(page, t("settings.imagery.url")).fill("http://tiles.example.com/{z}/{x}/{y}.jpg");
+    await getButton(page, t("common.save")).click();
+    await expect(getVisibleText(page, t("settings.imagery.errors.insecureUrl"))).toBeVisible();
   });
 
   test("a tile address without {y} is refused and stays in the field", async ({ page, t }) => {

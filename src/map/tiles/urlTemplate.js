@@ -3,14 +3,16 @@ const KNOWN_PLACEHOLDERS = ["{z}", "{x}", "{y}", "{-y}"];
 
 /**
  * Returns `{ urlTemplate }` for typed or pasted `text`, or `{ error: { code, params } }` with the code `invalidUrl`,
- * `unknownPlaceholder` or `missingPlaceholder`. Placeholders may be in upper case or percent-encoded.
+ * `insecureUrl`, `unknownPlaceholder` or `missingPlaceholder`. Placeholders may be in upper case or percent-encoded.
  */
 export function parseUrlTemplate(text) {
   const urlTemplate = text
     .trim()
     .replace(/(?:\{|%7B)(z|x|-?y)(?:\}|%7D)/gi, (_, name) => `{${name.toLowerCase()}}`)
     .replace(/^https?:/i, (scheme) => scheme.toLowerCase());
-  if (!/^https?:\/\/[^\s/]+\/\S+$/.test(urlTemplate)) return { error: { code: "invalidUrl", params: {} } };
+  // Release builds block cleartext HTTP on both platforms.
+  if (urlTemplate.startsWith("http://")) return { error: { code: "insecureUrl", params: {} } };
+  if (!/^https:\/\/[^\s/]+\/\S+$/.test(urlTemplate)) return { error: { code: "invalidUrl", params: {} } };
 
   const placeholders = urlTemplate.match(PLACEHOLDER_PATTERN) ?? [];
   const unknownPlaceholder = placeholders.find((placeholder) => !KNOWN_PLACEHOLDERS.includes(placeholder));

@@ -16,6 +16,7 @@ test.each([
   ["", "invalidUrl", {}],
   ["tiles.example.com/{z}/{x}/{y}", "invalidUrl", {}],
   ["file:///tiles/{z}/{x}/{y}", "invalidUrl", {}],
+  ["HTTP://tiles.example.com/{z}/{x}/{y}", "insecureUrl", {}],
   ["https://tiles.example.com/{z}/{x}.jpg", "missingPlaceholder", { placeholder: "{y}" }],
   ["https://{s}.example.com/{z}/{x}/{y}.jpg", "unknownPlaceholder", { placeholder: "{s}" }],
 ])("the address %j is refused as %s", (text, code, params) => {
