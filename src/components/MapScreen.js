@@ -76,10 +76,12 @@ export function MapScreen({
     [topInset, right, bottomInset, leftInset],
   );
 
+  // On a phone in landscape, a pinned header and footer would leave room for two rows.
+  const isHeaderPinned = !isShort || Boolean(list);
   const panelContent = (
     <>
-      <View onLayout={handleHeaderLayout} className={header ? "gap-3 px-4 pb-3" : undefined}>
-        {header}
+      <View onLayout={handleHeaderLayout} className={isHeaderPinned && header ? "gap-3 px-4 pb-3" : undefined}>
+        {isHeaderPinned && header}
       </View>
       {list ?? (
         <ScrollView
@@ -89,6 +91,7 @@ export function MapScreen({
           contentContainerClassName="grow gap-3 px-4 pb-3"
           {...dividerProps}
         >
+          {!isHeaderPinned && header}
           {children}
         </ScrollView>
       )}

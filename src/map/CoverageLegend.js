@@ -11,12 +11,12 @@ export function CoverageLegend() {
     <View
       accessible
       testID="coverage-legend"
-      className="max-w-full flex-row flex-wrap items-center gap-x-4 gap-y-1 rounded-2xl bg-overlay px-4 py-3"
+      className="max-w-full flex-row flex-wrap items-center gap-x-3 gap-y-1 rounded-2xl bg-overlay px-3 py-2 sm:gap-x-4 sm:px-4 sm:py-3"
     >
       <Text variant="caption" className="font-bold text-white">
         {t("map.coverage.title")}
       </Text>
-      <View className="shrink flex-row flex-wrap gap-x-4">
+      <View className="shrink flex-row flex-wrap gap-x-2.5 sm:gap-x-4">
         {Object.entries(SWATCH_CLASS_NAMES).map(([bandId, swatchClassName]) => (
           <View key={bandId} className="flex-row items-center gap-1.5">
             <View className={`h-3 w-3 rounded ${swatchClassName}`} />
