@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import { buildRoutePreviewLayer } from "../../map/buildRoutePreviewLayer.js";
-import { buildAreasLayer, getMissionPoints } from "../../map/layers.js";
+import { buildAreasLayer, buildZonesLayer, getMissionPoints } from "../../map/layers.js";
 import { MapLabel } from "../../map/overlay/MapLabel.js";
 import { SiteMarker } from "../../map/overlay/markers.js";
 import { useSpacedIndexes } from "../../map/overlay/useSpacedIndexes.js";
@@ -35,16 +35,17 @@ function MissionLabels({ missions }) {
   });
 }
 
-/** Every mission area of the project with the newest mission's lines, or the site's pin while there is none. */
+/** Every mission area of the project with the newest mission's lines and exclusion zones, or the site's pin while there is none. */
 export function ProjectMap({ project, missions }) {
   const drawnMissions = useMemo(() => missions.filter((mission) => getMissionPoints(mission).length > 0), [missions]);
   const missionPoints = useMemo(() => drawnMissions.flatMap(getMissionPoints), [drawnMissions]);
   const areasLayer = useMemo(() => buildAreasLayer(drawnMissions), [drawnMissions]);
   const routeLayer = useMemo(() => buildRoutePreviewLayer(drawnMissions[0]), [drawnMissions]);
+  const zonesLayer = useMemo(() => (drawnMissions[0] ? buildZonesLayer(drawnMissions[0]) : null), [drawnMissions]);
   const sitePoints = getSitePoints(project);
   const hasAreas = drawnMissions.length > 0;
   return (
-    <SiteMap frame={hasAreas ? missionPoints : sitePoints} layers={[areasLayer, routeLayer]}>
+    <SiteMap frame={hasAreas ? missionPoints : sitePoints} layers={[areasLayer, zonesLayer, routeLayer]}>
       {hasAreas ? <MissionLabels missions={drawnMissions} /> : <SiteMarker point={sitePoints[0] ?? null} />}
     </SiteMap>
   );
