@@ -1,12 +1,13 @@
 import { findDroneModel } from "../src/drone/droneModels.js";
 import { createLocalProjection } from "../src/planning/geodesy.js";
 import { planMission } from "../src/planning/planMission.js";
-import { createPolygon } from "../src/planning/polygons.js";
+import { toPolygon } from "./planningFixtures.js";
 
 const STARTED_AT = Date.UTC(2026, 4, 12, 9, 30);
 const PHOTO_INTERVAL_MS = 2500;
 const SWAP_DURATION_MS = 240_000;
-const { toGeographic } = createLocalProjection({ lat: 51.45973, lon: -0.98066 });
+const ORIGIN = { lat: 51.45973, lon: -0.98066 };
+const { toGeographic } = createLocalProjection(ORIGIN);
 
 const READINGS = {
   controller: "ok",
@@ -25,7 +26,7 @@ const CHECKLIST = [
 
 /** Returns a GeoJSON Polygon from `[x, y]` pairs in metres east and north of a point in Reading. */
 export function createSitePolygon(corners) {
-  return createPolygon(corners.map(([x, y]) => toGeographic({ x, y })));
+  return toPolygon(corners, { origin: ORIGIN });
 }
 
 /**

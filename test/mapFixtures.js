@@ -1,27 +1,18 @@
 import { getWorldBounds } from "../src/map/mercator.js";
 import { fitCamera } from "../src/map/viewport.js";
-import { createLocalProjection } from "../src/planning/geodesy.js";
+import { createRectangle as createRectangleOffsets, toPoint } from "./planningFixtures.js";
 
 export const MAP_SIZE = { width: 1280, height: 800 };
 export const SITE_ORIGIN = { lat: 51.45, lon: -0.97 };
 
 /** Returns the points at `offsets`, pairs of metres east and north of `origin`. */
 export function createPoints(offsets, origin = SITE_ORIGIN) {
-  const { toGeographic } = createLocalProjection(origin);
-  return offsets.map(([x, y]) => toGeographic({ x, y }));
+  return offsets.map((offset) => toPoint(offset, origin));
 }
 
 /** Returns the corners of a rectangle whose south-west corner is `origin`. */
 export function createRectangle(widthM, heightM, origin) {
-  return createPoints(
-    [
-      [0, 0],
-      [widthM, 0],
-      [widthM, heightM],
-      [0, heightM],
-    ],
-    origin,
-  );
+  return createPoints(createRectangleOffsets(widthM, heightM), origin);
 }
 
 /** Returns a back-and-forth route with photos 8 m apart on lines 12 m apart. */

@@ -1,9 +1,9 @@
 import { createPoints, createRectangle, createRoute, createViewport, MAP_SIZE } from "../../test/mapFixtures.js";
 import { arePointsTooDense, tracePhotoDots, traceShapes } from "./canvasPaths.js";
+import { OVERSCAN_DP } from "./MapContext.js";
 import { buildLinesLayer, buildPolygonsLayer } from "./layers.js";
 import { getWorldSize } from "./mercator.js";
 
-const OVERSCAN_DP = 128;
 const RECTANGLE = createRectangle(400, 250);
 
 const traceRing = (ring, viewport) =>
