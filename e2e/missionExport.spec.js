@@ -3,7 +3,7 @@ import { parseKmz, parseLitchiCsv, parseXml } from "../test/parseMissionFiles.js
 import { expect, test } from "./support/fixtures.js";
 import { getButton } from "./support/locators.js";
 import {
-  breakSharing,
+  injectSharingFailure,
   CRANE_ZONE,
   downloadExport,
   getFormatButton,
@@ -87,7 +87,7 @@ test("Project detail exports a KML that keeps the mission's name", async ({ page
 
 test("a failed share says what to do", async ({ page, t, account }) => {
   await openExportDialog({ page, t, account });
-  await breakSharing(page);
+  await injectSharingFailure(page);
   await getFormatButton(page, t, "kml").click();
 
   await expect(page.getByRole("alert")).toContainText(t("missionExport.errors.shareFailed"));

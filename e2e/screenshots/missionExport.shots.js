@@ -3,7 +3,7 @@ import { test } from "../support/fixtures.js";
 import { answerObstacle } from "../support/flight.js";
 import { getButton, getTextbox } from "../support/locators.js";
 import {
-  breakSharing,
+  injectSharingFailure,
   CRANE_ZONE,
   downloadExport,
   getFormatButton,
@@ -28,7 +28,7 @@ test("mission export to DJI Pilot 2", async ({ page, t, account }) => {
 
   await getButton(page, t("common.continue")).click();
   await captureScreen(page, "export-kmz-hazard");
-  await breakSharing(page);
+  await injectSharingFailure(page);
   await getButton(page, t("missionExport.kmz.share")).click();
   await page.getByText(t("missionExport.errors.shareFailed")).waitFor();
   await captureScreen(page, "export-error");

@@ -36,7 +36,7 @@ export async function downloadExport(page, button) {
 }
 
 /** Makes the share sheet fail until the page reloads. */
-export function breakSharing(page) {
+export function injectSharingFailure(page) {
   return page.evaluate(() => {
     globalThis.swathlineDev.services.sharing.shareFile = () => Promise.reject(new Error("No space left on device"));
   });

@@ -40,9 +40,9 @@ function trackModeChange(context, sample) {
   if (pauseReason === "emergency") recordEmergencyLanding(context);
   else if (pauseReason !== null && session.outcome === null) pauseFlight(context, pauseReason);
   const intent = session.commandIntent;
-  const isIntentSpent =
+  const isIntentExpired =
     intent?.isAccepted && (sample.flightMode !== "hovering" || intent.flightModes.includes("hovering"));
-  if (isIntentSpent) session.commandIntent = null;
+  if (isIntentExpired) session.commandIntent = null;
 }
 
 /** Completes a mission whose last photo was not confirmed. A lagging route index stops short of the route's end. */

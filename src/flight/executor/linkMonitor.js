@@ -16,7 +16,7 @@ function extendTrail(trail, { lat, lon }) {
   return lat === null || isTooClose ? trail : [...trail.slice(1 - TRAIL_POINT_COUNT), { lat, lon }];
 }
 
-/** Feeds the link's events to the session and the store, and notices silence. Returns a function that stops it. */
+/** Feeds the link's events to the session and the store, and detects a telemetry timeout. Returns a function that stops it. */
 export function monitorLink(context) {
   const { droneLink, store, clock, recentSamples, publish } = context;
   let silentIntervalCount = 0;
@@ -50,8 +50,8 @@ export function monitorLink(context) {
     publish();
   }
 
-  function checkForSilence() {
-    watchdogId = clock.setTimeout(checkForSilence, WATCHDOG_INTERVAL_MS);
+  function checkTelemetryTimeout() {
+    watchdogId = clock.setTimeout(checkTelemetryTimeout, WATCHDOG_INTERVAL_MS);
     silentIntervalCount++;
     if (silentIntervalCount <= STALE_INTERVAL_COUNT) return;
     if (silentIntervalCount > LINK_LOST_INTERVAL_COUNT && context.session) trackLinkLoss(context);
@@ -65,7 +65,7 @@ export function monitorLink(context) {
     droneLink.subscribe("photo", handlePhoto),
     droneLink.subscribe("calibration", (event) => trackCalibration(context, event)),
   ];
-  watchdogId = clock.setTimeout(checkForSilence, WATCHDOG_INTERVAL_MS);
+  watchdogId = clock.setTimeout(checkTelemetryTimeout, WATCHDOG_INTERVAL_MS);
 
   return function stopMonitoring() {
     clock.clearTimeout(watchdogId);
