@@ -1,3 +1,5 @@
+export const BYTES_PER_MB = 1e6;
+
 const METRES_PER_FOOT = 0.3048;
 const METRES_PER_MILE = 1609.344;
 const SQUARE_METRES_PER_ACRE = 4046.8564224;
@@ -42,7 +44,7 @@ const QUANTITIES = {
   hours: createSharedUnits(createUnit("h", 3600, 1)),
   bytes: createSharedUnits(
     createUnit("kb", 1e3, 0, { below: 999.5 }),
-    createUnit("mb", 1e6, 1, { below: 999.5 }),
+    createUnit("mb", BYTES_PER_MB, 1, { below: 999.5 }),
     createUnit("gb", 1e9, 1),
   ),
   percent: createSharedUnits(createUnit("percent", 1, 0)),

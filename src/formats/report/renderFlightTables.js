@@ -1,3 +1,4 @@
+import { BYTES_PER_MB } from "../../utils/units.js";
 import { describeFlightEnd, getFlightDurationS } from "./describeReview.js";
 import { html } from "./html.js";
 
@@ -18,7 +19,6 @@ const ITEM_QUANTITIES = {
   siteClear: null,
   airspace: null,
 };
-const BYTES_PER_MB = 1e6;
 
 /** Returns the section with one row for each flight. */
 export function renderFlights({ flights, t, formatter }) {

@@ -1,6 +1,5 @@
 import { CONNECTION_STATUSES } from "../../drone/droneLink.js";
-
-const BYTES_PER_MB = 1e6;
+import { BYTES_PER_MB } from "../../utils/units.js";
 
 /** Returns the catalogue key of the texts for a connection `status` other than "connected". */
 export function getConnectionKey(status) {
