@@ -13,6 +13,15 @@ export const PHOTO_FIELDS = [
   "fileNumber",
 ];
 
+const PHOTO_JSON_PAIRS = ["flightId", ...PHOTO_FIELDS].map((field) => `'${field}', "${field}"`);
+
+/** One JSON array for each flight, because the driver converts each value of each row with a call of its own. */
+const PHOTOS_BY_FLIGHT_SQL = `
+  SELECT (
+    SELECT json_group_array(json_object(${PHOTO_JSON_PAIRS}) ORDER BY "index") FROM photos WHERE flightId = flights.id
+  ) AS photosJson
+  FROM flights WHERE missionId = ? ORDER BY startedAt, rowid`;
+
 /** Inserts those of a flight's `photos` that are not stored yet, without queuing a change. Returns their number. */
 export function writePhotos(transaction, flightId, photos) {
   const rows = photos.map((photo) => ({ ...photo, flightId }));
@@ -22,12 +31,10 @@ export function writePhotos(transaction, flightId, photos) {
 export function createPhotoRepository({ database }) {
   return {
     /** Lists the photos of all of a mission's flights, in the order taken. */
-    listByMission: (missionId) =>
-      database.getAll(
-        `SELECT photos.* FROM flights JOIN photos ON flightId = flights.id WHERE missionId = ?
-         ORDER BY startedAt, flights.rowid, "index"`,
-        [missionId],
-      ),
+    async listByMission(missionId) {
+      const rows = await database.getAll(PHOTOS_BY_FLIGHT_SQL, [missionId]);
+      return rows.flatMap(({ photosJson }) => JSON.parse(photosJson));
+    },
 
     listByFlight: (flightId) => database.getAll(`SELECT * FROM photos WHERE flightId = ? ORDER BY "index"`, [flightId]),
   };
