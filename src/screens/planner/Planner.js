@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useRef, useState } from "react";
+import { memo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ActionMenu } from "../../components/ActionMenu.js";
@@ -12,7 +12,6 @@ import { CoverageLegend } from "../../map/CoverageLegend.js";
 import { getMissionPoints } from "../../map/layers.js";
 import { LocationAlert } from "../../map/LocationAlert.js";
 import { useOperatorPosition } from "../../map/useOperatorPosition.js";
-import { getSitePoints } from "../projectForm/projectFields.js";
 import { CaptureStandardBadge } from "./CaptureStandardBadge.js";
 import { LeaveDialog } from "./dialogs/LeaveDialog.js";
 import { PlannerDialogs } from "./dialogs/PlannerDialogs.js";
@@ -39,14 +38,16 @@ function selectPanelName(state) {
   return selectIsZoneActive(state) ? "zone" : "edit";
 }
 
-/** Returns the points of the first of these that exists: the mission's area, the project's areas, its site. */
-function getFramedPoints(draft, project, projectMissions) {
-  const candidates = [getMissionPoints(draft), projectMissions.flatMap(getMissionPoints), getSitePoints(project)];
-  return candidates.find((points) => points.length > 0) ?? [];
+function getFramedPoints(draft, projectPoints) {
+  const missionPoints = getMissionPoints(draft);
+  return missionPoints.length > 0 ? missionPoints : projectPoints;
 }
 
-/** The planner's layout. It subscribes to nothing that changes during a drag; its parts do that themselves. */
-export function Planner({ project, projectMissions }) {
+/**
+ * The planner's layout. It subscribes to nothing that changes during a drag or a flight; its parts do that themselves.
+ * The map frames `projectPoints` until the mission has an area.
+ */
+export const Planner = memo(function Planner({ project, projectPoints }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { hasSidePanel, isNarrow } = useLayout();
@@ -55,7 +56,7 @@ export function Planner({ project, projectMissions }) {
   const panelName = usePlannerState(selectPanelName);
   const operator = useOperatorPosition();
   const mapRef = useRef(null);
-  const getCurrentSitePoints = () => getFramedPoints(store.getState().editor.draft, project, projectMissions);
+  const getCurrentSitePoints = () => getFramedPoints(store.getState().editor.draft, projectPoints);
   const [frame, setFrame] = useState(getCurrentSitePoints);
   const [dialogName, setDialogName] = useState(null);
   const [isCoverageShown, setIsCoverageShown] = useState(false);
@@ -131,4 +132,4 @@ export function Planner({ project, projectMissions }) {
       <LeaveDialog />
     </>
   );
-}
+});
