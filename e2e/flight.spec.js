@@ -61,6 +61,8 @@ test("acceptance check 8: Resume after a swap starts battery 2 at the saved wayp
   account,
 }) => {
   await landOnLowBattery(page);
+  // A photo is counted when its write commits, which can be after the landing. The flight's end commits later still.
+  await expect.poll(async () => (await readFlightLog(account)).flights[0]?.endReason).toBe("lowBattery");
   const firstPhotoCount = await readPhotoCount(page);
   await callSimulator(page, "setSpeed", 3);
   await getButton(page, `Resume from photo ${firstPhotoCount + 1}`).click();
