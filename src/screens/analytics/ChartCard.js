@@ -9,9 +9,15 @@ import { joinClassNames } from "../../components/joinClassNames.js";
 import { Text } from "../../components/Text.js";
 import { useLayout } from "../../components/useLayout.js";
 import { useFormatter } from "../../state/useFormatter.js";
-import { ChartPlot, PLOT_PADDING } from "./ChartPlot.js";
+import { PLOT_PADDING } from "./chartScale.js";
 
 const PLOT_HEIGHT_DP = 206;
+
+/** An inline require lets the screen and its figures appear before the chart library has loaded. */
+function LazyChartPlot(props) {
+  const { ChartPlot } = require("./ChartPlot.js");
+  return <ChartPlot {...props} />;
+}
 
 function Legend({ series }) {
   return (
@@ -109,7 +115,7 @@ export function ChartCard({ title, caption, intervals, step, series, quantity, i
       <View style={{ height: PLOT_HEIGHT_DP }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
         <View aria-hidden className="absolute">
           {width > 0 && (
-            <ChartPlot
+            <LazyChartPlot
               width={width}
               height={PLOT_HEIGHT_DP}
               intervals={intervals}

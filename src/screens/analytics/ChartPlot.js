@@ -2,9 +2,7 @@ import Svg, { Rect } from "react-native-svg";
 import { VictoryAxis, VictoryBar, VictoryLabel, VictoryLine, VictoryScatter } from "victory-native";
 import { colors, FONT_FAMILY } from "../../components/theme.js";
 import { useFormatter } from "../../state/useFormatter.js";
-import { getLabelledIndexes, getValueTicks } from "./chartScale.js";
-
-export const PLOT_PADDING = { top: 28, right: 20, bottom: 26, left: 56 };
+import { getLabelledIndexes, getValueTicks, PLOT_PADDING } from "./chartScale.js";
 
 const MIN_LABEL_SPACING_DP = 58;
 const MAX_BAR_WIDTH_DP = 36;

@@ -1,3 +1,5 @@
+export const PLOT_PADDING = { top: 28, right: 20, bottom: 26, left: 56 };
+
 const MAX_TICK_STEP_COUNT = 4;
 
 /** Returns `{ ticks, decimals }` for an axis from 0 to at least `maxValue`, in steps of 1, 2 or 5 times a power of 10. */
