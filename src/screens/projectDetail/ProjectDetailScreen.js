@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "../../components/Button.js";
@@ -14,7 +14,8 @@ import { MissionList } from "./MissionList.js";
 import { ProjectHeader } from "./ProjectHeader.js";
 import { ProjectMap } from "./ProjectMap.js";
 
-function ProjectDetail({ navigation, project, missions, flights }) {
+/** Memoized, because the list queries render the screen again whenever it gains or loses the focus. */
+const ProjectDetail = memo(function ProjectDetail({ navigation, project, missions, flights }) {
   const { t } = useTranslation();
   const { isNarrow } = useLayout();
   const [listName, setListName] = useState("missions");
@@ -64,7 +65,7 @@ function ProjectDetail({ navigation, project, missions, flights }) {
       }
     />
   );
-}
+});
 
 export function ProjectDetailScreen({ navigation, route }) {
   const { projectId } = route.params;
