@@ -102,7 +102,7 @@ export function NumberField({
               style={INPUT_STYLE}
             />
             {unit.label ? (
-              <Text variant="caption" className="font-semibold text-muted">
+              <Text variant="caption" className="min-w-[26px] font-semibold text-muted">
                 {unit.label}
               </Text>
             ) : null}

@@ -2,6 +2,7 @@ import { createContext, useCallback, useContext, useState } from "react";
 import { Snackbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radii } from "./theme.js";
+import { useLayout } from "./useLayout.js";
 
 const SnackbarContext = createContext(null);
 const MESSAGE_DURATION_MS = 3000;
@@ -24,13 +25,14 @@ export function SnackbarProvider({ children }) {
 
 function SnackbarNotice({ notice, onDismiss }) {
   const { top } = useSafeAreaInsets();
+  const { isShort } = useLayout();
   return (
     <Snackbar
       visible
       onDismiss={onDismiss}
       duration={notice.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
       action={notice.action}
-      wrapperStyle={{ top: top + 72, bottom: "auto", alignItems: "center" }}
+      wrapperStyle={{ top: top + (isShort ? 4 : 72), bottom: "auto", alignItems: "center" }}
       style={{ borderRadius: radii.button, width: "92%", maxWidth: 420 }}
     >
       {notice.message}

@@ -63,8 +63,8 @@ export const MissionCard = memo(function MissionCard({ mission, onExport, onDele
 
   return (
     <Card testID="mission-card" className="gap-1 p-0 pb-3">
-      <Touchable aria-label={mission.name} onPress={openPlanner} className="gap-0.5 pl-4 pb-1 pr-12 pt-3.5">
-        <Text variant="subheading" numberOfLines={2}>
+      <Touchable aria-label={mission.name} onPress={openPlanner} className="gap-0.5 px-4 pb-1 pt-3.5">
+        <Text variant="subheading" numberOfLines={2} className="pr-8">
           {mission.name}
         </Text>
         <Text variant="caption" className="text-muted">

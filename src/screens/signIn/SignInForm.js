@@ -8,6 +8,7 @@ import { LanguageControl } from "../../components/LanguageControl.js";
 import { Text } from "../../components/Text.js";
 import { TextField } from "../../components/TextField.js";
 import { colors } from "../../components/theme.js";
+import { useLayout } from "../../components/useLayout.js";
 import { useSession } from "../../state/SessionContext.js";
 import { useIsOnline } from "../../state/useIsOnline.js";
 
@@ -22,6 +23,7 @@ const ERROR_KEYS_BY_CODE = {
 
 export function SignInForm() {
   const { t } = useTranslation();
+  const { isShort } = useLayout();
   const { signIn, expiredEmail } = useSession();
   const isOnline = useIsOnline();
   const passwordInputRef = useRef(null);
@@ -55,12 +57,12 @@ export function SignInForm() {
   }
 
   return (
-    <View className="gap-4">
+    <View className={isShort ? "gap-2.5" : "gap-4"}>
       <View className="gap-1">
-        <Text variant="title" role="heading">
+        <Text variant={isShort ? "heading" : "title"} role="heading">
           {t("signIn.title")}
         </Text>
-        <Text className="text-muted">{t("signIn.help")}</Text>
+        {!isShort && <Text className="text-muted">{t("signIn.help")}</Text>}
       </View>
       <TextField
         label={t("signIn.email")}

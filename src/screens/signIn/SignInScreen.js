@@ -45,7 +45,9 @@ export function SignInScreen() {
         {hasSidePanel && <Hero isLarge={!isShort} className="m-4 mr-0 flex-[1.3]" />}
         <ScrollView keyboardShouldPersistTaps="handled" className="flex-1" contentContainerClassName="grow gap-5 p-4">
           {!hasSidePanel && <Hero isLarge={!isNarrow} className={isNarrow ? "min-h-48 grow" : "min-h-96 grow"} />}
-          <View className={`w-full max-w-[400px] justify-center self-center px-1 ${hasSidePanel ? "grow" : "pb-2"}`}>
+          <View
+            className={`w-full max-w-[400px] justify-center self-center px-1 ${hasSidePanel ? "grow" : "pb-2 sm:py-8"}`}
+          >
             <SignInForm />
           </View>
         </ScrollView>

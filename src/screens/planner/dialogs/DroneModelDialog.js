@@ -36,9 +36,9 @@ export function DroneModelDialog({ onDismiss }) {
           key={flightMethod}
           role="radiogroup"
           aria-label={t(`planner.drone.methods.${flightMethod}.title`)}
-          className="gap-2"
+          className="gap-1.5"
         >
-          <View className="px-1 pt-1">
+          <View className="px-1">
             <Text variant="label" className="font-bold">
               {t(`planner.drone.methods.${flightMethod}.title`)}
             </Text>
@@ -51,7 +51,7 @@ export function DroneModelDialog({ onDismiss }) {
               key={droneModel.id}
               icon={icon}
               tone={tone}
-              className="min-h-14 py-1.5"
+              className="min-h-14 py-1"
               title={droneModel.name}
               description={t("planner.drone.description", {
                 camera: describeCamera(droneModel, t),

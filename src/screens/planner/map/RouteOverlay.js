@@ -8,7 +8,7 @@ import { getCenter } from "../../../planning/geodesy.js";
 import { selectIsOrbit } from "../editor/selectors.js";
 import { usePlannerState } from "../PlannerContext.js";
 
-const END_LABEL_OFFSET_DP = { x: 32, y: 24 };
+const END_LABEL_OFFSET_DP = { x: 32, y: 30 };
 const SWAP_LABEL_SPACING_DP = 88;
 /** With more swaps than this, each label is only its icon and number. */
 const MAX_FULL_SWAP_LABEL_COUNT = 4;
