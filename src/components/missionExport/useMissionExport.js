@@ -3,6 +3,7 @@ import { generateMissionExport } from "../../formats/mission/missionExport.js";
 import { PlanningError } from "../../planning/PlanningError.js";
 import { useServices } from "../../state/ServicesContext.js";
 import { runStepsInSlices } from "../../utils/runSteps.js";
+import { waitForPaint } from "../../utils/waitForPaint.js";
 
 /** Rendering every slice's progress would take longer than the export. */
 const PROGRESS_INTERVAL_MS = 250;
@@ -32,6 +33,7 @@ export function useMissionExport() {
 
     setState({ status: "building", fraction: 0 });
     try {
+      await waitForPaint();
       const { content, mimeType, ...file } = await runStepsInSlices(generateMissionExport(request), {
         clock,
         onProgress: reportProgress,
