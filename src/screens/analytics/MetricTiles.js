@@ -15,15 +15,11 @@ const MIN_WIDTH_FOR_ICONS_DP = 1200;
 export function MetricTiles({ totals, selectedMetric, onSelect }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { width, hasSidePanel, isNarrow } = useLayout();
+  const { width, hasSidePanel, isNarrow, isShort } = useLayout();
   const hasIcons = hasSidePanel ? width >= MIN_WIDTH_FOR_ICONS_DP : !isNarrow;
 
   return (
-    <View
-      role="radiogroup"
-      aria-label={t("analytics.chartedFigure")}
-      className={joinClassNames("flex-row gap-2 sm:gap-3", !hasSidePanel && "flex-wrap")}
-    >
+    <View role="radiogroup" aria-label={t("analytics.chartedFigure")} className="flex-row flex-wrap gap-2 sm:gap-3">
       {METRICS.map((metric) => {
         const isSelected = metric === selectedMetric;
         return (
@@ -44,7 +40,7 @@ export function MetricTiles({ totals, selectedMetric, onSelect }) {
               testID={`total-${metric.field}`}
               label={t(`analytics.metrics.${metric.field}`)}
               {...getMetricParts(formatter, metric, totals)}
-              isCompact={isNarrow}
+              isCompact={isNarrow || isShort}
               className="shrink"
             />
           </Touchable>

@@ -2,7 +2,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "../../components/EmptyState.js";
 import { MissionExportDialog } from "../../components/missionExport/MissionExportDialog.js";
-import { useLayout } from "../../components/useLayout.js";
 import { useSoftDelete } from "../../components/useSoftDelete.js";
 import { useWaypoints } from "../../state/missionQueries.js";
 import { MissionCard } from "./MissionCard.js";
@@ -10,7 +9,6 @@ import { PanelList } from "./PanelList.js";
 
 export function MissionList({ missions, header }) {
   const { t } = useTranslation();
-  const { isShort } = useLayout();
   const [exportedMission, setExportedMission] = useState(null);
   const { data: exportedWaypoints } = useWaypoints(exportedMission?.id);
   const { deleteDialog, requestDelete } = useSoftDelete("missions", t("projects.detail.deleteMissionMessage"));
@@ -18,9 +16,7 @@ export function MissionList({ missions, header }) {
     <>
       <PanelList
         data={missions}
-        // A phone in landscape has room for one card, whose next step comes before the project's details.
-        ListHeaderComponent={isShort ? null : header}
-        ListFooterComponent={isShort ? header : null}
+        ListHeaderComponent={header}
         ListEmptyComponent={
           <EmptyState
             icon="scan-outline"
