@@ -15,7 +15,7 @@ import { changeSchema, idSchema } from "./schemas.js";
  * @typedef {object} AccountStore
  * @property {string} userId
  * @property {() => number} getVersion The account's counter.
- * @property {(ids: string[]) => Promise<void>} preload Reads ahead for `get`. It must precede the first write.
+ * @property {(ids: string[]) => Promise<void>} preload Reads ahead for `get`.
  * @property {(table: string, id: string) => Promise<object | undefined>} get
  * @property {(table: string, fields: object) => Promise<object[]>} list Rows whose columns equal `fields`.
  * @property {(table: string, row: object) => void} put Writes a row without making devices pull it.

@@ -22,11 +22,16 @@ async function openPostgresStore(connection, userId) {
   }
 
   async function preload(ids) {
+    const storedRows = createMapByTable();
     for (const tableName of Object.keys(PRELOADED_TABLES)) {
-      for (const id of ids) cachedRows[tableName].set(id, undefined);
+      for (const id of ids) storedRows[tableName].set(id, undefined);
     }
     for (const { tableName, ...row } of await statements.selectRelated(userId, ids)) {
-      cachedRows[tableName].set(row.id, row);
+      storedRows[tableName].set(row.id, row);
+    }
+    // A cached row may hold a write that is not flushed yet.
+    for (const [tableName, rows] of Object.entries(storedRows)) {
+      cachedRows[tableName] = new Map([...rows, ...cachedRows[tableName]]);
     }
   }
 
