@@ -26,6 +26,8 @@ export function DialogCard({
   const dividerProps = useScrollDivider();
   const shownActions = actions.filter(Boolean);
   const hasActionRow = isShort || (isWide && !isNarrow);
+  // Three equal widths would wrap the longest label.
+  const rowActionClassName = shownActions.length > 2 ? "shrink grow px-3" : "flex-1";
   return (
     <View
       testID={testID}
@@ -58,7 +60,7 @@ export function DialogCard({
         className={joinClassNames("gap-2 px-5 pt-2", isShort ? "pb-3" : "pb-5", hasActionRow && "flex-row-reverse")}
       >
         {shownActions.map((action) => (
-          <Button key={action.label} className={hasActionRow ? "flex-1" : undefined} {...action} />
+          <Button key={action.label} className={hasActionRow ? rowActionClassName : undefined} {...action} />
         ))}
       </View>
     </View>

@@ -11,6 +11,7 @@ import { useScrollDivider } from "./useScrollDivider.js";
 
 const TOOLBAR_WIDTH = 50;
 const CAPTIONED_TOOLBAR_WIDTH = 74;
+const SHORT_CORNER_WIDTH = 128;
 const TOP_BAR_HEIGHT = 50;
 const BADGE_ROW_HEIGHT = 32;
 
@@ -24,7 +25,7 @@ function useMeasuredHeight(initialHeight = 0) {
  * The panel, at the side or as a bottom sheet, has a pinned `header`, scrolling `children` and a pinned `footer`.
  * A virtualised `list` replaces `children`.
  * Over the visible map are the title (or `topBar`), `badge`, `notice`, `tools` (IconButton props) and `legend`.
- * `corner` lies at the bottom left without changing the map's framing.
+ * `corner` lies at the bottom left. Only a phone in landscape frames the map beside it.
  * `overlay` covers everything except the footer. `sheetFraction` is the sheet's default share of the height.
  */
 export function MapScreen({
@@ -68,7 +69,8 @@ export function MapScreen({
   // An expanded sheet hides the map, so the map keeps the framing of the default height.
   const bottom = gap + (hasSidePanel ? safeArea.bottom : snapHeights[Math.min(snapIndex, 1)]);
   const toolbarWidth = shownTools.some((tool) => tool.caption) ? CAPTIONED_TOOLBAR_WIDTH : TOOLBAR_WIDTH;
-  const leftInset = left + (shownTools.length > 0 ? toolbarWidth : 0);
+  const leftInset =
+    left + Math.max(shownTools.length > 0 ? toolbarWidth : 0, isShort && corner ? SHORT_CORNER_WIDTH : 0);
   const topInset = top + TOP_BAR_HEIGHT + (isNarrow && badge ? BADGE_ROW_HEIGHT : 0);
   const bottomInset = bottom + (legend ? legendHeight : 0);
   const mapInsets = useMemo(

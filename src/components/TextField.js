@@ -11,7 +11,7 @@ import { useLayout } from "./useLayout.js";
 const HEIGHT = 52;
 const MULTILINE_HEIGHT = 104;
 /** A phone in landscape needs the room for the message under the field. */
-const SHORT_MULTILINE_HEIGHT = 76;
+const SHORT_MULTILINE_HEIGHT = 88;
 
 /** A labelled text input with its error or hint. `icon` leads the text and `trailing` is a 48 dp control after it. */
 export function TextField({
