@@ -14,8 +14,8 @@ test("a second batch in one transaction sees the rows of the first", async () =>
   const project = createProject();
 
   const results = await withDatabase(url, async (database) => {
-    const account = await createAccount(database, { email: "pilot@example.com", password: randomUUID() });
-    return withAccountStore(database, account.id, async (store) => {
+    const userId = await createAccount(database, { email: "pilot@example.com", password: randomUUID() });
+    return withAccountStore(database, userId, async (store) => {
       await applyChanges(store, [{ ...project, ...origin }]);
       return applyChanges(store, [{ ...createPlan(project), ...origin }]);
     });
