@@ -77,5 +77,6 @@ test("flight", async ({ page, t, language }) => {
   await page.getByTestId("ground-dialog").waitFor(FLIGHT_TIMEOUT);
   await captureScreen(page, "flight-swap");
   await callSimulator(page, "swapBattery");
+  await page.getByText(t("flight.landed.swappedTitle"), { exact: true }).waitFor(FLIGHT_TIMEOUT);
   await captureScreen(page, "flight-swapped");
 });

@@ -27,7 +27,7 @@ export function DialogCard({
   const shownActions = actions.filter(Boolean);
   const hasActionRow = isShort || (isWide && !isNarrow);
   // Three equal widths would wrap the longest label.
-  const rowActionClassName = shownActions.length > 2 ? "shrink grow px-3" : "flex-1";
+  const rowActionClassName = shownActions.length > 2 ? "shrink grow px-2" : "flex-1";
   return (
     <View
       testID={testID}

@@ -33,8 +33,9 @@ function useMapSize() {
 /** Returns the insets that content is fitted in. On a phone, the fit padding alone does not clear the controls. */
 function useFitInsets(insets, hasControls) {
   const { isNarrow, isShort } = useLayout();
-  const extraRightDp = hasControls && isNarrow ? ZOOM_BUTTONS_WIDTH_DP : 0;
-  const extraBottomDp = hasControls && (isNarrow || isShort) ? SCALE_BAR_HEIGHT_DP : 0;
+  const needsClearance = hasControls && (isNarrow || isShort);
+  const extraRightDp = needsClearance ? ZOOM_BUTTONS_WIDTH_DP : 0;
+  const extraBottomDp = needsClearance ? SCALE_BAR_HEIGHT_DP : 0;
   return useMemo(
     () => ({ ...insets, right: insets.right + extraRightDp, bottom: insets.bottom + extraBottomDp }),
     [insets, extraRightDp, extraBottomDp],

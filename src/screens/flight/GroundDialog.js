@@ -6,7 +6,6 @@ import { DialogCard } from "../../components/DialogCard.js";
 import { InlineAlert } from "../../components/InlineAlert.js";
 import { ProgressBar } from "../../components/ProgressBar.js";
 import { Text } from "../../components/Text.js";
-import { useLayout } from "../../components/useLayout.js";
 import { getFailedItems } from "../../flight/preflight.js";
 import { resetToMission } from "../../navigation/resetToMission.js";
 import { useFlightStore, useMissionExecutor } from "../../state/FlightContext.js";
@@ -68,13 +67,7 @@ function selectHeading(state) {
 /** A DialogCard whose `launchAction` starts the motors, and so ignores a tap that was meant for what it replaced. */
 function LaunchCard({ launchAction, otherActions, ...cardProps }) {
   const isEnabled = useHasElapsed(TAP_GUARD_MS);
-  const { isShort } = useLayout();
-  const guardedAction = {
-    ...launchAction,
-    // In a row of three, the longest label needs the widest button.
-    className: isShort ? "flex-[1.7] px-2" : undefined,
-    disabled: launchAction.disabled || !isEnabled,
-  };
+  const guardedAction = { ...launchAction, disabled: launchAction.disabled || !isEnabled };
   return <DialogCard {...cardProps} actions={[guardedAction, ...otherActions]} />;
 }
 
