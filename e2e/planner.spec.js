@@ -175,9 +175,11 @@ test.describe("a new grid mission", () => {
   });
 
   test("the highest ground is asked once for a project", async ({ page, t }) => {
+    await importBoundary(page, t, createRectangle(400, 250));
     await answerHighestGround(page, t, 5);
     await expect(page.getByRole("dialog")).toBeHidden();
     await getButton(page, "Back").click();
+    await getButton(page, "Discard").click();
 
     await startMission(page, t);
     await importBoundary(page, t, createRectangle(400, 250));

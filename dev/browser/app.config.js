@@ -1,3 +1,3 @@
 const { name, slug, version } = require("../../app.config.js");
 
-module.exports = { name, slug, version, platforms: ["web"], web: { favicon: "../../assets/splash.png" } };
+module.exports = { name, slug, version, platforms: ["web"] };

@@ -8,8 +8,8 @@ import { SimulatorPanel } from "./SimulatorPanel.js";
 
 const MIN_TABLET_SIZE_DP = 900;
 const TAB_LENGTH_DP = 84;
-/** On a phone the tab fits within the margin that every screen leaves at its edge. */
-const TAB_THICKNESS_DP = { phone: 11, tablet: 24 };
+/** The tab fits within the margin that every screen leaves at its edge. */
+const TAB_THICKNESS_DP = { phone: 11, tablet: 15 };
 const TAB_HIT_SLOP = { right: 8 };
 /** Leaves the flight buttons uncovered where they lie across the bottom of the screen. */
 const PORTRAIT_PANEL_HEIGHT_FRACTION = 0.6;
@@ -47,7 +47,7 @@ export function SimulatorControls({ simulator }) {
           allowFontScaling={false}
           className={joinClassNames(
             "text-center font-semibold text-white",
-            isTablet ? "text-caption" : "text-[9px] leading-[11px]",
+            isTablet ? "text-[11px] leading-[14px]" : "text-[9px] leading-[11px]",
           )}
           style={{ width: TAB_LENGTH_DP, maxWidth: TAB_LENGTH_DP, transform: [{ rotate: "-90deg" }] }}
         >

@@ -17,10 +17,18 @@ export function getMissionButton(page, missionName = "North field") {
   return getButton(page.getByTestId("mission-card"), missionName);
 }
 
+function waitForPlanPush(page, altitudeM) {
+  const isPlanPush = (response) => response.request().postData()?.includes(`"altitudeM":${altitudeM}`);
+  return page.waitForResponse(isPlanPush, { timeout: 120_000 });
+}
+
 /** Creates "Site A" with the mission "North field" at 60 m, waits until it has synced, and ends on Project detail. */
 export async function createSyncedMission(page, t) {
   await createProject(page, t);
-  await planMission(page, t, { name: "North field", fields: { altitudeM: 60 } });
+  await Promise.all([
+    waitForPlanPush(page, 60),
+    planMission(page, t, { name: "North field", fields: { altitudeM: 60 } }),
+  ]);
   await getButton(page, t("common.back")).click();
   await expect(getProjectBadge(page)).toHaveAccessibleName(t("sync.states.synced"));
 }
@@ -42,7 +50,7 @@ export async function createMissionConflict(page, t, openSecondDevice) {
 
   const secondPage = await openSecondDevice();
   await getButton(secondPage, "Site A").click();
-  const push = secondPage.waitForResponse((response) => response.request().postData()?.includes('"altitudeM":70'));
+  const push = waitForPlanPush(secondPage, 70);
   await changeMissionAltitude(secondPage, t, 70);
   await push;
 
