@@ -44,7 +44,7 @@ test("a zipped Shapefile becomes the mission's boundary", async ({ page, t }) =>
 test("the chosen one of several polygons is imported", async ({ page, t }) => {
   const kml = buildKml(
     ["North lot", buildKmlPolygon(TEN_HECTARES)],
-    ["South lot", buildKmlPolygon(createRectangle(200, 100))],
+    ["South lot", buildKmlPolygon(createRectangleRing(200, 100))],
   );
   await chooseBoundaryFile(page, t, { name: "lots.kmz", content: buildZip({ "doc.kml": kml }) });
   await page.getByRole("radio", { name: "South lot" }).click();
@@ -55,7 +55,7 @@ test("the chosen one of several polygons is imported", async ({ page, t }) => {
 test("a polygon over the area limit cannot be chosen", async ({ page, t }) => {
   await chooseBoundaryFile(page, t, {
     name: "county.kml",
-    content: buildKml(["County", buildKmlPolygon(createRectangle(3000, 2000))]),
+    content: buildKml(["County", buildKmlPolygon(createRectangleRing(3000, 2000))]),
   });
   await expect(page.getByRole("radio", { name: "Larger than the limit" })).toBeDisabled();
   await expect(getButton(page, t("import.useBoundary"))).toBeHidden();
