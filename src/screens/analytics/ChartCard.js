@@ -1,5 +1,5 @@
 import { format } from "date-fns/format";
-import { useState } from "react";
+import { createElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { Card } from "../../components/Card.js";
@@ -10,13 +10,12 @@ import { Text } from "../../components/Text.js";
 import { useLayout } from "../../components/useLayout.js";
 import { useFormatter } from "../../state/useFormatter.js";
 import { PLOT_PADDING } from "./chartScale.js";
+import { loadChartPlot } from "./loadChartPlot.js";
 
 const PLOT_HEIGHT_DP = 206;
 
-/** An inline require lets the screen and its figures appear before the chart library has loaded. */
 function LazyChartPlot(props) {
-  const { ChartPlot } = require("./ChartPlot.js");
-  return <ChartPlot {...props} />;
+  return createElement(loadChartPlot(), props);
 }
 
 function Legend({ series }) {

@@ -1,5 +1,5 @@
-import Svg, { Rect } from "react-native-svg";
-import { VictoryAxis, VictoryBar, VictoryLabel, VictoryLine, VictoryScatter } from "victory-native";
+import Svg, { Rect, Text as SvgText } from "react-native-svg";
+import { VictoryAxis, VictoryBar, VictoryLine, VictoryScatter } from "victory-native";
 import { colors, FONT_FAMILY } from "../../components/theme.js";
 import { useFormatter } from "../../state/useFormatter.js";
 import { getLabelledIndexes, getValueTicks, PLOT_PADDING } from "./chartScale.js";
@@ -15,7 +15,22 @@ const VALUE_AXIS_STYLE = {
   grid: { stroke: colors.fill },
   tickLabels: TICK_TEXT_STYLE,
 };
-const AXIS_LABEL_STYLE = { ...TICK_TEXT_STYLE, fontWeight: "700" };
+/** Distance from a label's anchor down to its baseline, in dp. */
+const BASELINE_OFFSETS_DP = { start: 10, middle: 4 };
+
+/** Replaces VictoryLabel, which measures each text and so takes a large share of a chart's render time. */
+function ChartLabel({ x, y, text, textAnchor, verticalAnchor, fontWeight = TICK_TEXT_STYLE.fontWeight }) {
+  const { fill, fontFamily, fontSize } = TICK_TEXT_STYLE;
+  return (
+    <SvgText
+      x={x}
+      y={y + BASELINE_OFFSETS_DP[verticalAnchor]}
+      {...{ textAnchor, fill, fontFamily, fontSize, fontWeight }}
+    >
+      {text}
+    </SvgText>
+  );
+}
 
 /**
  * Draws `series` (`{ field, color }`) of `intervals` in `unit`, as bars side by side or, when `isAverage`, as a line.
@@ -74,6 +89,7 @@ export function ChartPlot({ width, height, intervals, series, unit, axisLabel, i
         {...frame}
         dependentAxis
         crossAxis={false}
+        tickLabelComponent={<ChartLabel />}
         tickValues={ticks}
         tickFormat={(tick) => formatNumber(tick, decimals)}
         style={VALUE_AXIS_STYLE}
@@ -81,13 +97,14 @@ export function ChartPlot({ width, height, intervals, series, unit, axisLabel, i
       <VictoryAxis
         {...frame}
         crossAxis={false}
+        tickLabelComponent={<ChartLabel />}
         tickValues={getLabelledIndexes(intervals.length, Math.floor(plotWidth / MIN_LABEL_SPACING_DP)).map(
           (index) => index + 0.5,
         )}
         tickFormat={(x) => formatTick(intervals[Math.floor(x)])}
         style={TIME_AXIS_STYLE}
       />
-      <VictoryLabel x={0} y={8} text={axisLabel} textAnchor="start" style={AXIS_LABEL_STYLE} />
+      <ChartLabel x={0} y={8} text={axisLabel} textAnchor="start" verticalAnchor="middle" fontWeight="700" />
       {series.map(renderSeries)}
     </Svg>
   );

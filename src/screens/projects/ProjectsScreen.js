@@ -12,6 +12,7 @@ import { TextField } from "../../components/TextField.js";
 import { colors } from "../../components/theme.js";
 import { useLayout } from "../../components/useLayout.js";
 import { useProjects } from "../../state/projectQueries.js";
+import { useChartPreload } from "../analytics/loadChartPlot.js";
 import { filterProjects } from "./filterProjects.js";
 import { ProjectGrid } from "./ProjectGrid.js";
 
@@ -29,6 +30,7 @@ export function ProjectsScreen({ navigation }) {
   const [searchText, setSearchText] = useState("");
   const deferredSearchText = useDeferredValue(searchText);
   const hasProjects = projectsQuery.data?.length > 0;
+  useChartPreload(hasProjects && projectsQuery.data.some((project) => project.lastFlownAt !== null));
   const createAction = { label: t("projects.create"), icon: "add", onPress: () => navigation.navigate("ProjectForm") };
 
   const searchField = hasProjects && (
