@@ -16,6 +16,9 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 
+// A library that the entry imports starts a timer, which would outlive the test.
+jest.useFakeTimers();
+
 test("the production entry opens on Sign-in", async () => {
   jest.requireActual("./index.js");
   const [RootComponent] = registerRootComponent.mock.lastCall;

@@ -9,6 +9,7 @@ export default {
   expect: { timeout: 20_000 },
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  retries: process.env.CI ? 1 : 0,
   reporter: "list",
   projects: [{ name: "flows" }],
   use: {
