@@ -4,19 +4,18 @@ import { ServicesContext } from "../state/ServicesContext.js";
 import { EmptyState } from "./EmptyState.js";
 import { FallbackScreen } from "./FallbackScreen.js";
 
-function CrashNotice({ onReload }) {
+/** Says that the screen crashed, and offers `onReload`. */
+export function CrashNotice({ onReload }) {
   const { t } = useTranslation();
   const reloadAction = { label: t("common.crashReload"), icon: "refresh", onPress: onReload };
   return (
-    <FallbackScreen>
-      <EmptyState
-        icon="bug-outline"
-        tone="error"
-        title={t("common.crashTitle")}
-        message={t("common.crashHelp")}
-        action={reloadAction}
-      />
-    </FallbackScreen>
+    <EmptyState
+      icon="bug-outline"
+      tone="error"
+      title={t("common.crashTitle")}
+      message={t("common.crashHelp")}
+      action={reloadAction}
+    />
   );
 }
 
@@ -36,6 +35,12 @@ export class ErrorBoundary extends Component {
   render() {
     if (!this.state.hasError) return this.props.children;
     const reload = () => this.setState({ hasError: false });
-    return this.props.renderFallback ? this.props.renderFallback(reload) : <CrashNotice onReload={reload} />;
+    return this.props.renderFallback ? (
+      this.props.renderFallback(reload)
+    ) : (
+      <FallbackScreen>
+        <CrashNotice onReload={reload} />
+      </FallbackScreen>
+    );
   }
 }

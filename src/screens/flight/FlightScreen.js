@@ -4,8 +4,7 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ConfirmDialog } from "../../components/ConfirmDialog.js";
-import { EmptyState } from "../../components/EmptyState.js";
-import { ErrorBoundary } from "../../components/ErrorBoundary.js";
+import { CrashNotice, ErrorBoundary } from "../../components/ErrorBoundary.js";
 import { playOutcomeHaptic } from "../../components/haptics.js";
 import { LoadingState } from "../../components/LoadingState.js";
 import { ScreenBackground } from "../../components/ScreenBackground.js";
@@ -19,16 +18,9 @@ function CrashFallback({ onReload }) {
   const { t } = useTranslation();
   const executor = useMissionExecutor();
   const [isConfirmingLand, setIsConfirmingLand] = useState(false);
-  const reloadAction = { label: t("common.crashReload"), icon: "refresh", onPress: onReload };
   return (
     <ScreenBackground>
-      <EmptyState
-        icon="bug-outline"
-        tone="error"
-        title={t("common.crashTitle")}
-        message={t("common.crashHelp")}
-        action={reloadAction}
-      />
+      <CrashNotice onReload={onReload} />
       <View className="w-full max-w-md gap-2 self-center p-4">
         <FlightButtons onRequestLand={() => setIsConfirmingLand(true)} />
       </View>
