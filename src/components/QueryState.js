@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "./EmptyState.js";
+import { LoadErrorState } from "./LoadErrorState.js";
 import { LoadingState } from "./LoadingState.js";
 
 /**
@@ -11,18 +12,7 @@ export function QueryState({ queries, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const failedQuery = queries.find((query) => query.isError && query.data === undefined);
-  if (failedQuery) {
-    const retryAction = { label: t("common.retry"), icon: "refresh", onPress: () => failedQuery.refetch() };
-    return (
-      <EmptyState
-        icon="alert-circle-outline"
-        tone="error"
-        title={t("common.loadFailed")}
-        message={t("common.loadFailedHelp")}
-        action={retryAction}
-      />
-    );
-  }
+  if (failedQuery) return <LoadErrorState onRetry={() => failedQuery.refetch()} />;
   if (queries.some((query) => query.data === null)) {
     const projectsAction = { label: t("common.backToProjects"), onPress: () => navigation.popTo("Projects") };
     return (

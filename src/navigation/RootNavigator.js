@@ -1,10 +1,9 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useTranslation } from "react-i18next";
 import { Portal } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
-import { EmptyState } from "../components/EmptyState.js";
 import { ErrorBoundary } from "../components/ErrorBoundary.js";
+import { LoadErrorState } from "../components/LoadErrorState.js";
 import { LoadingState } from "../components/LoadingState.js";
 import { ScreenBackground } from "../components/ScreenBackground.js";
 import { SnackbarProvider } from "../components/Snackbar.js";
@@ -48,7 +47,6 @@ function ScreenStack({ screens, screenLayout = renderScreenLayout, navigationRef
 
 /** Shows the screens that belong to the session's status. */
 export function RootNavigator({ navigationRef }) {
-  const { t } = useTranslation();
   const { status, user, retry } = useSession();
 
   if (status === "signedIn") {
@@ -63,20 +61,7 @@ export function RootNavigator({ navigationRef }) {
   if (status === "signedOut") {
     return <ScreenStack screens={[{ name: "SignIn", component: SignInScreen }]} navigationRef={navigationRef} />;
   }
-  const retryAction = { label: t("common.retry"), icon: "refresh", onPress: retry };
   return (
-    <ScreenBackground>
-      {status === "failed" ? (
-        <EmptyState
-          icon="alert-circle-outline"
-          tone="error"
-          title={t("common.loadFailed")}
-          message={t("common.loadFailedHelp")}
-          action={retryAction}
-        />
-      ) : (
-        <LoadingState />
-      )}
-    </ScreenBackground>
+    <ScreenBackground>{status === "failed" ? <LoadErrorState onRetry={retry} /> : <LoadingState />}</ScreenBackground>
   );
 }
