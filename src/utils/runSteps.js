@@ -9,7 +9,7 @@ export function runSteps(steps) {
 
 /**
  * Runs the generator `steps` in time slices, so that taps and telemetry are handled in between.
- * `onProgress` receives the last yielded value after each slice, and may throw to cancel.
+ * The optional `onProgress` receives the last yielded value after each slice, and may throw to cancel.
  */
 export async function runStepsInSlices(steps, { clock, onProgress }) {
   let sliceStartMs = clock.now();
@@ -17,7 +17,7 @@ export async function runStepsInSlices(steps, { clock, onProgress }) {
   while (!step.done) {
     if (clock.now() - sliceStartMs >= TIME_SLICE_MS) {
       await new Promise((resolve) => clock.setTimeout(resolve, 0));
-      onProgress(step.value);
+      onProgress?.(step.value);
       sliceStartMs = clock.now();
     }
     step = steps.next();

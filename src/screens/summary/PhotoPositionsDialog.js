@@ -6,10 +6,10 @@ import { Dialog } from "../../components/Dialog.js";
 import { InlineAlert } from "../../components/InlineAlert.js";
 import { NumberField } from "../../components/NumberField.js";
 import { OptionRow } from "../../components/OptionRow.js";
-import { buildPhotoPositions, hasImageName, PHOTO_POSITION_FORMATS } from "../../formats/photos/buildPhotoPositions.js";
+import { generatePhotoPositions, hasImageName, PHOTO_POSITION_FORMATS } from "../../formats/photos/photoPositions.js";
 import { useServices } from "../../state/ServicesContext.js";
 import { useLocalMutation } from "../../state/useLocalQuery.js";
-import { waitForPaint } from "../../utils/waitForPaint.js";
+import { runStepsInSlices } from "../../utils/runSteps.js";
 
 const FORMAT_ICONS = {
   spreadsheet: "grid-outline",
@@ -22,7 +22,7 @@ const ELEVATION_LIMITS_M = { min: -500, max: 9000 };
 /** Shares the photo positions of `record` in the format that the user taps. It stays open for a second format. */
 export function PhotoPositionsDialog({ visible, record, onDismiss }) {
   const { t } = useTranslation();
-  const { sharing, crashReporter } = useServices();
+  const { clock, sharing, crashReporter } = useServices();
   const [takeOffElevationM, setTakeOffElevationM] = useState(null);
   const { photos } = record;
   const unnamedCount = useMemo(
@@ -35,8 +35,8 @@ export function PhotoPositionsDialog({ visible, record, onDismiss }) {
     (takeOffElevationM >= ELEVATION_LIMITS_M.min && takeOffElevationM <= ELEVATION_LIMITS_M.max);
 
   async function sharePositions(_, format) {
-    await waitForPaint();
-    await sharing.shareFile(buildPhotoPositions(format, { ...record, takeOffElevationM, t }));
+    const steps = generatePhotoPositions(format, { ...record, takeOffElevationM, t });
+    await sharing.shareFile(await runStepsInSlices(steps, { clock }));
   }
   const positionsExport = useLocalMutation(sharePositions, {
     onError: (error) => crashReporter.captureException(error),

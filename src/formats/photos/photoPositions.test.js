@@ -1,6 +1,7 @@
 import Papa from "papaparse";
 import { createI18n } from "../../i18n/createI18n.js";
-import { buildPhotoPositions } from "./buildPhotoPositions.js";
+import { runSteps } from "../../utils/runSteps.js";
+import { generatePhotoPositions } from "./photoPositions.js";
 
 const FLIGHTS = [
   { id: "first", batteryIndex: 1 },
@@ -21,7 +22,7 @@ const PHOTO = {
 
 function buildFile(format, { language = "en", missionName = "Weekly map", photos = [PHOTO], takeOffElevationM } = {}) {
   const source = { project: { name: "深圳基坑" }, mission: { name: missionName }, flights: FLIGHTS, photos };
-  return buildPhotoPositions(format, { ...source, takeOffElevationM, t: createI18n(language).t });
+  return runSteps(generatePhotoPositions(format, { ...source, takeOffElevationM, t: createI18n(language).t }));
 }
 
 const buildRows = (options) =>
@@ -114,4 +115,10 @@ describe("processing software", () => {
   test.each([null, "=cmd.JPG", "my photo.JPG"])("a photo with the file name %j is left out", (fileName) => {
     expect(getRows("metashape", { photos: [{ ...PHOTO, fileName }, PHOTO] })).toHaveLength(1);
   });
+});
+
+test("yields increasing progress during a long list", () => {
+  const source = { mission: { name: "Weekly map" }, photos: Array(1000).fill(PHOTO) };
+  const fractions = [...generatePhotoPositions("pix4d", source)];
+  expect(fractions.map((fraction) => fraction.toFixed(1))).toEqual(["0.2", "0.4", "0.6", "0.8", "1.0"]);
 });
