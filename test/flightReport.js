@@ -1,7 +1,7 @@
 import { buildFlightReport } from "../src/formats/report/buildFlightReport.js";
 import { reviewMission } from "../src/formats/report/reviewMission.js";
-import { computeCoverage } from "../src/planning/coverage.js";
 import { createFormatter } from "../src/utils/createFormatter.js";
+import { computeCoverage } from "./computeCoverage.js";
 
 /** Returns a function that builds the report of `record`, a result of `createFlownMission`, as the summary does. */
 export function prepareFlightReport(record, { t, units = "metric" }) {

@@ -71,7 +71,7 @@ export function buildCircleLayer(id, center, radiusM, style) {
   return createLayer(id, [createGeoJsonShape(style, [createCirclePolygon(center, radiusM, 180)])]);
 }
 
-/** Returns the layer of `coverage`, a result of `computeCoverage`, with one shape for each band. */
+/** Returns the layer of `coverage`, a result of `generateCoverage`, with one shape for each band. */
 export function buildCoverageLayer(coverage) {
   return createLayer(
     "coverage",

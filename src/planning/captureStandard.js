@@ -1,5 +1,5 @@
 import { getShutterDenominator } from "./camera.js";
-import { findCoverageFix, findGroundClearanceFix, findOrbitFix, findOverlapFix } from "./captureFixes.js";
+import { findGroundClearanceFix, findOrbitFix, findOverlapFix, searchCoverageFix } from "./captureFixes.js";
 import { MIN_COVERED_PCT, MIN_COVERED_PHOTO_COUNT } from "./coverage.js";
 import { LIMITS, MIN_OBSTACLE_CLEARANCE_M } from "./limits.js";
 import { isObjectFramed } from "./orbit.js";
@@ -8,9 +8,10 @@ import { roundDown, roundUp } from "./rounding.js";
 
 /**
  * Checks a valid mission against its job type's capture standard.
- * @param {object} options.coverage The result of `computeCoverage`. An object model does not need it.
+ * @param {object} options.coverage The result of `generateCoverage`. An object model does not need it.
  * @returns {{ status: "pass" | "warn" | "fail", checks: object[], shutterDenominator: number }} A check is
  *   `{ code, status, params, fix }`. `warn` means that a height is not answered yet. `fix` is a mission patch or null.
+ *   Only `generateCaptureStandard` has the fix of the coverage check.
  */
 export function checkCaptureStandard({
   mission,
@@ -24,6 +25,14 @@ export function checkCaptureStandard({
   return { status, checks, shutterDenominator: getShutterDenominator(mission, droneModel) };
 }
 
+/** Like `checkCaptureStandard`, with the slow search for a coverage fix. Yields between steps. */
+export function* generateCaptureStandard({ altitudeLimitM = LIMITS.altitudeLimitM.default, ...options }) {
+  const standard = checkCaptureStandard({ ...options, altitudeLimitM });
+  const failedCheck = standard.checks.find(({ code, status }) => code === "coverage" && status === "fail");
+  if (failedCheck) failedCheck.fix = yield* searchCoverageFix({ ...options, altitudeLimitM });
+  return standard;
+}
+
 function runChecks(context, coverage) {
   const { mission, droneModel, jobType } = context;
   const { mode } = JOB_PRESETS[jobType];
@@ -32,7 +41,7 @@ function runChecks(context, coverage) {
   }
   return mode === "orbit"
     ? checkOrbit(context)
-    : [checkHighestGround(context), checkOverlap(context), checkCoverage(context, coverage)];
+    : [checkHighestGround(context), checkOverlap(context), checkCoverage(coverage)];
 }
 
 function createCheck(code, params, isPassed, findFix) {
@@ -78,13 +87,13 @@ function checkOverlap(context) {
   return createCheck("overlap", params, isPassing(mission), () => findOverlapFix(context, isPassing));
 }
 
-function checkCoverage(context, { coveredPct, isCovered }) {
+function checkCoverage({ coveredPct, isCovered }) {
   const params = {
     coveredPct: roundDown(coveredPct, 1),
     requiredPct: MIN_COVERED_PCT,
     minPhotoCount: MIN_COVERED_PHOTO_COUNT,
   };
-  return createCheck("coverage", params, isCovered, () => findCoverageFix(context));
+  return createCheck("coverage", params, isCovered, () => null);
 }
 
 function checkOrbit(context) {

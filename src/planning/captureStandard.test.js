@@ -1,3 +1,4 @@
+import { computeCoverage } from "../../test/computeCoverage.js";
 import {
   createGridMission,
   createOrbitMission,
@@ -5,13 +6,13 @@ import {
   PHANTOM,
   toPolygon,
 } from "../../test/planningFixtures.js";
-import { checkCaptureStandard } from "./captureStandard.js";
-import { computeCoverage } from "./coverage.js";
+import { runSteps } from "../utils/runSteps.js";
+import { generateCaptureStandard } from "./captureStandard.js";
 import { planMission } from "./planMission.js";
 
 function checkMission(mission, jobType = "topographic") {
   const coverage = computeCoverage({ mission, photos: planMission(mission, PHANTOM).waypoints, droneModel: PHANTOM });
-  return checkCaptureStandard({ mission, droneModel: PHANTOM, jobType, coverage });
+  return runSteps(generateCaptureStandard({ mission, droneModel: PHANTOM, jobType, coverage }));
 }
 
 function findCheck(code, mission, jobType) {

@@ -23,19 +23,21 @@ const MAX_CONTOUR_VERTEX_COUNT = 2000;
 const SIMPLIFICATION_CELL_FRACTION = 0.75;
 
 /**
- * Counts the photos that contain each ground point of the site outside its exclusion zones.
+ * Counts the photos that contain each ground point of the site outside its exclusion zones. Yields between steps.
  * @param {object[]} photos Waypoints, of which those without a photo are skipped, or Photo rows.
  * @returns {{ coveredPct: number, isCovered: boolean, bands: object[] }} Each band is
  *   `{ id, minPhotoCount, areaPct, polygons }`, with GeoJSON Polygons that together tile the site.
  */
-export function computeCoverage({ mission, photos, droneModel }) {
-  const samples = samplePhotoCounts(mission, photos, droneModel);
+export function* generateCoverage({ mission, photos, droneModel }) {
+  const samples = yield* samplePhotoCounts(mission, photos, droneModel);
   const areaPcts = measureBands(samples);
+  yield;
+  const regions = yield* outlineBands(samples);
   const toPolygon = (part) => {
     const [outerRing, ...holes] = part.map((ring) => ring.map(samples.toGeographic));
     return createPolygon(outerRing, holes);
   };
-  const bands = outlineBands(samples).map((region, index) => ({
+  const bands = regions.map((region, index) => ({
     ...BANDS[index],
     areaPct: areaPcts[index],
     polygons: splitRegion(region).map(toPolygon),
@@ -44,13 +46,13 @@ export function computeCoverage({ mission, photos, droneModel }) {
   return { coveredPct, isCovered: coveredPct >= MIN_COVERED_PCT, bands };
 }
 
-/** Returns `coveredPct` of `computeCoverage` without the cost of its polygons. */
-export function measureCoveredPct({ mission, photos, droneModel }) {
-  return measureBands(samplePhotoCounts(mission, photos, droneModel)).at(-1);
+/** Returns `coveredPct` of `generateCoverage` without the cost of its polygons. Yields between steps. */
+export function* measureCoveredPct({ mission, photos, droneModel }) {
+  return measureBands(yield* samplePhotoCounts(mission, photos, droneModel)).at(-1);
 }
 
 /** The raster is aligned with the survey lines, so that the edges of planned footprints follow its rows and columns. */
-function samplePhotoCounts(mission, photos, droneModel) {
+function* samplePhotoCounts(mission, photos, droneModel) {
   const site = createSite(mission);
   const { rotate, unrotate } = createRotation(getLineDirectionDeg(mission, site));
   const boundary = site.boundary.map(rotate);
@@ -60,26 +62,24 @@ function samplePhotoCounts(mission, photos, droneModel) {
   const raster = createRaster(getBounds(boundary), CELL_COUNT);
   return {
     raster,
-    values: countRings(raster, footprints),
-    mask: countRings(raster, ground),
+    values: yield* countRings(raster, footprints),
+    mask: yield* countRings(raster, ground),
     ground,
     toGeographic: (point) => site.projection.toGeographic(unrotate(point)),
   };
 }
 
-/** Returns each photo's footprint in the raster's frame. The photos of a planned line share one shape. */
-function projectFootprints(photos, droneModel, projection, rotate) {
-  const footprints = [];
+/** Yields each photo's footprint in the raster's frame. The photos of a planned line share one shape. */
+function* projectFootprints(photos, droneModel, projection, rotate) {
   let previous = null;
   let offsets = null;
   for (const photo of photos) {
     if (photo.takePhoto === false || !(photo.altM > 0)) continue;
     if (!previous || !hasSamePose(photo, previous)) offsets = getFootprintOffsets(photo, droneModel).map(rotate);
     const camera = rotate(projection.toLocal(photo));
-    footprints.push(offsets.map(({ x, y }) => ({ x: camera.x + x, y: camera.y + y })));
+    yield offsets.map(({ x, y }) => ({ x: camera.x + x, y: camera.y + y }));
     previous = photo;
   }
-  return footprints;
 }
 
 function hasSamePose(photo, other) {
@@ -102,9 +102,10 @@ function measureBands({ values, mask }) {
 }
 
 /** Returns each band's region, clipped to the ground. */
-function outlineBands(samples) {
-  const [mediumOrMore, high] = traceThresholds(samples);
+function* outlineBands(samples) {
+  const [mediumOrMore, high] = yield* traceThresholds(samples);
   const belowHigh = subtractRegion(samples.ground, high);
+  yield;
   return [
     subtractRegion(belowHigh, mediumOrMore),
     intersectRegions(belowHigh, mediumOrMore),
@@ -113,11 +114,15 @@ function outlineBands(samples) {
 }
 
 /** Downsampling keeps the least count, so a coarser outline overstates gaps instead of hiding them. */
-function traceThresholds(samples) {
+function* traceThresholds(samples) {
   const { raster, values } = samples;
-  const regions = BANDS.slice(1).map((band) =>
-    traceContours(raster, values, band.minPhotoCount, MAX_CONTOUR_VERTEX_COUNT),
-  );
-  if (regions.includes(null)) return traceThresholds(downsampleByMinimum(samples));
-  return regions.map((region) => simplifyRegion(region, raster.cellSizeM * SIMPLIFICATION_CELL_FRACTION));
+  const regions = [];
+  for (const { minPhotoCount } of BANDS.slice(1)) {
+    const region = traceContours(raster, values, minPhotoCount, MAX_CONTOUR_VERTEX_COUNT);
+    yield;
+    if (region === null) return yield* traceThresholds(downsampleByMinimum(samples));
+    regions.push(simplifyRegion(region, raster.cellSizeM * SIMPLIFICATION_CELL_FRACTION));
+    yield;
+  }
+  return regions;
 }

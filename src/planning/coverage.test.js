@@ -1,3 +1,4 @@
+import { computeCoverage } from "../../test/computeCoverage.js";
 import {
   createGridMission,
   createRectangle,
@@ -8,7 +9,6 @@ import {
   U_SHAPE,
 } from "../../test/planningFixtures.js";
 import { getDistanceToArea } from "../../test/routeMeasures.js";
-import { computeCoverage } from "./coverage.js";
 import { planMission } from "./planMission.js";
 import { getPolygonAreaM2, getRingPoints } from "./polygons.js";
 

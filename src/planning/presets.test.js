@@ -1,3 +1,4 @@
+import { computeCoverage } from "../../test/computeCoverage.js";
 import {
   createGridMission,
   createOrbitMission,
@@ -9,7 +10,6 @@ import {
 } from "../../test/planningFixtures.js";
 import { DRONE_MODELS } from "../drone/droneModels.js";
 import { checkCaptureStandard } from "./captureStandard.js";
-import { computeCoverage } from "./coverage.js";
 import { planMission } from "./planMission.js";
 import { createMissionDefaults, getModePatch, getOrbitAimPatch, JOB_TYPES } from "./presets.js";
 import { validateMission } from "./validateMission.js";

@@ -9,6 +9,7 @@
 
 /** Cells around the bounds, so that a contour along the raster's border lies outside them. */
 const PADDING_CELL_COUNT = 2;
+const RINGS_PER_STEP = 50;
 
 /** Returns a Raster of about `cellCount` cells over `bounds`. */
 export function createRaster({ minX, minY, maxX, maxY }, cellCount) {
@@ -25,10 +26,12 @@ export function createRaster({ minX, minY, maxX, maxY }, cellCount) {
 /**
  * Returns the winding number of `rings` at each cell: for counterclockwise rings, how many contain it. Each edge marks
  * where it crosses each row and a running sum fills the rows, so a ring costs its height and not its area.
+ * `rings` is any iterable. Yields between steps.
  */
-export function countRings(raster, rings) {
+export function* countRings(raster, rings) {
   const { columnCount, rowCount } = raster;
   const counts = new Int32Array(columnCount * rowCount);
+  let ringCount = 0;
   for (const ring of rings) {
     let previous = ring[ring.length - 1];
     for (const point of ring) {
@@ -36,10 +39,12 @@ export function countRings(raster, rings) {
       else markEdge(raster, counts, previous, point, -1);
       previous = point;
     }
+    if (++ringCount % RINGS_PER_STEP === 0) yield;
   }
   for (let rowStart = 0; rowStart < counts.length; rowStart += columnCount) {
     for (let index = rowStart + 1; index < rowStart + columnCount; index++) counts[index] += counts[index - 1];
   }
+  yield;
   return counts;
 }
 

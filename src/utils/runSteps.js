@@ -7,20 +7,24 @@ export function runSteps(steps) {
   return step.value;
 }
 
+/** Runs the generator `steps` for one time slice, or to its end if that is sooner. Returns its last iterator result. */
+export function runTimeSlice(steps, clock) {
+  const endMs = clock.now() + TIME_SLICE_MS;
+  let step = steps.next();
+  while (!step.done && clock.now() < endMs) step = steps.next();
+  return step;
+}
+
 /**
  * Runs the generator `steps` in time slices, so that taps and telemetry are handled in between.
  * The optional `onProgress` receives the last yielded value after each slice, and may throw to cancel.
  */
 export async function runStepsInSlices(steps, { clock, onProgress }) {
-  let sliceStartMs = clock.now();
-  let step = steps.next();
+  let step = runTimeSlice(steps, clock);
   while (!step.done) {
-    if (clock.now() - sliceStartMs >= TIME_SLICE_MS) {
-      await new Promise((resolve) => clock.setTimeout(resolve, 0));
-      onProgress?.(step.value);
-      sliceStartMs = clock.now();
-    }
-    step = steps.next();
+    await new Promise((resolve) => clock.setTimeout(resolve, 0));
+    onProgress?.(step.value);
+    step = runTimeSlice(steps, clock);
   }
   return step.value;
 }

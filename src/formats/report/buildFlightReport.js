@@ -14,7 +14,7 @@ import { REPORT_STYLE } from "./reportStyle.js";
  *   (or null) as stored, and:
  * @param {object[][]} report.checklists The ChecklistResults of each flight, in the order of `flights`.
  * @param {object} report.review The result of `reviewMission`.
- * @param {object | null} report.coverage The result of `computeCoverage` for `photos`; null for an orbit.
+ * @param {object | null} report.coverage The result of `generateCoverage` for `photos`; null for an orbit.
  * @param {Function} report.t
  * @param {object} report.formatter The result of `createFormatter` for `units`.
  * @param {"metric" | "imperial"} report.units

@@ -1,6 +1,6 @@
 import { findDroneModel } from "../../../drone/droneModels.js";
-import { checkCaptureStandard } from "../../../planning/captureStandard.js";
-import { computeCoverage } from "../../../planning/coverage.js";
+import { generateCaptureStandard } from "../../../planning/captureStandard.js";
+import { generateCoverage } from "../../../planning/coverage.js";
 import { createIssue } from "../../../planning/inputErrors.js";
 import { inspectMission } from "../../../planning/inspectMission.js";
 import { isWithinLimits, LIMITS, MIN_VERTEX_COUNT } from "../../../planning/limits.js";
@@ -62,13 +62,14 @@ export function planDraftBatteries(draft, route, context) {
   return { swapPlan, batteryAdvice: needsAdvice ? { batteries, isFeasible } : null };
 }
 
-export function computeDraftCoverage(draft, route) {
-  return computeCoverage({ mission: draft, photos: route.waypoints, droneModel: findDroneModel(draft.droneModelId) });
+/** Returns the steps that compute the coverage of `route`. */
+export function generateDraftCoverage(draft, route) {
+  return generateCoverage({ mission: draft, photos: route.waypoints, droneModel: findDroneModel(draft.droneModelId) });
 }
 
-/** Checks `draft` against the capture standard of `jobType`. Its own highest ground overrides the project's. */
-export function checkDraftStandard(draft, coverage, { jobType, projectHighestGroundM, altitudeLimitM }) {
+/** Returns the steps that check `draft` against the standard of `jobType`. Its highest ground overrides the project's. */
+export function generateDraftStandard(draft, coverage, { jobType, projectHighestGroundM, altitudeLimitM }) {
   const mission = { ...draft, highestGroundM: draft.highestGroundM ?? projectHighestGroundM };
   const droneModel = findDroneModel(draft.droneModelId);
-  return checkCaptureStandard({ mission, droneModel, jobType, coverage, altitudeLimitM });
+  return generateCaptureStandard({ mission, droneModel, jobType, coverage, altitudeLimitM });
 }

@@ -1,7 +1,8 @@
 import { createStore } from "zustand/vanilla";
+import { runTimeSlice } from "../../../utils/runSteps.js";
 import {
-  checkDraftStandard,
-  computeDraftCoverage,
+  generateDraftCoverage,
+  generateDraftStandard,
   inspectDraft,
   planDraftBatteries,
   routeDraft,
@@ -10,7 +11,7 @@ import { createEditorState, reduceEditor } from "./editorReducer.js";
 import { createDraft, hasSameRouteFields } from "./missionDraft.js";
 import { selectDroneModel } from "./selectors.js";
 
-/** The pause before each slow step. An edit or a drag that starts within it cancels the step. */
+/** The pause after an edit, before the slow steps. The next edit or drag cancels them, also once they run. */
 export const ANALYSIS_DELAY_MS = 150;
 
 /** Returns `previous` when `next` has the same content, so that subscribers do not render again. */
@@ -18,43 +19,53 @@ const keepIfEqual = (previous, next) => (JSON.stringify(previous) === JSON.strin
 
 /**
  * Creates the planner's state: the editor, and what follows from its draft. `errors`, `warnings` and `preview` follow
- * each edit at once. `route`, `swapPlan`, `coverage` and `standard` follow one at a time, once editing pauses.
+ * each edit at once. `route`, `swapPlan`, `coverage` and `standard` follow in time slices, once editing pauses.
  * `batteryAdvice` and `standard` keep their last value until then, so that the panel does not shift under a finger.
  *
  * @param {object} options
  * @param {object} options.mission A saved mission, or the fields of a new one, without an id.
  * @param {object[]} options.waypoints The stored waypoints; empty for a new mission.
  * @param {object} options.context `{ jobType, projectHighestGroundM, altitudeLimitM, lowBatteryPct, home }`.
- * @param {{ setTimeout: Function, clearTimeout: Function }} options.clock
+ * @param {{ now: Function, setTimeout: Function, clearTimeout: Function }} options.clock
  */
 export function createPlannerStore({ mission, waypoints, context, clock }) {
   const store = createStore(() => ({ context, errors: [], warnings: [], batteryAdvice: null, standard: null }));
   const { getState, setState } = store;
   let analysisTimerId = null;
 
-  function getNextAnalysisStep() {
-    const { editor, context, errors, route, routeError, swapPlan, coverage, isStandardStale } = getState();
+  /** Returns the draft's route, which it plans if the state lacks it, or null when the draft has none. */
+  function planRoute() {
+    const { editor, errors, route, routeError } = getState();
+    if (!route && !routeError && errors.length === 0) setState(routeDraft(editor.draft));
+    return getState().route;
+  }
+
+  /** Computes what the state lacks. Each change of the draft or the context discards these steps. */
+  function* analyzeDraft() {
+    const { editor, context, swapPlan, coverage, isStandardStale } = getState();
     const { draft } = editor;
-    if (editor.dragStartDraft || routeError || !selectDroneModel(getState())) return null;
-    if (!route) return errors.length === 0 ? () => routeDraft(draft) : null;
-    if (!swapPlan) return () => planDraftBatteries(draft, route, context);
-    if (!coverage) return () => ({ coverage: computeDraftCoverage(draft, route) });
-    if (!isStandardStale) return null;
-    return () => ({ standard: checkDraftStandard(draft, coverage, context), isStandardStale: false });
+    const route = planRoute();
+    if (!route) return;
+    yield;
+    if (!swapPlan) setState(planDraftBatteries(draft, route, context));
+    yield;
+    if (!coverage) setState({ coverage: yield* generateDraftCoverage(draft, route) });
+    if (!isStandardStale) return;
+    setState({ standard: yield* generateDraftStandard(draft, getState().coverage, context), isStandardStale: false });
   }
 
   function cancelAnalysis() {
     clock.clearTimeout(analysisTimerId);
   }
 
-  function scheduleAnalysis(delayMs = ANALYSIS_DELAY_MS) {
+  function scheduleAnalysis() {
     cancelAnalysis();
-    const runStep = getNextAnalysisStep();
-    if (!runStep) return;
-    analysisTimerId = clock.setTimeout(() => {
-      setState(runStep());
-      scheduleAnalysis(0);
-    }, delayMs);
+    if (getState().editor.dragStartDraft || !selectDroneModel(getState())) return;
+    const steps = analyzeDraft();
+    function runSlice() {
+      if (!runTimeSlice(steps, clock).done) analysisTimerId = clock.setTimeout(runSlice, 0);
+    }
+    analysisTimerId = clock.setTimeout(runSlice, ANALYSIS_DELAY_MS);
   }
 
   function inspect(draft, context) {
@@ -128,10 +139,8 @@ export function createPlannerStore({ mission, waypoints, context, clock }) {
 
     /** Returns the draft's route without waiting for the pause, or null when it has none. */
     resolveRoute() {
-      const { editor, errors, route, routeError } = getState();
-      if (!route && !routeError && errors.length === 0) setState(routeDraft(editor.draft));
       scheduleAnalysis();
-      return getState().route;
+      return planRoute();
     },
   };
 }

@@ -13,9 +13,25 @@ const CONTEXT = {
 };
 const MOVE_VERTEX = { type: "moveVertex", index: 2, point: toPoint([500, 300]) };
 
+/** A clock with one timer, on which each step takes longer than a time slice. `runTimer` is false when none is set. */
+function createSlowClock() {
+  let nowMs = 0;
+  let pendingCallback = null;
+  return {
+    now: () => (nowMs += 100),
+    setTimeout: (callback) => void (pendingCallback = callback),
+    clearTimeout: () => void (pendingCallback = null),
+    runTimer() {
+      const callback = pendingCallback;
+      pendingCallback = null;
+      callback?.();
+      return callback !== null;
+    },
+  };
+}
+
 /** Opens a saved 400 × 250 m mission for editing. */
-function openSavedMission() {
-  const clock = createVirtualClock();
+function openSavedMission(clock = createVirtualClock()) {
   const { waypoints, projection } = planMission(createGridMission(), PHANTOM);
   const mission = createGridMission({ id: "mission-1", planVersion: "version-1", state: "ready", projection });
   const store = createPlannerStore({ mission, waypoints, context: CONTEXT, clock });
@@ -53,6 +69,24 @@ test("a drag that starts during the pause cancels the routing", async () => {
   store.dispatch({ type: "startDrag" });
   await finishAnalysis();
   expect(store.getState().route).toBeNull();
+});
+
+test("a drag that starts between two time slices cancels the coverage", () => {
+  const clock = createSlowClock();
+  const { store } = openSavedMission(clock);
+  store.scheduleAnalysis();
+  for (let sliceCount = 0; sliceCount < 4; sliceCount++) clock.runTimer();
+  store.dispatch({ type: "startDrag" });
+  while (clock.runTimer());
+  expect(store.getState()).toMatchObject({ swapPlan: { isFeasible: true }, coverage: null });
+});
+
+test("an analysis that takes many time slices ends with the standard", () => {
+  const clock = createSlowClock();
+  const { store, change } = openSavedMission(clock);
+  change({ altitudeM: 70 });
+  while (clock.runTimer());
+  expect(store.getState().standard.status).toBe("pass");
 });
 
 test("a drag that makes edges cross reports it at once", () => {
