@@ -13,24 +13,22 @@ import {
 
 const LONG_NAME = "Riverside Logistics Park, phase 2 earthworks and drainage (north of the A33)";
 
-/** Captures the dialog of a project's badge on Project detail, and returns to Projects. */
-async function captureBadgeDialog(page, t, projectName, state) {
-  await getButton(page, projectName).click();
+/** Captures the dialog of the badge on the first card of Projects. */
+async function captureBadgeDialog(page, t, state) {
   await expect(getProjectBadge(page)).toHaveAccessibleName(t(`sync.states.${state}`));
   await getProjectBadge(page).click();
   await captureScreen(page, `sync-dialog-${state}`);
   await getButton(page, t(state === "conflict" ? "sync.later" : "common.close")).click();
-  await getButton(page, t("common.back")).click();
 }
 
 test("unsent changes", async ({ page, context, t }) => {
   await submitProject(page, t);
-  await captureBadgeDialog(page, t, "Site A", "synced");
+  await captureBadgeDialog(page, t, "synced");
 
   await context.setOffline(true);
   await submitProject(page, t, { name: LONG_NAME });
   await captureScreen(page, "sync-notice-offline");
-  await captureBadgeDialog(page, t, LONG_NAME, "local");
+  await captureBadgeDialog(page, t, "local");
 
   await page.route(SYNC_URL_PATTERN, (route) => route.abort());
   await context.setOffline(false);
@@ -45,7 +43,7 @@ test("a rejected change", async ({ page, t }) => {
   await submitProject(page, t, { name: LONG_NAME });
   await getButton(page, t("sync.notice.review")).waitFor();
   await captureScreen(page, "sync-notice-failed");
-  await captureBadgeDialog(page, t, LONG_NAME, "failed");
+  await captureBadgeDialog(page, t, "failed");
 });
 
 test("a conflict", async ({ page, t, openSecondDevice }) => {
@@ -54,7 +52,7 @@ test("a conflict", async ({ page, t, openSecondDevice }) => {
   await captureScreen(page, "sync-project-conflict");
   await getButton(page, t("common.back")).click();
   await captureScreen(page, "sync-notice-conflict");
-  await captureBadgeDialog(page, t, "Site A", "conflict");
+  await captureBadgeDialog(page, t, "conflict");
 });
 
 test("a long download", async ({ page, t }) => {

@@ -6,14 +6,26 @@ import { SyncDetailsDialog } from "./SyncDetailsDialog.js";
 import { getShownState, SYNC_STATE_STYLES } from "./syncStates.js";
 import { useBlockingReason } from "./useBlockingReason.js";
 
-/** The sync state of `project` or of `mission`. A tap shows the reason and what to do. */
-export function SyncBadge({ project, mission }) {
-  const { t } = useTranslation();
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const { id: rowId, syncState } = mission ?? project;
+function useShownState({ syncState }) {
   const blockingReason = useBlockingReason();
   const isPushing = useSyncStatus((status) => syncState === "local" && status.isPushing);
-  const state = getShownState({ syncState, isPushing, blockingReason });
+  return getShownState({ syncState, isPushing, blockingReason });
+}
+
+/** Explains the sync state of `row`, a project or a mission. */
+export function SyncBadgeDialog({ row, onDismiss }) {
+  return <SyncDetailsDialog state={useShownState(row)} rowId={row.id} onDismiss={onDismiss} />;
+}
+
+/**
+ * The sync state of `project` or of `mission`. A tap opens its SyncBadgeDialog. A list that remounts its rows passes
+ * `onPress` and renders the dialog itself.
+ */
+export function SyncBadge({ project, mission, onPress }) {
+  const { t } = useTranslation();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const row = mission ?? project;
+  const state = useShownState(row);
 
   return (
     <>
@@ -21,9 +33,9 @@ export function SyncBadge({ project, mission }) {
         testID="sync-badge"
         {...SYNC_STATE_STYLES[state]}
         label={t(`sync.states.${state}`)}
-        onPress={() => setIsDialogOpen(true)}
+        onPress={onPress ?? (() => setIsDialogOpen(true))}
       />
-      {isDialogOpen && <SyncDetailsDialog state={state} rowId={rowId} onDismiss={() => setIsDialogOpen(false)} />}
+      {isDialogOpen && <SyncBadgeDialog row={row} onDismiss={() => setIsDialogOpen(false)} />}
     </>
   );
 }

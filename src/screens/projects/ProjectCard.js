@@ -11,7 +11,7 @@ import { Touchable } from "../../components/Touchable.js";
 import { useFormatter } from "../../state/useFormatter.js";
 import { ProjectThumbnail } from "./ProjectThumbnail.js";
 
-export const ProjectCard = memo(function ProjectCard({ project, width, onRename, onDelete }) {
+export const ProjectCard = memo(function ProjectCard({ project, width, onRename, onDelete, onOpenSyncDetails }) {
   const { t } = useTranslation();
   const { formatDay } = useFormatter();
   const navigation = useNavigation();
@@ -63,7 +63,7 @@ export const ProjectCard = memo(function ProjectCard({ project, width, onRename,
         <Text variant="caption" className="flex-1 text-muted">
           {`${t("projects.missionCount", { count: project.missionCount })} · ${flownText}`}
         </Text>
-        <SyncBadge project={project} />
+        <SyncBadge project={project} onPress={() => onOpenSyncDetails(project.id)} />
       </View>
     </Card>
   );
