@@ -19,7 +19,8 @@ const INPUT_STYLE = {
 /**
  * A label with a typed value in the user's units. `value`, `min` and `max` are SI values of `quantity`.
  * `onChange` receives every keystroke's value, also out of range: null when empty and NaN when not a number.
- * `onCommit` is called when editing ends. `children` go between the row and its message.
+ * `onCommit` is called when editing ends. `placeholder` stands for the value and the unit of an empty field.
+ * `children` go between the row and its message.
  */
 export function NumberField({
   label,
@@ -43,6 +44,8 @@ export function NumberField({
   const [typedEntry, setTypedEntry] = useState(null);
   const unit = getInputUnit(quantity);
   const showsTypedText = typedEntry && Object.is(typedEntry.value, value) && (isFocused || Number.isNaN(value));
+  const text = showsTypedText ? typedEntry.text : formatFieldValue(value, unit);
+  const isUnitHidden = Boolean(placeholder && unit.label) && text === "";
 
   function getRangeError() {
     if (Number.isNaN(value)) return t("common.notANumber");
@@ -53,9 +56,9 @@ export function NumberField({
   }
   const shownError = error ?? getRangeError();
 
-  function handleChangeText(text) {
-    const typedValue = parseFieldValue(text, unit, { min, max });
-    setTypedEntry({ text, value: typedValue });
+  function handleChangeText(typedText) {
+    const typedValue = parseFieldValue(typedText, unit, { min, max });
+    setTypedEntry({ text: typedText, value: typedValue });
     onChange(typedValue);
   }
 
@@ -83,7 +86,7 @@ export function NumberField({
               ref={inputRef}
               testID={testID}
               aria-label={label}
-              value={showsTypedText ? typedEntry.text : formatFieldValue(value, unit)}
+              value={text}
               placeholder={placeholder}
               placeholderTextColor={colors.muted}
               onChangeText={handleChangeText}
@@ -98,10 +101,13 @@ export function NumberField({
               keyboardType={min < 0 ? "numbers-and-punctuation" : "decimal-pad"}
               returnKeyType="done"
               maxFontSizeMultiplier={1.2}
-              className="h-9 w-[52px] p-0 text-right text-[16px] font-bold placeholder:text-muted"
+              className={joinClassNames(
+                "h-9 p-0 text-[16px] font-bold placeholder:text-muted",
+                isUnitHidden ? "w-[82px] text-center" : "w-[52px] text-right",
+              )}
               style={INPUT_STYLE}
             />
-            {unit.label ? (
+            {unit.label && !isUnitHidden ? (
               <Text variant="caption" className="min-w-[26px] font-semibold text-muted">
                 {unit.label}
               </Text>

@@ -1,9 +1,13 @@
 import Slider from "@react-native-community/slider";
+import { Platform, View } from "react-native";
 import { clampToLimits } from "../planning/limits.js";
 import { useFormatter } from "../state/useFormatter.js";
 import { playTapHaptic } from "./haptics.js";
 import { NumberField } from "./NumberField.js";
-import { colors } from "./theme.js";
+import { SliderTrack, THUMB_SIZE_DP } from "./SliderTrack.js";
+
+/** In a row, Android's slider stretches to the height of the touch target. The slider of iOS has a fixed height. */
+const SLIDER_STYLE = { height: 48, flexDirection: "row", alignItems: Platform.OS === "ios" ? "center" : "stretch" };
 
 /**
  * A NumberField with a slider from `min` to `max`. `step` is in the displayed unit. `onSlideStart` is called when
@@ -17,34 +21,37 @@ export function SliderField({ step = 1, sliderMax, onSlideStart, ...fieldProps }
   const clampValue = (siValue) => clampToLimits(siValue, { min, max });
   const snapValue = (siValue) => Number((Math.round(siValue / siPerUnit / step) * step * siPerUnit).toFixed(6));
   const sliderValue = Number.isFinite(value) ? clampValue(value) : min;
-  const color = disabled ? colors.outline : colors.primary;
   return (
     <NumberField {...fieldProps}>
-      <Slider
-        accessibilityLabel={label}
-        aria-valuemin={Math.round(min)}
-        aria-valuemax={Math.round(max)}
-        aria-valuenow={Math.round(sliderValue)}
-        aria-valuetext={formatQuantity(quantity, sliderValue)}
-        value={sliderValue}
-        minimumValue={min}
-        maximumValue={max}
-        disabled={disabled}
-        onSlidingStart={() => {
-          playTapHaptic();
-          onSlideStart?.();
-        }}
-        onValueChange={(siValue) =>
-          onChange(siValue <= min || siValue >= max ? clampValue(siValue) : clampValue(snapValue(siValue)))
-        }
-        onSlidingComplete={() => onCommit?.()}
-        minimumTrackTintColor={color}
-        maximumTrackTintColor={colors.line}
-        thumbTintColor={color}
-        thumbSize={24}
-        tapToSeek
-        style={{ height: 48, marginTop: -8, marginBottom: -8 }}
-      />
+      <View className="-my-2">
+        {/* The native track has a fixed thickness, so the slider is transparent and only takes the input. */}
+        <SliderTrack fraction={max > min ? (sliderValue - min) / (max - min) : 0} disabled={disabled} />
+        <Slider
+          accessibilityLabel={label}
+          aria-valuemin={Math.round(min)}
+          aria-valuemax={Math.round(max)}
+          aria-valuenow={Math.round(sliderValue)}
+          aria-valuetext={formatQuantity(quantity, sliderValue)}
+          value={sliderValue}
+          minimumValue={min}
+          maximumValue={max}
+          disabled={disabled}
+          onSlidingStart={() => {
+            playTapHaptic();
+            onSlideStart?.();
+          }}
+          onValueChange={(siValue) =>
+            onChange(siValue <= min || siValue >= max ? clampValue(siValue) : clampValue(snapValue(siValue)))
+          }
+          onSlidingComplete={() => onCommit?.()}
+          minimumTrackTintColor="transparent"
+          maximumTrackTintColor="transparent"
+          thumbTintColor="transparent"
+          thumbSize={THUMB_SIZE_DP}
+          tapToSeek
+          style={SLIDER_STYLE}
+        />
+      </View>
     </NumberField>
   );
 }
