@@ -4,6 +4,7 @@ import { Icon } from "../../components/Icon.js";
 import { Text } from "../../components/Text.js";
 import { colors, shadows } from "../../components/theme.js";
 import { Touchable } from "../../components/Touchable.js";
+import { MAX_LABEL_FONT_SCALE } from "./labelSize.js";
 import { MapMarker } from "./MapMarker.js";
 
 const TONE_COLORS = {
@@ -26,13 +27,27 @@ const Pill = memo(function Pill({ text, icon, tone, label }) {
     >
       {icon && <Icon name={icon} size={15} color={colors.white} />}
       {text ? (
-        <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3} className="shrink font-bold text-white">
+        <Text
+          variant="caption"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          className="shrink font-bold text-white"
+        >
           {text}
         </Text>
       ) : null}
     </View>
   );
 });
+
+/** The dot that marks `point` when its MapLabel lies beside it. */
+export function MapLabelAnchor({ point, tone }) {
+  return (
+    <MapMarker point={point}>
+      <View className="h-3 w-3 rounded-full border-2 border-white" style={{ backgroundColor: TONE_COLORS[tone] }} />
+    </MapMarker>
+  );
+}
 
 /** A coloured pill with `text` or `icon` at `point`. `label` replaces the text for screen readers. */
 export function MapLabel({ point, offset, text, icon, tone = "primary", label, onPress }) {

@@ -6,8 +6,8 @@ import { fromScreen, isOnScreen, toScreen } from "../viewport.js";
 const MAX_ITEM_COUNT = 80;
 const MIN_LABELLED_EDGE_DP = 88;
 /** From an edge to the centre of its label: half the label's size and room for a midpoint handle. */
-const LABEL_CLEARANCE_DP = { x: 44, y: 28 };
-const LABEL_HALF_WIDTH_DP = 32;
+const LABEL_CLEARANCE_DP = { x: 44, y: 25 };
+export const EDGE_LABEL_SIZE_DP = { width: 64, height: 26 };
 
 /**
  * Returns the ascending indexes of at most 80 `points` within `marginDp` of the screen, at least `spacingDp` apart.
@@ -48,7 +48,7 @@ export function layOutEdgeLabels(points, isClosed, viewport, insets = { left: 0,
     const x = (outwardSign * LABEL_CLEARANCE_DP.x * (end.y - start.y)) / lengthDp;
     const y = (outwardSign * LABEL_CLEARANCE_DP.y * (start.x - end.x)) / lengthDp;
     const marginDp = x < 0 ? midpoint.x - insets.left : viewport.width - insets.right - midpoint.x;
-    const isCutOff = Math.abs(x) + LABEL_HALF_WIDTH_DP > marginDp;
+    const isCutOff = Math.abs(x) + EDGE_LABEL_SIZE_DP.width / 2 > marginDp;
     labels.push({
       index,
       point: toPoint(fromScreen(midpoint, viewport)),

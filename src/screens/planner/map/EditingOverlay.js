@@ -1,21 +1,15 @@
 import { memo, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useLayout } from "../../../components/useLayout.js";
 import { EdgeLengthLabels } from "../../../map/overlay/EdgeLengthLabels.js";
-import { MapLabel } from "../../../map/overlay/MapLabel.js";
 import { MapMarker } from "../../../map/overlay/MapMarker.js";
-import { getCenter } from "../../../planning/geodesy.js";
 import { MIN_VERTEX_COUNT } from "../../../planning/limits.js";
-import { useFormatter } from "../../../state/useFormatter.js";
 import { selectIsOrbit, selectIsZoneActive } from "../editor/selectors.js";
 import { getShapeVertices } from "../editor/shapes.js";
 import { useDraftField, usePlannerState } from "../PlannerContext.js";
-import { useExclusionShapes } from "../useExclusionShapes.js";
 import { OrbitHandles } from "./OrbitHandles.js";
+import { PlanLabels } from "./PlanLabels.js";
 import { ShapeHandles } from "./ShapeHandles.js";
-
-const ERROR_LABEL_OFFSET = { x: 0, y: -36 };
 
 const selectLocatedError = ({ errors, routeError }) => [...errors, routeError].find((error) => error?.position);
 const selectIsShapeChanging = ({ editor }) => editor.isDrawing || editor.dragStartDraft !== null;
@@ -31,34 +25,15 @@ function ActiveEdgeLabels({ tone }) {
   return <EdgeLengthLabels points={vertices} isClosed={vertices.length >= MIN_VERTEX_COUNT} tone={tone} />;
 }
 
-function ZoneLabels() {
-  const { formatQuantity } = useFormatter();
-  return useExclusionShapes().map(({ title, heightM, vertices }) => (
-    <MapLabel
-      key={title}
-      point={getCenter(vertices)}
-      tone="danger"
-      icon="hand-left"
-      label={title}
-      text={Number.isFinite(heightM) ? formatQuantity("length", heightM) : undefined}
-    />
-  ));
-}
-
-function ErrorMarker({ error }) {
-  const { t } = useTranslation();
-  const text = t(error.code === "routeBlocked" ? "planner.map.routeBlocked" : "planner.map.edgesCross");
+function ErrorMarker({ point }) {
   return (
-    <>
-      <MapMarker point={error.position}>
-        <View className="h-9 w-9 rounded-full border-[3px] border-white bg-emergency/60" />
-      </MapMarker>
-      <MapLabel point={error.position} offset={ERROR_LABEL_OFFSET} tone="danger" icon="close-circle" text={text} />
-    </>
+    <MapMarker point={point}>
+      <View className="h-8 w-8 rounded-full border-[3px] border-white bg-emergency/60" />
+    </MapMarker>
   );
 }
 
-/** The labels of the shape being edited and, in edit mode, its handles. */
+/** The labels of the plan and, in edit mode, the handles of the active shape. */
 export const EditingOverlay = memo(function EditingOverlay() {
   const isEditing = usePlannerState((state) => state.isEditing);
   const isZoneActive = usePlannerState(selectIsZoneActive);
@@ -68,14 +43,15 @@ export const EditingOverlay = memo(function EditingOverlay() {
   const { isNarrow, isShort } = useLayout();
   // A phone has no room beside a framed site, so it shows lengths only while they change.
   const hasEdgeLabels = !isOrbitActive && !locatedError && (isShapeChanging || !(isNarrow || isShort));
+  const hasHandles = isEditing && !isOrbitActive;
   const tone = isZoneActive ? "danger" : "primary";
   return (
     <>
-      {!isZoneActive && <ZoneLabels />}
+      <PlanLabels error={locatedError} hasHandles={hasHandles} hasEdgeLabels={hasEdgeLabels} />
       {isOrbitActive && <OrbitHandles isEditing={isEditing} />}
       {hasEdgeLabels && <ActiveEdgeLabels tone={tone} />}
-      {locatedError && <ErrorMarker error={locatedError} />}
-      {isEditing && !isOrbitActive && <ShapeHandles tone={tone} />}
+      {locatedError && <ErrorMarker point={locatedError.position} />}
+      {hasHandles && <ShapeHandles tone={tone} />}
     </>
   );
 });

@@ -1,25 +1,8 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useMetersPerDp } from "../../../map/MapContext.js";
 import { MapHandle } from "../../../map/overlay/MapHandle.js";
-import { useSpacedIndexes } from "../../../map/overlay/useSpacedIndexes.js";
-import { getCenter, getDistanceM } from "../../../planning/geodesy.js";
-import { MIN_VERTEX_COUNT } from "../../../planning/limits.js";
-import { selectSettledDraft } from "../editor/selectors.js";
-import { getShapeVertices } from "../editor/shapes.js";
 import { usePlannerState, usePlannerStore } from "../PlannerContext.js";
-
-/** A shorter edge has no room for a midpoint's touch target between those of its vertices. */
-const MIDPOINT_MIN_EDGE_DP = 88;
-
-/** Returns the midpoint of each edge of `minLengthM` or more, with the index that a vertex inserted there gets. */
-function getMidpoints(vertices, minLengthM) {
-  if (vertices.length < MIN_VERTEX_COUNT) return [];
-  return vertices.flatMap((from, index) => {
-    const to = vertices[(index + 1) % vertices.length];
-    return getDistanceM(from, to) < minLengthM ? [] : [{ ...getCenter([from, to]), insertionIndex: index + 1 }];
-  });
-}
+import { useHandleLayout } from "./useHandleLayout.js";
 
 /**
  * The vertex and midpoint handles of the active shape. They are placed from the draft before the drag: the dragged
@@ -28,20 +11,9 @@ function getMidpoints(vertices, minLengthM) {
 export function ShapeHandles({ tone }) {
   const { t } = useTranslation();
   const { dispatch } = usePlannerStore();
-  const polygon = usePlannerState((state) => selectSettledDraft(state).polygon);
-  const exclusionZones = usePlannerState((state) => selectSettledDraft(state).exclusionZones);
-  const activeShape = usePlannerState((state) => state.editor.activeShape);
+  const { vertices, vertexIndexes, midpoints, midpointIndexes } = useHandleLayout();
   const selectedIndex = usePlannerState((state) => state.editor.selectedVertexIndex);
-  const minEdgeLengthM = useMetersPerDp() * MIDPOINT_MIN_EDGE_DP;
   const [draggedKey, setDraggedKey] = useState(null);
-
-  const vertices = useMemo(
-    () => getShapeVertices({ polygon, exclusionZones }, activeShape),
-    [polygon, exclusionZones, activeShape],
-  );
-  const midpoints = useMemo(() => getMidpoints(vertices, minEdgeLengthM), [vertices, minEdgeLengthM]);
-  const vertexIndexes = useSpacedIndexes(vertices);
-  const midpointIndexes = useSpacedIndexes(midpoints);
 
   function getDragProps(key, index, onStart) {
     return {

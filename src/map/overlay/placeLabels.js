@@ -1,0 +1,53 @@
+/** Keeps map labels off each other and off the handles. A box is `{ point, offset, width, height }`, sizes in dp. */
+import { getLength } from "../../planning/plane.js";
+import { toWorld } from "../mercator.js";
+import { toScreen } from "../viewport.js";
+
+const MIN_GAP_DP = 2;
+/** The distances from a point to the near side of its label, in the order in which they are tried. */
+const POINT_GAPS_DP = [6, 18, 36];
+const DIRECTIONS = [-1, 0, 1].flatMap((x) => [-1, 0, 1].map((y) => ({ x, y }))).filter(({ x, y }) => x || y);
+const NO_OFFSET = { x: 0, y: 0 };
+
+function toScreenBox({ point, offset = NO_OFFSET, width, height }, viewport) {
+  const { x, y } = toScreen(toWorld(point), viewport);
+  return { x: x + offset.x, y: y + offset.y, width, height };
+}
+
+function areOverlapping(first, second) {
+  return (
+    Math.abs(first.x - second.x) < (first.width + second.width) / 2 + MIN_GAP_DP &&
+    Math.abs(first.y - second.y) < (first.height + second.height) / 2 + MIN_GAP_DP
+  );
+}
+
+/** Returns the offsets that put `box` beside its point, nearest first, and then by their distance from `target`. */
+function listOffsets(box, target) {
+  const getTargetDistance = ({ x, y }) => getLength({ x: box.x + x, y: box.y + y }, target);
+  return POINT_GAPS_DP.flatMap((gapDp) =>
+    DIRECTIONS.map(({ x, y }) => ({ x: x * (box.width / 2 + gapDp), y: y * (box.height / 2 + gapDp) })).sort(
+      (first, second) => getTargetDistance(first) - getTargetDistance(second),
+    ),
+  );
+}
+
+/**
+ * Returns the boxes of `labels` with an `offset` at which each overlaps neither `obstacles` nor an earlier label.
+ * A label that `canCoverPoint` stays on its point, with no offset, when that is free. Otherwise it moves beside it,
+ * preferably towards the point `center`. A label with no free position is omitted.
+ */
+export function placeLabels(labels, obstacles, center, viewport) {
+  const occupiedBoxes = obstacles.map((obstacle) => toScreenBox(obstacle, viewport));
+  const target = toScreen(toWorld(center), viewport);
+  return labels.flatMap((label) => {
+    const box = toScreenBox(label, viewport);
+    const offsets = [...(label.canCoverPoint ? [undefined] : []), ...listOffsets(box, target)];
+    for (const offset of offsets) {
+      const movedBox = offset ? { ...box, x: box.x + offset.x, y: box.y + offset.y } : box;
+      if (occupiedBoxes.some((occupiedBox) => areOverlapping(movedBox, occupiedBox))) continue;
+      occupiedBoxes.push(movedBox);
+      return [{ ...label, offset }];
+    }
+    return [];
+  });
+}

@@ -1,0 +1,34 @@
+import { useMapInsets } from "../../../components/MapInsetsContext.js";
+import { useMap } from "../../../map/MapContext.js";
+import { EDGE_LABEL_SIZE_DP, layOutEdgeLabels } from "../../../map/overlay/overlayLayout.js";
+import { getOrbitCenter } from "../../../planning/polygons.js";
+import { selectSettledDraft } from "../editor/selectors.js";
+import { usePlannerState } from "../PlannerContext.js";
+import { useHandleLayout } from "./useHandleLayout.js";
+
+const VERTEX_SIZE_DP = 24;
+const MIDPOINT_SIZE_DP = 18;
+const MARKER_SIZE_DP = 32;
+
+const createBox = (point, sizeDp) => ({ point, width: sizeDp, height: sizeDp });
+
+/** Returns the boxes of the handles, edge lengths and markers that labels must not overlap. See `placeLabels`. */
+export function useLabelObstacles({ hasHandles, hasEdgeLabels, errorPosition }) {
+  const { viewport } = useMap();
+  const insets = useMapInsets();
+  const { vertices, vertexIndexes, midpoints, midpointIndexes } = useHandleLayout();
+  const home = usePlannerState((state) => state.context.home);
+  const draft = usePlannerState(selectSettledDraft);
+  const orbitCenter = draft.mode === "orbit" ? getOrbitCenter(draft) : null;
+
+  const handleBoxes = [
+    ...vertexIndexes.map((index) => createBox(vertices[index], VERTEX_SIZE_DP)),
+    ...midpointIndexes.map((index) => createBox(midpoints[index], MIDPOINT_SIZE_DP)),
+  ];
+  const edgeLabels = hasEdgeLabels ? layOutEdgeLabels(vertices, true, viewport, insets) : [];
+  return [
+    ...(hasHandles ? handleBoxes : []),
+    ...edgeLabels.map((label) => ({ ...label, ...EDGE_LABEL_SIZE_DP })),
+    ...[home, orbitCenter, errorPosition].filter(Boolean).map((point) => createBox(point, MARKER_SIZE_DP)),
+  ];
+}
