@@ -5,6 +5,7 @@ import { createSampleMission, createSampleProject } from "../../test/storageFixt
 import { openAnalytics, openAnalyticsOf, openProjectFilter, selectMetric, selectPeriod } from "../support/analytics.js";
 import { captureScreen, LONG_NAME } from "../support/captureScreen.js";
 import { expect, test } from "../support/fixtures.js";
+import { getTextbox } from "../support/locators.js";
 import { signIn } from "../support/signIn.js";
 
 const DAY_MS = 86_400_000;
@@ -57,4 +58,7 @@ test("5,000 flights", async ({ page, t, account }) => {
   await expect(page.getByText(t("analytics.flightCount", { count: 5000 }))).toBeVisible({ timeout: 120_000 });
   await selectMetric(page, "photoCount");
   await captureScreen(page, "analytics-5000-flights");
+  await openProjectFilter(page, t);
+  await getTextbox(page, t("projects.search")).fill("quarry");
+  await captureScreen(page, "analytics-project-filter-no-match");
 });

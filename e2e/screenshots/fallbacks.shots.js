@@ -3,6 +3,7 @@ import { captureScreen } from "../support/captureScreen.js";
 import { suspendDatabaseReads } from "../support/databaseFaults.js";
 import { test } from "../support/fixtures.js";
 import { getButton, getTextbox, getVisibleText } from "../support/locators.js";
+import { openSettings } from "../support/maps.js";
 import { submitLogin } from "../support/signIn.js";
 
 const SAMPLE_PARAMS = { projectId: "site-a" };
@@ -47,6 +48,23 @@ test("Analytics", async ({ page, t }) => {
   const rejectReads = await suspendDatabaseReads(page, "FROM flights");
   await openAnalytics(page, t);
   await captureLoadingAndError({ page, t }, "analytics", rejectReads);
+});
+
+test("a project that no longer exists", async ({ page, t }) => {
+  await openScreen(page, "ProjectDetail", SAMPLE_PARAMS);
+  await getVisibleText(page, t("common.notFound")).waitFor();
+  await captureScreen(page, "project-detail-not-found");
+});
+
+test("Settings", async ({ page, t }) => {
+  await getButton(page, t("projects.create")).waitFor();
+  const rejectReads = await suspendDatabaseReads(page, "FROM flights");
+  await openSettings(page, t);
+  await getVisibleText(page, t("common.loading")).last().scrollIntoViewIfNeeded();
+  await captureScreen(page, "settings-loading");
+  await rejectReads();
+  await getVisibleText(page, t("common.loadFailedHelp")).last().scrollIntoViewIfNeeded();
+  await captureScreen(page, "settings-error");
 });
 
 test("crash notice", async ({ page, t, errorMessages }) => {

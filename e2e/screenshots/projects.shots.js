@@ -4,6 +4,7 @@ import { test } from "../support/fixtures.js";
 import { getButton, getTextbox } from "../support/locators.js";
 import { submitProject } from "../support/projects.js";
 import { signIn, submitLogin } from "../support/signIn.js";
+import { expireSession, SYNC_URL_PATTERN } from "../support/sync.js";
 
 test.describe("signed out", () => {
   test.use({ isSignedIn: false });
@@ -11,6 +12,8 @@ test.describe("signed out", () => {
   test("sign-in", async ({ page, context, t, account }) => {
     await getTextbox(page, t("signIn.email")).waitFor({ timeout: 90_000 });
     await captureScreen(page, "sign-in-empty");
+    await getButton(page, t("signIn.submit")).click();
+    await captureScreen(page, "sign-in-incomplete");
     await submitLogin(page, t, { ...account, password: "not the password" });
     await page.getByRole("alert").waitFor();
     await captureScreen(page, "sign-in-error");
@@ -19,6 +22,13 @@ test.describe("signed out", () => {
     await captureScreen(page, "sign-in-loading");
     await context.setOffline(true);
     await captureScreen(page, "sign-in-offline");
+  });
+
+  test("first sync", async ({ page, t, account }) => {
+    await page.route(SYNC_URL_PATTERN, () => {});
+    await signIn(page, t, account);
+    await page.getByText(t("projects.firstSyncTitle")).waitFor();
+    await captureScreen(page, "projects-first-sync");
   });
 
   test("demo projects", async ({ page, t, language }) => {
@@ -32,6 +42,12 @@ test.describe("signed out", () => {
     await page.getByRole("radio", { name: t("projects.detail.flights") }).click();
     await captureScreen(page, "project-detail-flights");
   });
+});
+
+test("expired session", async ({ page, t }) => {
+  await expireSession(page);
+  await page.getByText(t("signIn.expired")).waitFor();
+  await captureScreen(page, "sign-in-expired");
 });
 
 test("new project", async ({ page, t }) => {
@@ -67,4 +83,22 @@ test("long text, offline", async ({ page, context, t }) => {
   await getButton(page, t("projects.clearSearch")).click();
   await getButton(page, LONG_NAME).click();
   await captureScreen(page, "project-detail-empty-long-text");
+  await page.getByRole("radio", { name: t("projects.detail.flights") }).click();
+  await captureScreen(page, "project-detail-no-flights");
+});
+
+test("editing a project", async ({ page, context, t }) => {
+  await submitProject(page, t, { name: LONG_NAME, notes: `${LONG_NAME}. `.repeat(4) });
+  await context.setOffline(true);
+  await getButton(page, t("projects.actions", { name: LONG_NAME })).click();
+  await getButton(page, t("projects.rename")).click();
+  await getTextbox(page, t("projects.form.name")).fill("");
+  await captureScreen(page, "projects-rename-error");
+  await getButton(page, t("common.cancel")).click();
+
+  await getButton(page, t("projects.actions", { name: LONG_NAME })).click();
+  await getButton(page, t("projects.editDetails")).click();
+  await getTextbox(page, t("projects.form.site")).fill("Reading");
+  await page.getByText(t("projects.form.searchUnavailable")).waitFor();
+  await captureScreen(page, "project-form-offline-long-text");
 });

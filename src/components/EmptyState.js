@@ -14,7 +14,7 @@ export function EmptyState({ icon, tone, illustration, title, message, action })
       <Text variant="heading" role="heading" className="mt-2 max-w-md text-center">
         {title}
       </Text>
-      {message ? <Text className="max-w-sm text-center text-muted">{message}</Text> : null}
+      {message ? <Text className="max-w-md text-center text-muted">{message}</Text> : null}
       {action && <Button className="mt-3" {...action} />}
     </View>
   );

@@ -6,9 +6,9 @@ import { LoadingState } from "./LoadingState.js";
 
 /**
  * Renders `children(...data)` once every react-query result in `queries` has data, and otherwise the loading, error
- * or not-found state. A query whose data is null counts as not found.
+ * or not-found state. A query whose data is null counts as not found. `skeleton` replaces the spinner.
  */
-export function QueryState({ queries, children }) {
+export function QueryState({ queries, skeleton, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const failedQuery = queries.find((query) => query.isError && query.data === undefined);
@@ -18,13 +18,12 @@ export function QueryState({ queries, children }) {
     return (
       <EmptyState
         icon="search-outline"
-        tone="neutral"
         title={t("common.notFound")}
         message={t("common.notFoundHelp")}
         action={projectsAction}
       />
     );
   }
-  if (queries.some((query) => query.data === undefined)) return <LoadingState />;
+  if (queries.some((query) => query.data === undefined)) return skeleton ?? <LoadingState />;
   return children(...queries.map((query) => query.data));
 }

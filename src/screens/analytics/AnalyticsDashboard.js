@@ -9,7 +9,7 @@ import { ChartCard } from "./ChartCard.js";
 import { formatMetric, METRICS } from "./metrics.js";
 import { MetricTiles } from "./MetricTiles.js";
 
-const MIN_WIDTH_FOR_COLUMNS_DP = 1100;
+export const MIN_WIDTH_FOR_COLUMNS_DP = 1100;
 
 function MetricChart({ metric, intervals, step }) {
   const { t } = useTranslation();

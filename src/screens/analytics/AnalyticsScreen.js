@@ -9,11 +9,14 @@ import { TabScreen, useScreenPadding } from "../../components/TabScreen.js";
 import { useLayout } from "../../components/useLayout.js";
 import { useFormatter } from "../../state/useFormatter.js";
 import { AnalyticsDashboard } from "./AnalyticsDashboard.js";
+import { AnalyticsSkeleton } from "./AnalyticsSkeleton.js";
 import { PERIODS } from "./periods.js";
 import { ProjectFilter } from "./ProjectFilter.js";
 import { useAnalytics } from "./useAnalytics.js";
 
 const MIN_WIDTH_FOR_HEADER_FILTERS_DP = 1100;
+/** A phone in landscape needs the height for the chart, and its title is smaller. */
+const SHORT_MIN_WIDTH_FOR_HEADER_FILTERS_DP = 800;
 
 function describeTotals({ flightCount, missionCount }, t) {
   return `${t("analytics.flightCount", { count: flightCount })} · ${t("analytics.missionCount", { count: missionCount })}`;
@@ -22,7 +25,7 @@ function describeTotals({ flightCount, missionCount }, t) {
 export function AnalyticsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { formatDay } = useFormatter();
-  const { width, isNarrow } = useLayout();
+  const { width, isNarrow, isShort } = useLayout();
   const padding = useScreenPadding();
   const [projectId, setProjectId] = useState(route.params?.projectId ?? null);
   const [period, setPeriod] = useState("all");
@@ -30,22 +33,22 @@ export function AnalyticsScreen({ navigation, route }) {
   const analyticsQuery = useAnalytics({ projectId, period });
   const totals = analyticsQuery.data?.totals;
 
-  const hasHeaderFilters = width >= MIN_WIDTH_FOR_HEADER_FILTERS_DP;
-  const filters = (projectId !== null || totals !== undefined) && (
+  const hasHeaderFilters = width >= (isShort ? SHORT_MIN_WIDTH_FOR_HEADER_FILTERS_DP : MIN_WIDTH_FOR_HEADER_FILTERS_DP);
+  const filters = (projectId !== null || totals !== undefined || analyticsQuery.isPending) && (
     <View className={isNarrow ? "gap-2" : "flex-row gap-3"}>
       <ProjectFilter
         projectId={projectId}
         onChange={setProjectId}
         isOpen={isFilterOpen}
         onOpenChange={setIsFilterOpen}
-        className={hasHeaderFilters ? "w-64" : "sm:flex-1"}
+        className={hasHeaderFilters ? "w-44 lg:w-72" : "sm:flex-1"}
       />
       <SegmentedControl
         label={t("analytics.period")}
         options={PERIODS.map((value) => ({ value, label: t(`analytics.periods.${value}`) }))}
         value={period}
         onChange={setPeriod}
-        className="sm:w-[390px]"
+        className={isShort ? "w-80" : "sm:w-[360px]"}
       />
     </View>
   );
@@ -68,13 +71,7 @@ export function AnalyticsScreen({ navigation, route }) {
       const action = { label: t("analytics.showAllTime"), variant: "tinted", onPress: () => setPeriod("all") };
       const message = t("analytics.emptyPeriodHelp", { day: formatDay(analytics.lastAt) });
       return (
-        <EmptyState
-          icon="calendar-outline"
-          tone="neutral"
-          title={t("analytics.emptyPeriodTitle")}
-          message={message}
-          action={action}
-        />
+        <EmptyState icon="calendar-outline" title={t("analytics.emptyPeriodTitle")} message={message} action={action} />
       );
     }
     const openMission = (missionId) => navigation.navigate("FlightSummary", { missionId });
@@ -84,7 +81,7 @@ export function AnalyticsScreen({ navigation, route }) {
   return (
     <TabScreen
       title={t("analytics.title")}
-      subtitle={totals && describeTotals(totals, t)}
+      subtitle={analyticsQuery.isPending ? t("common.loading") : totals && describeTotals(totals, t)}
       actions={hasHeaderFilters && filters}
       onBack={route.params?.projectId && navigation.goBack}
     >
@@ -92,7 +89,9 @@ export function AnalyticsScreen({ navigation, route }) {
         <View className="grow gap-3 pb-4" style={{ paddingHorizontal: padding }}>
           <SyncNotice />
           {!hasHeaderFilters && filters}
-          <QueryState queries={[analyticsQuery]}>{renderAnalytics}</QueryState>
+          <QueryState queries={[analyticsQuery]} skeleton={<AnalyticsSkeleton />}>
+            {renderAnalytics}
+          </QueryState>
         </View>
       </ScrollView>
     </TabScreen>

@@ -13,6 +13,8 @@ import { PLOT_PADDING } from "./chartScale.js";
 import { loadChartPlot } from "./loadChartPlot.js";
 
 const PLOT_HEIGHT_DP = 206;
+/** Fits a whole chart under the header and the figures on a phone in landscape. */
+const SHORT_PLOT_HEIGHT_DP = 136;
 
 function LazyChartPlot(props) {
   return createElement(loadChartPlot(), props);
@@ -75,6 +77,7 @@ function Readout({ dateText, valueText, previousIndex, nextIndex, onSelect }) {
 export function ChartCard({ title, caption, intervals, step, series, quantity, isAverage, formatValue, testID }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const plotHeight = useLayout().isShort ? SHORT_PLOT_HEIGHT_DP : PLOT_HEIGHT_DP;
   const [width, setWidth] = useState(0);
   const [selectedStartAt, setSelectedStartAt] = useState(null);
 
@@ -111,12 +114,12 @@ export function ChartCard({ title, caption, intervals, step, series, quantity, i
         />
       </View>
 
-      <View style={{ height: PLOT_HEIGHT_DP }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      <View style={{ height: plotHeight }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
         <View aria-hidden className="absolute">
           {width > 0 && (
             <LazyChartPlot
               width={width}
-              height={PLOT_HEIGHT_DP}
+              height={plotHeight}
               intervals={intervals}
               series={series}
               unit={unit}

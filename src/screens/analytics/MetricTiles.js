@@ -11,6 +11,11 @@ import { getMetricParts, METRICS } from "./metrics.js";
 
 const MIN_WIDTH_FOR_ICONS_DP = 1200;
 
+/** Returns the class that wraps the tiles into a row of totals and a row of averages, unless `hasSidePanel`. */
+export function getTileWidthClassName(metric, hasSidePanel) {
+  return !hasSidePanel && (metric.isAverage ? "min-w-[40%]" : "min-w-[28%]");
+}
+
 /** The headline figures. The selected one is charted. */
 export function MetricTiles({ totals, selectedMetric, onSelect }) {
   const { t } = useTranslation();
@@ -31,7 +36,7 @@ export function MetricTiles({ totals, selectedMetric, onSelect }) {
             className={joinClassNames(
               "min-h-[72px] shrink grow flex-row items-center gap-2.5 rounded-card border-2 bg-white px-2.5 py-2 sm:px-3",
               isSelected ? "border-primary" : "border-transparent",
-              !hasSidePanel && (metric.isAverage ? "min-w-[40%]" : "min-w-[28%]"),
+              getTileWidthClassName(metric, hasSidePanel),
             )}
             style={shadows.card}
           >

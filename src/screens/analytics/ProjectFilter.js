@@ -5,11 +5,11 @@ import { Icon } from "../../components/Icon.js";
 import { joinClassNames } from "../../components/joinClassNames.js";
 import { OptionRow } from "../../components/OptionRow.js";
 import { Text } from "../../components/Text.js";
-import { TextField } from "../../components/TextField.js";
 import { colors, shadows } from "../../components/theme.js";
 import { Touchable } from "../../components/Touchable.js";
 import { useProject, useProjects } from "../../state/projectQueries.js";
 import { filterProjects } from "../projects/filterProjects.js";
+import { ProjectSearchField } from "../projects/ProjectSearchField.js";
 
 const MIN_PROJECT_COUNT_FOR_SEARCH = 8;
 const MAX_OPTION_COUNT = 20;
@@ -22,15 +22,7 @@ function ProjectOptions({ projectId, onChange }) {
   return (
     <>
       {projects.length >= MIN_PROJECT_COUNT_FOR_SEARCH && (
-        <TextField
-          label={t("projects.search")}
-          isLabelHidden
-          placeholder={t("projects.search")}
-          icon="search"
-          value={searchText}
-          onChangeText={setSearchText}
-          autoCorrect={false}
-        />
+        <ProjectSearchField value={searchText} onChangeText={setSearchText} />
       )}
       <OptionRow
         icon="albums"
@@ -48,6 +40,11 @@ function ProjectOptions({ projectId, onChange }) {
           onPress={() => onChange(id)}
         />
       ))}
+      {matchingProjects.length === 0 && searchText !== "" && (
+        <Text variant="caption" className="text-center text-muted">
+          {t("projects.noMatchTitle", { query: searchText.trim() })}
+        </Text>
+      )}
       {matchingProjects.length > MAX_OPTION_COUNT && (
         <Text variant="caption" className="text-center text-muted">
           {t("analytics.searchForMore")}
