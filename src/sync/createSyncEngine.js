@@ -22,9 +22,8 @@ function getRetryDelayMs(failureCount) {
  * `onUnauthorized()` is called when the server refuses `token` and no flight is in progress.
  *
  * Its `statusStore` holds:
- * - `isFirstAttemptRunning`: whether the first attempt after `start` has yet to end
  * - `isPushing`
- * - `pullFraction`: 0 to 1 during a pull of several pages, otherwise null
+ * - `pullFraction`: 0 to 1 during the first pull or a pull of several pages, otherwise null
  * - `errorCode`: the ApiError code of the last attempt, "deviceError", or null after a success
  * - `isLocked`: whether a flight holds the lock of `acquireLock`
  */
@@ -37,13 +36,7 @@ export function createSyncEngine({
   crashReporter,
   onUnauthorized,
 }) {
-  const statusStore = createStore(() => ({
-    isFirstAttemptRunning: false,
-    isPushing: false,
-    pullFraction: null,
-    errorCode: null,
-    isLocked: false,
-  }));
+  const statusStore = createStore(() => ({ isPushing: false, pullFraction: null, errorCode: null, isLocked: false }));
   let unsubscribeFunctions = [];
   let isRunning = false;
   let lockCount = 0;
@@ -128,16 +121,14 @@ export function createSyncEngine({
     syncNow,
 
     /** Starts syncing, and resolves after the first attempt. */
-    async start() {
+    start() {
       isRunning = true;
       unsubscribeFunctions = [
         repositories.database.subscribe(handleDatabaseChange),
         connectivity.subscribe((isOnline) => isOnline && syncNow()),
         connectivity.subscribeToForeground(syncNow),
       ];
-      statusStore.setState({ isFirstAttemptRunning: true });
-      await syncNow();
-      statusStore.setState({ isFirstAttemptRunning: false });
+      return syncNow();
     },
 
     /** Stops without waiting for a request in progress. Its changes stay queued, and pushing them again is harmless. */

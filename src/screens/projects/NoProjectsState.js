@@ -9,16 +9,16 @@ import { useSyncStatus } from "../../state/useSyncStatus.js";
 export function NoProjectsState({ createAction }) {
   const { t } = useTranslation();
   const { isShort } = useLayout();
-  const isFirstAttemptRunning = useSyncStatus((status) => status.isFirstAttemptRunning);
+  const isPulling = useSyncStatus((status) => status.pullFraction !== null);
   return (
     <ScrollView contentContainerClassName="grow">
       <EmptyState
         illustration={
-          <View className={isShort ? "h-28 w-40" : "h-52 w-72"}>
+          <View className={isShort ? "h-24 w-36" : "h-52 w-72"}>
             <SurveyIllustration />
           </View>
         }
-        title={t(isFirstAttemptRunning ? "projects.firstSyncTitle" : "projects.emptyTitle")}
+        title={t(isPulling ? "projects.firstSyncTitle" : "projects.emptyTitle")}
         message={t("projects.emptyHelp")}
         action={createAction}
       />
