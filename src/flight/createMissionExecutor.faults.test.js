@@ -172,6 +172,16 @@ test("the photo count keeps up with a database that is slower than the camera", 
 });
 
 describe("an app restart", () => {
+  /** Takes off, and restarts the app as soon as the drone has received `commandName`. */
+  async function restartDuring(commandName) {
+    const rig = await createFlightRig();
+    await rig.passWizard();
+    rig.executor.takeOff();
+    await rig.clock.runUntil(() => rig.simulator.getState().commandLog.includes(commandName));
+    await rig.restartApp(1000);
+    return rig;
+  }
+
   test("returns to the flight with every confirmed photo", async () => {
     const rig = await createFlyingRig({ photoCount: 9 });
     await rig.restartApp();
@@ -201,6 +211,41 @@ describe("an app restart", () => {
     await rig.launchApp();
     await rig.waitForPhase("landed");
     expect(await rig.readMission()).toMatchObject({ state: "paused", resumeWaypointIndex: 5 });
+  });
+
+  test("during the upload returns to the mission and names the interrupted step", async () => {
+    const rig = await restartDuring("uploadWaypoints");
+    expect(rig.getState()).toMatchObject({ recoveredMissionId: rig.missionId, interruptedLaunchStep: "upload" });
+  });
+
+  test("during the upload does not start the drone", async () => {
+    const rig = await restartDuring("uploadWaypoints");
+    await rig.clock.advance(30_000);
+    expect(rig.simulator.getState().commandLog).not.toContain("start");
+  });
+
+  test("during the upload is reported only until the mission is closed", async () => {
+    const rig = await restartDuring("uploadWaypoints");
+    await rig.clock.settle(rig.executor.close());
+    await rig.restartApp();
+    expect(rig.getState().recoveredMissionId).toBeNull();
+  });
+
+  test("after a start that the drone obeyed follows the flight", async () => {
+    const rig = await restartDuring("start");
+    await rig.waitForPhotos(1);
+    expect(rig.getState()).toMatchObject({ isAirborne: true, interruptedLaunchStep: null });
+  });
+
+  test("after an unanswered start names the interrupted step", async () => {
+    const rig = await createFlightRig();
+    await rig.passWizard();
+    const takingOff = rig.executor.takeOff();
+    await rig.waitForPhase("uploading");
+    rig.simulator.injectFault("commandTimeout");
+    await rig.clock.settle(takingOff);
+    await rig.restartApp();
+    expect(rig.getState()).toMatchObject({ recoveredMissionId: rig.missionId, interruptedLaunchStep: "start" });
   });
 
   test("recovers nothing after a start that was refused", async () => {

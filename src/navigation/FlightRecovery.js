@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { useFlightStore, useMissionExecutor } from "../state/FlightContext.js";
 import { resetToMission } from "./resetToMission.js";
 
-/** Returns to the flight during which the app was killed, once the executor has recovered it. */
+/** Returns to the flight or the take-off during which the app was killed, once the executor has recovered it. */
 export function FlightRecovery() {
   const navigation = useNavigation();
   const { store } = useMissionExecutor();

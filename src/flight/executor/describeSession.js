@@ -118,13 +118,16 @@ export function describeSession(session, state) {
   const hasPosition = telemetry !== null && telemetry.lat !== null && Boolean(health?.home);
   const phase = getPhase(session, telemetry);
   const remainingPhotoCount = getRemainingPhotoCount(session);
+  const interruptedLaunchStep = phase === "idle" ? session.interruptedLaunchStep : null;
+  const isRecovered = session.isRecovered && (phase !== "idle" || interruptedLaunchStep !== null);
   return {
     mission: session.mission,
     waypoints: session.waypoints,
     droneModel: session.droneModel,
     isGapReflight: session.isGapReflight,
     isResume: hasMissionStarted(session.mission),
-    recoveredMissionId: session.isRecovered && phase !== "idle" ? session.mission.id : null,
+    recoveredMissionId: isRecovered ? session.mission.id : null,
+    interruptedLaunchStep,
     safetyProfile: session.safetyProfile,
     preflightItems: getPreflightItems(session, state),
 

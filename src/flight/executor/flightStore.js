@@ -11,6 +11,7 @@ export const CLOSED_MISSION_STATE = {
   isGapReflight: false,
   isResume: false,
   recoveredMissionId: null,
+  interruptedLaunchStep: null,
 
   calibration: null,
   preflightItems: [],

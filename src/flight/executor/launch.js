@@ -8,6 +8,7 @@ import { indexRoute, packRoute, planRoute } from "../route.js";
 import { toSafetySettings } from "../safety.js";
 import { configureAircraft, requireSafeProfile } from "./aircraftSetup.js";
 import { createRecoveryRecord } from "./flightLog.js";
+import { removeRecoveryRecords } from "./recovery.js";
 import { getRemainingWaypoints, RECOVERY_KEY, ROUTE_KEY } from "./session.js";
 
 const MAX_HOME_SHIFT_M = 30;
@@ -69,7 +70,9 @@ async function uploadRoute(context) {
   session.isRouteLoaded = false;
   launch.phase = "uploading";
   context.publish({ uploadFraction: 0 });
+  const recoveryRecord = createRecoveryRecord(session);
   writeQueue.enqueue(() => repositories.localValues.remove(ROUTE_KEY));
+  writeQueue.enqueue(() => repositories.localValues.set(RECOVERY_KEY, recoveryRecord));
   await context.callLink(
     "uploadWaypoints",
     { waypoints, speedMs, safetyProfile: toSafetySettings(safetyProfile) },
@@ -78,9 +81,7 @@ async function uploadRoute(context) {
 
   // Committed before the start, so that an app killed at any later moment can match the photos of this route.
   const routeRecord = { waypoints: packRoute(waypoints), checklistResults: session.checklistResults };
-  const recoveryRecord = createRecoveryRecord(session);
   writeQueue.enqueue(() => repositories.localValues.set(ROUTE_KEY, routeRecord));
-  writeQueue.enqueue(() => repositories.localValues.set(RECOVERY_KEY, recoveryRecord));
   await writeQueue.flush();
 
   requireLaunchToContinue(context);
@@ -178,6 +179,10 @@ export async function launchMission(context, { isFromWizard, isHomeConfirmed = f
     launchError = context.describeError(error instanceof PlanningError ? new FlightError("noTransitRoute") : error);
   }
   session.launch = null;
-  if (context.session === session) context.publish({ launchError });
+  if (context.session === session) {
+    const hasStayedOnGround = session.flight === null && !session.isRouteLoaded;
+    if (hasStayedOnGround) removeRecoveryRecords(context);
+    context.publish({ launchError });
+  }
   if (launchError !== null) throw new FlightError(launchError.code, launchError.params);
 }

@@ -4,8 +4,8 @@ import { canFlyMission, hasMissionStarted } from "../missionState.js";
 import { sendFlightCommand } from "./flightCommands.js";
 import { endFlight, finishMission, pauseFlight } from "./flightLog.js";
 import { CLOSED_MISSION_STATE } from "./flightStore.js";
-import { loadInterruptedSession } from "./recovery.js";
-import { getRemainingPhotoCount, loadSession, RECOVERY_KEY, ROUTE_KEY } from "./session.js";
+import { loadInterruptedSession, removeRecoveryRecords } from "./recovery.js";
+import { getRemainingPhotoCount, loadSession } from "./session.js";
 
 function replaceSession(context, session) {
   context.session = session;
@@ -66,7 +66,7 @@ export async function abortMission(context) {
 
 /** Closes the session. With the link lost this ends the open Flight row, because no landing will be seen. */
 export async function closeMission(context) {
-  const { session, repositories, writeQueue } = context;
+  const { session, writeQueue } = context;
   if (session === null) return;
   const isStarting = session.launch !== null && session.isRouteLoaded;
   if (isStarting || (session.flight !== null && !session.isReconciling)) throw new FlightError("droneAirborne");
@@ -74,8 +74,7 @@ export async function closeMission(context) {
   session.launch?.cancellation.abort();
   if (session.isOnRoute) pauseFlight(context, "linkLost");
   if (session.flight !== null) endFlight(context);
-  writeQueue.enqueue(() => repositories.localValues.remove(RECOVERY_KEY));
-  writeQueue.enqueue(() => repositories.localValues.remove(ROUTE_KEY));
+  removeRecoveryRecords(context);
   replaceSession(context, null);
   await writeQueue.flush();
 }

@@ -37,5 +37,13 @@ export async function loadInterruptedSession(repositories) {
   if (flight?.endedAt === null)
     restoreFlight(session, flight, await repositories.photos.listByFlight(flight.id), record);
   if (routeRecord !== null) restoreRoute(session, routeRecord);
+  // The start command is sent only after the route is committed.
+  if (record.flightId === null) session.interruptedLaunchStep = routeRecord === null ? "upload" : "start";
   return session;
+}
+
+/** Enqueues the removal of the records that `loadInterruptedSession` reads. */
+export function removeRecoveryRecords({ repositories, writeQueue }) {
+  writeQueue.enqueue(() => repositories.localValues.remove(RECOVERY_KEY));
+  writeQueue.enqueue(() => repositories.localValues.remove(ROUTE_KEY));
 }

@@ -31,6 +31,7 @@ export async function loadSession(repositories, { missionId, isGapReflight }) {
     droneModel: findDroneModel(mission.droneModelId),
     isGapReflight,
     isRecovered: false,
+    interruptedLaunchStep: null,
     safetyProfile,
     photoCountsBefore: countPhotosBefore(waypoints),
 

@@ -5,6 +5,7 @@ import { DialogCard } from "../../components/DialogCard.js";
 import { useFlightStore, useMissionExecutor } from "../../state/FlightContext.js";
 import { selectIsOnGround } from "./flightSelectors.js";
 import { GroundDialog } from "./GroundDialog.js";
+import { InterruptedLaunchDialog } from "./InterruptedLaunchDialog.js";
 
 function QuestionDialog({ question, onClose }) {
   const { t } = useTranslation();
@@ -61,6 +62,7 @@ export function useFlightDialog(question, onQuestionChange) {
   const { t } = useTranslation();
   const isOnGround = useFlightStore(selectIsOnGround);
   const hasOutcome = useFlightStore((state) => state.outcome !== null);
+  const interruptedLaunchStep = useFlightStore((state) => state.interruptedLaunchStep);
   const lowBatteryIndex = useFlightStore((state) =>
     state.pauseReason === "lowBattery" && state.isAirborne ? state.batteryIndex : null,
   );
@@ -70,6 +72,7 @@ export function useFlightDialog(question, onQuestionChange) {
   if (question !== null) {
     return <QuestionDialog question={question} onClose={() => onQuestionChange(null)} />;
   }
+  if (interruptedLaunchStep !== null) return <InterruptedLaunchDialog step={interruptedLaunchStep} />;
   if (isOnGround) return <GroundDialog onAbort={() => onQuestionChange("abort")} />;
   if (lowBatteryIndex === null || lowBatteryIndex === acknowledgedBatteryIndex || hasOutcome) return null;
   const actions = [{ label: t("flight.understood"), onPress: () => setAcknowledgedBatteryIndex(lowBatteryIndex) }];

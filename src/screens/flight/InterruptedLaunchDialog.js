@@ -1,0 +1,29 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { DialogCard } from "../../components/DialogCard.js";
+import { resetToMission } from "../../navigation/resetToMission.js";
+import { useFlightStore } from "../../state/FlightContext.js";
+
+/** Explains a take-off whose `step`, "upload" or "start", an app restart interrupted. Pre-flight must be repeated. */
+export function InterruptedLaunchDialog({ step }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const mission = useFlightStore((state) => state.mission);
+  const isGapReflight = useFlightStore((state) => state.isGapReflight);
+  const actions = [
+    {
+      label: t("flight.interrupted.openPreflight"),
+      onPress: () => resetToMission(navigation, "Preflight", mission, { isGapReflight }),
+    },
+    { label: t("flight.notStarted.leave"), variant: "secondary", onPress: navigation.goBack },
+  ];
+  return (
+    <DialogCard
+      icon="alert-circle-outline"
+      tone={step === "start" ? "error" : "warning"}
+      title={t("flight.interrupted.title")}
+      message={t(`flight.interrupted.${step}`)}
+      actions={actions}
+    />
+  );
+}
