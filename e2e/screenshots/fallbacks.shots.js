@@ -60,11 +60,9 @@ test("Settings", async ({ page, t }) => {
   await getButton(page, t("projects.create")).waitFor();
   const rejectReads = await suspendDatabaseReads(page, "FROM flights");
   await openSettings(page, t);
-  await getVisibleText(page, t("common.loading")).last().scrollIntoViewIfNeeded();
-  await captureScreen(page, "settings-loading");
+  await captureScreen(page, "settings-loading", { scrollTarget: getButton(page, t("settings.flightLogs.purge")) });
   await rejectReads();
-  await getVisibleText(page, t("common.loadFailedHelp")).last().scrollIntoViewIfNeeded();
-  await captureScreen(page, "settings-error");
+  await captureScreen(page, "settings-error", { scrollTarget: page.getByRole("alert").last() });
 });
 
 test("crash notice", async ({ page, t, errorMessages }) => {

@@ -12,11 +12,10 @@ test("settings", async ({ page, context, t }) => {
   await getTextbox(page, t("settings.altitude.limit")).fill("300");
   await getTextbox(page, t("settings.overlap.front")).fill("95");
   await page.getByRole("radio", { name: t("settings.general.imperial") }).click();
-  await captureScreen(page, "settings-edited");
+  await captureScreen(page, "settings-edited", { scrollTarget: getTextbox(page, t("settings.overlap.side")) });
 
   await context.setOffline(true);
-  await getButton(page, t("settings.account.signOut")).scrollIntoViewIfNeeded();
-  await captureScreen(page, "settings-offline");
+  await captureScreen(page, "settings-offline", { scrollTarget: getButton(page, t("settings.account.signOut")) });
 });
 
 test("settings dialogs", async ({ page, t }) => {

@@ -22,13 +22,17 @@ async function findSeriousViolations(page) {
     );
 }
 
-/** Saves screenshots/<language>/<name>-<size>.png at each size, and checks the screen with axe. */
-export async function captureScreen(page, name) {
+/**
+ * Saves screenshots/<language>/<name>-<size>.png at each size, and checks the screen with axe.
+ * The locator `scrollTarget` is scrolled into view at each size.
+ */
+export async function captureScreen(page, name, { scrollTarget } = {}) {
   const originalSize = page.viewportSize();
   for (const size of SIZES) {
     const [width, height] = size.split("x").map(Number);
     await page.setViewportSize({ width, height });
     await page.waitForTimeout(SETTLE_DELAY_MS);
+    await scrollTarget?.scrollIntoViewIfNeeded();
     await page.screenshot({
       path: path.join(ROOT_DIRECTORY, "screenshots", test.info().project.name, `${name}-${size}.png`),
     });
