@@ -11,7 +11,7 @@ import { useScrollDivider } from "./useScrollDivider.js";
 
 const TOOLBAR_WIDTH = 50;
 const CAPTIONED_TOOLBAR_WIDTH = 74;
-const SHORT_CORNER_WIDTH = 128;
+const PHONE_CORNER_WIDTH = 112;
 const TOP_BAR_HEIGHT = 50;
 const BADGE_ROW_HEIGHT = 32;
 
@@ -25,7 +25,7 @@ function useMeasuredHeight(initialHeight = 0) {
  * The panel, at the side or as a bottom sheet, has a pinned `header`, scrolling `children` and a pinned `footer`.
  * A virtualised `list` replaces `children`.
  * Over the visible map are the title (or `topBar`), `badge`, `notice`, `tools` (IconButton props) and `legend`.
- * `corner` lies at the bottom left. Only a phone in landscape frames the map beside it.
+ * `corner` lies at the bottom left. A phone frames the map beside it.
  * `overlay` covers everything except the footer. `sheetFraction` is the sheet's default share of the height.
  */
 export function MapScreen({
@@ -55,7 +55,8 @@ export function MapScreen({
   const [snapIndex, setSnapIndex] = useState(1);
   const dividerProps = useScrollDivider();
 
-  const gap = isShort || isNarrow ? 12 : 16;
+  const isPhone = isShort || isNarrow;
+  const gap = isPhone ? 12 : 16;
   const panelWidth = isShort ? 340 : Math.min(420, Math.max(384, width * 0.3));
   const expandedHeight = height - safeArea.top - TOP_BAR_HEIGHT - 2 * gap;
   const collapsedHeight = Math.min(expandedHeight, SHEET_HANDLE_HEIGHT + headerHeight + footerHeight);
@@ -70,7 +71,7 @@ export function MapScreen({
   const bottom = gap + (hasSidePanel ? safeArea.bottom : snapHeights[Math.min(snapIndex, 1)]);
   const toolbarWidth = shownTools.some((tool) => tool.caption) ? CAPTIONED_TOOLBAR_WIDTH : TOOLBAR_WIDTH;
   const leftInset =
-    left + Math.max(shownTools.length > 0 ? toolbarWidth : 0, isShort && corner ? SHORT_CORNER_WIDTH : 0);
+    left + Math.max(shownTools.length > 0 ? toolbarWidth : 0, isPhone && corner ? PHONE_CORNER_WIDTH : 0);
   const topInset = top + TOP_BAR_HEIGHT + (isNarrow && badge ? BADGE_ROW_HEIGHT : 0);
   const bottomInset = bottom + (legend ? legendHeight : 0);
   const mapInsets = useMemo(
@@ -141,9 +142,7 @@ export function MapScreen({
             </View>
           </View>
           {corner && (
-            <View className={isNarrow || isShort ? "absolute bottom-7 left-0" : "absolute bottom-0 left-0"}>
-              {corner}
-            </View>
+            <View className={isPhone ? "absolute bottom-7 left-0" : "absolute bottom-0 left-0"}>{corner}</View>
           )}
           {legend && (
             <View pointerEvents="box-none" onLayout={handleLegendLayout} className="items-start gap-2">
@@ -172,7 +171,7 @@ export function MapScreen({
 
         {overlay && (
           <View
-            className="absolute left-0 top-0 justify-center bg-scrim"
+            className="absolute left-0 top-0 justify-center gap-2 bg-scrim"
             style={{
               right: hasSidePanel ? right - gap / 2 : 0,
               bottom: hasSidePanel ? 0 : footerHeight,

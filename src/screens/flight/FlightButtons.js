@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon } from "../../components/Icon.js";
-import { InlineAlert } from "../../components/InlineAlert.js";
 import { Text } from "../../components/Text.js";
 import { colors } from "../../components/theme.js";
 import { Touchable } from "../../components/Touchable.js";
@@ -11,9 +10,7 @@ import { EmergencyLandButton } from "./EmergencyLandButton.js";
 import { selectIsParked } from "./flightSelectors.js";
 import { TAP_GUARD_MS, useHasElapsed } from "./useHasElapsed.js";
 
-const COMMAND_TONES = { sending: "info", accepted: "success", failed: "error" };
 const PARKED_OPACITY = 0.35;
-const ACCEPTED_STATUS_DURATION_MS = 5000;
 
 function FlightButton({ icon, label, color, className, disabled, onPress }) {
   const { hasSidePanel, isShort } = useLayout();
@@ -49,25 +46,14 @@ function ResumeButton() {
   );
 }
 
-/** A failure stays until the next command. An acceptance expires, because the drone may since have done more. */
-function CommandStatus({ name, status }) {
-  const { t } = useTranslation();
-  const hasExpired = useHasElapsed(ACCEPTED_STATUS_DURATION_MS);
-  if (status === "accepted" && hasExpired) return null;
-  const message = t(`flight.commandStatuses.${status}`, { command: t(`flight.commands.${name}`) });
-  return <InlineAlert testID="command-status" tone={COMMAND_TONES[status]} message={message} />;
-}
-
 /** Pause or Resume, Return home and Emergency land. `onRequestLand` is a screen reader's way to land. */
 export function FlightButtons({ onRequestLand }) {
   const { t } = useTranslation();
   const executor = useMissionExecutor();
   const canResume = useFlightStore((state) => state.isAirborne && state.canResume);
   const isParked = useFlightStore(selectIsParked);
-  const command = useFlightStore((state) => state.command);
   return (
     <View className="gap-2" style={{ opacity: isParked ? PARKED_OPACITY : 1 }}>
-      {command && !isParked && <CommandStatus key={`${command.name}.${command.status}`} {...command} />}
       <View className="flex-row gap-2.5">
         {canResume ? (
           <ResumeButton />

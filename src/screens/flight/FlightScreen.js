@@ -12,16 +12,19 @@ import { useFlightStore, useMissionExecutor } from "../../state/FlightContext.js
 import { FlightButtons } from "./FlightButtons.js";
 import { selectCanAbort, selectIsOnGround } from "./flightSelectors.js";
 import { FlightView } from "./FlightView.js";
+import { useCommandStatus } from "./useCommandStatus.js";
 
 /** What remains if the map or the panel crashes: the pilot keeps the flight buttons. */
 function CrashFallback({ onReload }) {
   const { t } = useTranslation();
   const executor = useMissionExecutor();
+  const commandStatus = useCommandStatus();
   const [isConfirmingLand, setIsConfirmingLand] = useState(false);
   return (
     <ScreenBackground>
       <CrashNotice onReload={onReload} />
       <View className="w-full max-w-md gap-2 self-center p-4">
+        {commandStatus}
         <FlightButtons onRequestLand={() => setIsConfirmingLand(true)} />
       </View>
       <ConfirmDialog

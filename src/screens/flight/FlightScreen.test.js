@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 import {
   findButton,
   findText,
@@ -90,6 +91,14 @@ describe("in the air", () => {
     expect(await findText("Last known values")).toBeOnTheScreen();
   });
 
+  test("stale telemetry withdraws the battery forecast", async () => {
+    const app = await renderFlyingApp();
+    await findText("Enough to finish");
+    act(() => app.simulator.injectFault("staleTelemetry"));
+    await findText("No recent data");
+    expect(screen.queryByText("Enough to finish")).toBeNull();
+  });
+
   test("a link lost during an emergency landing does not promise a return home", async () => {
     const app = await renderFlyingApp();
     fireEvent(getButton("Emergency land"), "accessibilityTap");
@@ -113,6 +122,43 @@ describe("in the air", () => {
     await findButton("Resume");
     await app.restartApp();
     expect(await findButton("Resume")).toBeOnTheScreen();
+  });
+});
+
+describe("on a phone in landscape", () => {
+  const portraitWindow = Dimensions.get("window");
+  beforeEach(() => Dimensions.set({ window: { ...portraitWindow, width: 844, height: 390 } }));
+  afterEach(() => act(() => Dimensions.set({ window: portraitWindow })));
+
+  test("the refusal of a command stays on the screen with a dialog", async () => {
+    const app = await renderFlyingApp();
+    await press("Pause");
+    await findButton("Resume");
+    act(() => app.simulator.injectFault("refusedCommand"));
+    await press("Return home");
+    await press("Abort mission");
+    await findText("Abort this mission?");
+    expect(screen.getByTestId("command-status")).toHaveTextContent(/Use the remote controller/);
+  });
+});
+
+describe("after a restart during the upload", () => {
+  beforeEach(async () => {
+    const app = await renderMissionApp();
+    jest.spyOn(app.services.droneLink, "uploadWaypoints").mockReturnValue(new Promise(() => {}));
+    await prepareTakeOff();
+    await press("Take off now");
+    await findText(/^Uploading route/);
+    await app.restartApp();
+  });
+
+  test("the pilot learns that the drone was not started", async () => {
+    expect(await findText(/The drone was not told to take off/)).toBeOnTheScreen();
+  });
+
+  test("Pre-flight opens with its checks cleared", async () => {
+    await press("Open Pre-flight");
+    expect(await findText("Tick the three checks by eye to continue.")).toBeOnTheScreen();
   });
 });
 

@@ -14,6 +14,7 @@ import { selectCanAbort } from "./flightSelectors.js";
 import { FlightStatusBar } from "./FlightStatusBar.js";
 import { Instruments } from "./Instruments.js";
 import { PictureInPicture } from "./PictureInPicture.js";
+import { useCommandStatus } from "./useCommandStatus.js";
 import { useFlightDialog } from "./useFlightDialog.js";
 
 /** Fits the compact instruments, the Abort button and the flight buttons, in dp. */
@@ -32,6 +33,7 @@ export function FlightView({ question, onQuestionChange }) {
   const canAbort = useFlightStore((state) => state.isAirborne && selectCanAbort(state));
   const frame = useFlightFrame();
   const dialog = useFlightDialog(question, onQuestionChange);
+  const commandStatus = useCommandStatus();
   const [isFollowing, setIsFollowing] = useState(false);
   const [isCameraMain, setIsCameraMain] = useState(false);
 
@@ -55,10 +57,18 @@ export function FlightView({ question, onQuestionChange }) {
     </Text>
   );
 
+  // On a phone in landscape the status would push the readings out of the panel, so it lies over the map or the scrim.
+  const floatingStatus = isShort && commandStatus;
+
   return (
     <MapScreen
       topBar={<FlightStatusBar />}
-      notice={<FlightNotices />}
+      notice={
+        <>
+          <FlightNotices />
+          {!dialog && floatingStatus}
+        </>
+      }
       tools={isCameraMain ? [] : mapTools}
       map={
         isCameraMain ? (
@@ -73,8 +83,20 @@ export function FlightView({ question, onQuestionChange }) {
         </PictureInPicture>
       }
       header={hasSidePanel && !isShort && title}
-      footer={<FlightButtons onRequestLand={() => onQuestionChange("land")} />}
-      overlay={dialog}
+      footer={
+        <>
+          {!isShort && commandStatus}
+          <FlightButtons onRequestLand={() => onQuestionChange("land")} />
+        </>
+      }
+      overlay={
+        dialog && (
+          <>
+            {floatingStatus}
+            {dialog}
+          </>
+        )
+      }
       sheetFraction={Math.min(MAX_SHEET_FRACTION, (SHEET_HEIGHT + safeArea.bottom) / height)}
     >
       <Instruments />

@@ -15,6 +15,9 @@ import { selectIsLive } from "./flightSelectors.js";
 /** The battery's bar turns amber this many points above the level at which the drone returns. */
 const BATTERY_WARNING_MARGIN_PCT = 10;
 
+const COMPACT_CARD_CLASS_NAME = "flex-1 justify-between gap-1.5 px-2.5 py-2";
+const STALE_CARD_STYLE = { backgroundColor: tones.warning.tint };
+
 /** A Metric that renders again only when its displayed text changes. */
 function Reading({ label, quantity, selectValue, isCompact }) {
   const { getQuantityParts } = useFormatter();
@@ -39,9 +42,9 @@ function PhotoProgress({ isCompact }) {
   const photoCount = useFlightStore((state) => state.photoCount);
   const total = useFlightStore((state) => state.plannedPhotoCount);
   return (
-    <Card className={isCompact ? "flex-1 justify-between gap-1.5 px-2.5 py-3" : "gap-2"}>
+    <Card className={isCompact ? COMPACT_CARD_CLASS_NAME : "gap-2"}>
       <View className="flex-row flex-wrap items-baseline gap-x-1">
-        <Text testID="photo-count" variant={isCompact ? "metric" : "display"} isNumeric>
+        <Text testID="photo-count" variant={isCompact ? "heading" : "display"} isNumeric>
           {formatNumber(photoCount)}
         </Text>
         <Text variant={isCompact ? "caption" : "label"} className="grow text-muted">
@@ -64,7 +67,16 @@ function getBatteryTone(batteryPct, returnAtPct) {
   return batteryPct <= returnAtPct + BATTERY_WARNING_MARGIN_PCT ? "warning" : "success";
 }
 
-function BatteryLevel({ isCompact }) {
+/** Returns the StatusBadge props of the battery's forecast, or null. Stale telemetry supports no forecast. */
+function describeForecast({ isStale, willFinish }, t) {
+  if (isStale) return { tone: "warning", icon: "time", label: t("flight.staleValues") };
+  if (willFinish === null) return null;
+  return willFinish
+    ? { tone: "success", label: t("flight.enoughBattery") }
+    : { tone: "warning", icon: "swap-horizontal", label: t("flight.swapNeeded") };
+}
+
+function BatteryLevel({ isCompact, isStale }) {
   const { t } = useTranslation();
   const { formatQuantity, getQuantityParts } = useFormatter();
   const [batteryPct, number, returnAtPct, willFinish] = useFlightStore(
@@ -76,10 +88,8 @@ function BatteryLevel({ isCompact }) {
     ]),
   );
   const label = t("flight.battery", { number });
-  const forecast = willFinish
-    ? { tone: "success", label: t("flight.enoughBattery") }
-    : { tone: "warning", icon: "swap-horizontal", label: t("flight.swapNeeded") };
-  const hasForecast = willFinish !== null;
+  const forecast = describeForecast({ isStale, willFinish }, t);
+  const cardStyle = isStale && STALE_CARD_STYLE;
   const returnText = t(isCompact ? "flight.returnsAtShort" : "flight.returnsAt", {
     percent: formatQuantity("percent", returnAtPct),
   });
@@ -94,9 +104,9 @@ function BatteryLevel({ isCompact }) {
 
   if (isCompact) {
     return (
-      <Card testID="battery-level" className="flex-1 justify-between gap-1.5 px-2.5 py-3">
+      <Card testID="battery-level" className={COMPACT_CARD_CLASS_NAME} style={cardStyle}>
         <View className="flex-row flex-wrap items-baseline gap-x-1">
-          <Text variant="metric" isNumeric>
+          <Text variant="heading" isNumeric>
             {formatQuantity("percent", batteryPct)}
           </Text>
           <Text variant="caption" className="text-muted">
@@ -104,21 +114,17 @@ function BatteryLevel({ isCompact }) {
           </Text>
         </View>
         {bar}
-        <Text
-          variant="caption"
-          className="font-semibold"
-          style={{ color: tones[hasForecast ? forecast.tone : "neutral"].text }}
-        >
-          {hasForecast ? forecast.label : returnText}
+        <Text variant="caption" className="font-semibold" style={{ color: tones[forecast?.tone ?? "neutral"].text }}>
+          {forecast?.label ?? returnText}
         </Text>
       </Card>
     );
   }
   return (
-    <Card testID="battery-level" className="gap-2">
+    <Card testID="battery-level" className="gap-2" style={cardStyle}>
       <View className="flex-row items-start justify-between gap-2">
         <Metric label={label} {...getQuantityParts("percent", batteryPct)} />
-        {hasForecast && <StatusBadge {...forecast} />}
+        {forecast && <StatusBadge {...forecast} />}
       </View>
       {bar}
       <Text variant="caption" className="text-muted">
@@ -136,16 +142,14 @@ export function Instruments() {
   const isCompact = !hasSidePanel || isShort;
   return (
     <View className="gap-2">
-      {isStale && (
-        <View className="flex-row">
-          <StatusBadge tone="warning" icon="time" label={t("flight.staleValues")} />
-        </View>
-      )}
       <View className={isCompact ? "flex-row gap-2" : "gap-2"}>
         <PhotoProgress isCompact={isCompact} />
-        <BatteryLevel isCompact={isCompact} />
+        <BatteryLevel isCompact={isCompact} isStale={isStale} />
       </View>
-      <Card className={isCompact ? "flex-row justify-between px-2.5 py-2" : "flex-row justify-between"}>
+      <Card
+        className={isCompact ? "flex-row justify-between px-2.5 py-2" : "flex-row justify-between"}
+        style={isStale && STALE_CARD_STYLE}
+      >
         <Reading
           label={t("flight.altitude")}
           quantity="length"
