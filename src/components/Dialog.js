@@ -11,7 +11,7 @@ const CONTAINER_STYLE = { height: "100%", padding: 16, boxShadow: "none" };
 export function Dialog({ visible, onDismiss, ...cardProps }) {
   const { t } = useTranslation();
   // Paper starts the modal below the status bar, which KeyboardAvoidingView does not measure.
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   if (!visible) return null;
   return (
     <Portal>
@@ -29,6 +29,7 @@ export function Dialog({ visible, onDismiss, ...cardProps }) {
           keyboardVerticalOffset={top}
           pointerEvents="box-none"
           className="flex-1 justify-center"
+          style={{ marginLeft: left, marginRight: right }}
         >
           <DialogCard {...cardProps} />
         </KeyboardAvoidingView>

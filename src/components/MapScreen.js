@@ -177,6 +177,7 @@ export function MapScreen({
               bottom: hasSidePanel ? 0 : footerHeight,
               padding: gap,
               paddingTop: top,
+              paddingLeft: left,
             }}
           >
             {overlay}

@@ -124,11 +124,11 @@ function ShareStep({ request, storedProfile, isRemainder, onEditSafety, onBack, 
           action={{ label: t("missionExport.safety.check"), onPress: onEditSafety }}
         />
       )}
+      {isRemainder && <InlineAlert message={t("missionExport.sameHeight")} />}
       <FlightSettings format={format} mission={mission} droneModel={droneModel} profile={profile} />
       {isObstacleAnswered && (
         <Button isCompact variant="tinted" label={t("missionExport.safety.edit")} onPress={onEditSafety} />
       )}
-      {isRemainder && <InlineAlert message={t("missionExport.sameHeight")} />}
     </Dialog>
   );
 }

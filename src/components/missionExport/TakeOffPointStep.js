@@ -64,34 +64,35 @@ export function TakeOffPointStep({ mission, waypoints, home, onHomeChange, onCon
     return { tone: "success", message: t("missionExport.takeOff.chosen", { coordinates: formatCoordinates(home) }) };
   }
 
+  const map = (
+    <View testID="take-off-map" className={`overflow-hidden rounded-card ${isShort ? "flex-1" : "h-80"}`}>
+      <MapInsetsContext value={MAP_INSETS}>
+        <SiteMap ref={mapRef} frame={frame} layers={[...siteLayers, layer]} onPress={onHomeChange}>
+          <HomeMarker point={home} />
+        </SiteMap>
+      </MapInsetsContext>
+    </View>
+  );
+
   return (
     <Dialog
       visible
       isWide
       onDismiss={onBack}
       title={t("missionExport.takeOff.title")}
-      message={
-        isShort
-          ? undefined
-          : t(mission.mode === "orbit" ? "missionExport.takeOff.orbitHelp" : "missionExport.takeOff.zoneHelp")
-      }
+      message={t(mission.mode === "orbit" ? "missionExport.takeOff.orbitHelp" : "missionExport.takeOff.zoneHelp")}
+      aside={isShort && map}
       footer={<InlineAlert {...getStatus()} />}
       actions={[
         { label: t("common.continue"), disabled: !layer, onPress: onContinue },
         { label: t("common.back"), variant: "secondary", onPress: onBack },
       ]}
     >
-      <View testID="take-off-map" className={`overflow-hidden rounded-card ${isShort ? "h-32" : "h-80"}`}>
-        <MapInsetsContext value={MAP_INSETS}>
-          <SiteMap ref={mapRef} frame={frame} layers={[...siteLayers, layer]} onPress={onHomeChange}>
-            <HomeMarker point={home} />
-          </SiteMap>
-        </MapInsetsContext>
-      </View>
+      {!isShort && map}
       <Button
         label={t("missionExport.takeOff.useMyPosition")}
         icon="locate"
-        variant="tinted"
+        variant="white"
         isCompact
         isLoading={operator.status === "locating"}
         onPress={setHomeToOperatorPosition}

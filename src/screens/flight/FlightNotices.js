@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { playOutcomeHaptic } from "../../components/haptics.js";
 import { InlineAlert } from "../../components/InlineAlert.js";
+import { useLayout } from "../../components/useLayout.js";
 import { useFlightStore } from "../../state/FlightContext.js";
 import { describeFlightError } from "./describeFlightError.js";
 
@@ -22,6 +23,7 @@ function selectNoticeKey(state) {
 /** The messages over the map while the drone is in the air. */
 export function FlightNotices() {
   const { t } = useTranslation();
+  const { isShort } = useLayout();
   const navigation = useNavigation();
   const noticeKey = useFlightStore(selectNoticeKey);
   const isLinkLost = useFlightStore((state) => state.isLinkLost);
@@ -41,7 +43,7 @@ export function FlightNotices() {
         <InlineAlert
           testID="flight-notice"
           tone={isLinkLost ? "error" : "warning"}
-          title={isLinkLost ? t("flight.notices.linkLost") : undefined}
+          title={isLinkLost && !isShort ? t("flight.notices.linkLost") : undefined}
           message={t(noticeKey)}
           action={isLinkLost ? { label: t("flight.notices.leave"), onPress: navigation.goBack } : undefined}
         />

@@ -6,6 +6,7 @@ import { DialogCard } from "../../components/DialogCard.js";
 import { InlineAlert } from "../../components/InlineAlert.js";
 import { ProgressBar } from "../../components/ProgressBar.js";
 import { Text } from "../../components/Text.js";
+import { useLayout } from "../../components/useLayout.js";
 import { getFailedItems } from "../../flight/preflight.js";
 import { resetToMission } from "../../navigation/resetToMission.js";
 import { useFlightStore, useMissionExecutor } from "../../state/FlightContext.js";
@@ -89,6 +90,7 @@ function PhotoProgress() {
 export function GroundDialog({ onAbort }) {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
+  const { isShort } = useLayout();
   const navigation = useNavigation();
   const executor = useMissionExecutor();
   const { titleKey, messageKey, ...appearance } = useFlightStore(selectHeading);
@@ -154,7 +156,7 @@ export function GroundDialog({ onAbort }) {
       launchAction={launchAction}
       otherActions={otherActions}
     >
-      {hasLanded && <PhotoProgress />}
+      {hasLanded && !isShort && <PhotoProgress />}
       {errorText ? <InlineAlert tone="error" message={errorText} action={getAction(launchError)} /> : null}
       {advisedItem && <ItemAdvice item={advisedItem} action={getAction(advisedItem)} />}
     </LaunchCard>

@@ -40,6 +40,7 @@ function QuestionDialog({ question, onClose }) {
     leave: {
       icon: "navigate-outline",
       tone: "warning",
+      title: t(isLinkLost ? "flight.leaveDialog.linkLostTitle" : "flight.leaveDialog.title"),
       message: t(isLinkLost ? "flight.leaveDialog.linkLostMessage" : "flight.leaveDialog.message"),
       actions: [
         { label: t("flight.leaveDialog.stay"), onPress: onClose },
