@@ -9,12 +9,14 @@ import { SideView } from "./SideView.js";
 export function SafetyForm({ evaluation, ...fieldProps }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const hasBlocker = (blockerCode) => evaluation.blockers.some(({ code }) => code === blockerCode);
   return (
     <>
       <ObstacleQuestion {...fieldProps} />
       <SideView
         {...evaluation.sideView}
-        isReturnBlocked={evaluation.blockers.some(({ code }) => code === "returnClearance")}
+        isObstacleKnown={!hasBlocker("obstacleUnanswered")}
+        isReturnBlocked={hasBlocker("returnClearance")}
       />
       <SafetyFields {...fieldProps} />
       {evaluation.warnings.map((warning) => (

@@ -8,7 +8,7 @@ import { colors, tones } from "../theme.js";
 import { MIN_OBSTACLE_CLEARANCE_M } from "../../planning/limits.js";
 import { useFormatter } from "../../state/useFormatter.js";
 
-const HEIGHT = 120;
+const HEIGHT = 96;
 /** Room above the highest line for its label, in dp. */
 const HEADROOM = 24;
 const LABEL_HEIGHT = 20;
@@ -38,20 +38,23 @@ function ChartLabel({ text, color, top, className }) {
   );
 }
 
+/** `clearanceM` is null while the obstacle is unknown. */
 function Clearance({ label, clearanceM, isAvoided }) {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
   const isClear = clearanceM >= MIN_OBSTACLE_CLEARANCE_M;
-  const tone = tones[isClear ? "success" : isAvoided ? "warning" : "error"];
+  const isKnown = clearanceM !== null;
+  const knownTone = tones[isClear ? "success" : isAvoided ? "warning" : "error"];
+  const tone = isKnown ? knownTone : tones.neutral;
   return (
     <View accessible className="flex-1">
       <Text variant="caption" className="text-muted">
         {label}
       </Text>
       <View className="flex-row items-center gap-1">
-        <Icon name={tone.icon} size={18} color={tone.text} />
+        {isKnown && <Icon name={tone.icon} size={18} color={tone.text} />}
         <Text variant="subheading" style={{ color: tone.text }}>
-          {!isClear && isAvoided ? t("safety.sideView.avoided") : formatQuantity("length", clearanceM)}
+          {isKnown && !isClear && isAvoided ? t("safety.sideView.avoided") : formatQuantity("length", clearanceM)}
         </Text>
       </View>
     </View>
@@ -65,6 +68,7 @@ export function SideView({
   rthAltM,
   missionClearanceM,
   rthClearanceM,
+  isObstacleKnown,
   isObstacleAvoided,
   isReturnBlocked,
 }) {
@@ -119,10 +123,14 @@ export function SideView({
       <View className="flex-row gap-2 px-1">
         <Clearance
           label={t("safety.sideView.missionClearance")}
-          clearanceM={missionClearanceM}
+          clearanceM={isObstacleKnown ? missionClearanceM : null}
           isAvoided={isObstacleAvoided}
         />
-        <Clearance label={t("safety.sideView.rthClearance")} clearanceM={rthClearanceM} isAvoided={!isReturnBlocked} />
+        <Clearance
+          label={t("safety.sideView.rthClearance")}
+          clearanceM={isObstacleKnown ? rthClearanceM : null}
+          isAvoided={!isReturnBlocked}
+        />
       </View>
     </Card>
   );

@@ -55,7 +55,7 @@ function ChecklistRow({ item, isAdviceShown, onCalibrate }) {
           <Touchable
             aria-label={t("preflight.calibrateSensor", { sensor: name })}
             onPress={() => onCalibrate(key)}
-            className="min-h-12 min-w-12 justify-center pl-4"
+            className="-my-0.5 min-h-12 min-w-12 justify-center pl-4"
           >
             <Text variant="caption" className="text-right font-bold text-primary-text">
               {t("preflight.calibrate")}

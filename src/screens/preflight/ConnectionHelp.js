@@ -43,7 +43,7 @@ export function ConnectionHelp() {
           <Button
             isCompact
             variant="secondary"
-            className="grow"
+            className="grow px-2"
             label={t("common.retry")}
             onPress={() => executor.connect()}
           />
@@ -51,7 +51,7 @@ export function ConnectionHelp() {
         <Button
           isCompact
           variant={isPermanent || isExportOnlyModel ? "primary" : "tinted"}
-          className="grow"
+          className="grow px-2"
           label={t("preflight.exportInstead")}
           onPress={() => setIsExporting(true)}
         />

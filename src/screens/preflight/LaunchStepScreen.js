@@ -50,8 +50,12 @@ function useMissionSubtitle() {
   );
 }
 
-/** The MapScreen of the two steps before take-off, for the mission that the executor has open. */
-export function LaunchStepScreen({ stepTitle, stepNumber, ...mapScreenProps }) {
+/**
+ * The MapScreen of the two steps before take-off, for the mission that the executor has open. `advice` is the alert
+ * for the button in `footer`. It lies above it, or beside it on a phone in landscape, where it would fill the panel.
+ */
+export function LaunchStepScreen({ stepTitle, stepNumber, advice, footer, ...mapScreenProps }) {
+  const { isShort } = useLayout();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const missionName = useFlightStore((state) => state.mission.name);
@@ -73,6 +77,15 @@ export function LaunchStepScreen({ stepTitle, stepNumber, ...mapScreenProps }) {
             </Text>
           ) : null}
         </View>
+      }
+      legend={isShort && advice && <View className="w-full pt-2">{advice}</View>}
+      footer={
+        footer && (
+          <>
+            {!isShort && advice}
+            {footer}
+          </>
+        )
       }
       {...mapScreenProps}
     />

@@ -7,6 +7,7 @@ import { Checkbox } from "../../components/Checkbox.js";
 import { InlineAlert } from "../../components/InlineAlert.js";
 import { Text } from "../../components/Text.js";
 import { useLayout } from "../../components/useLayout.js";
+import { CALIBRATION_STEPS } from "../../drone/droneLink.js";
 import { getFailedItems, MANUAL_CHECK_KEYS } from "../../flight/preflight.js";
 import { resetToMission } from "../../navigation/resetToMission.js";
 import { useFlightStore, useMissionExecutor } from "../../state/FlightContext.js";
@@ -69,16 +70,19 @@ export function Preflight() {
   // A phone has no room for both lists, and the footer names an item that is red or amber.
   const areManualChecksFirst = isNarrow || isShort;
   const footerItem = failedItem ?? (isTicked ? items.find((item) => item.status === "warn") : undefined);
-  const openPlanAction = {
-    label: t("preflight.openPlan"),
-    onPress: () => resetToMission(navigation, "MissionPlanner", mission),
-  };
+
+  function getAdviceAction({ key, code }) {
+    if (code === "modelMismatch") {
+      return { label: t("preflight.openPlan"), onPress: () => resetToMission(navigation, "MissionPlanner", mission) };
+    }
+    return key in CALIBRATION_STEPS
+      ? { label: t("preflight.calibrate"), onPress: () => setCalibratedSensor(key) }
+      : null;
+  }
 
   function renderAdvice() {
-    if (failedItem)
-      return <ItemAdvice item={failedItem} action={failedItem.code === "modelMismatch" ? openPlanAction : undefined} />;
-    if (!isTicked) return <InlineAlert message={t("preflight.tickAll")} />;
-    return footerItem && <ItemAdvice item={footerItem} />;
+    if (footerItem) return <ItemAdvice item={footerItem} action={getAdviceAction(footerItem)} />;
+    return !isTicked && <InlineAlert message={t("preflight.tickAll")} />;
   }
 
   return (
@@ -87,15 +91,13 @@ export function Preflight() {
         stepTitle={t("preflight.title")}
         stepNumber={1}
         map={<LaunchMap />}
+        advice={renderAdvice()}
         footer={
-          <>
-            {renderAdvice()}
-            <Button
-              label={t("common.continue")}
-              disabled={Boolean(failedItem) || !isTicked}
-              onPress={() => navigation.navigate("SafetyWizard")}
-            />
-          </>
+          <Button
+            label={t("common.continue")}
+            disabled={Boolean(failedItem) || !isTicked}
+            onPress={() => navigation.navigate("SafetyWizard")}
+          />
         }
       >
         {connectionStatus !== "connected" && <ConnectionHelp />}

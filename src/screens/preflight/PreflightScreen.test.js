@@ -43,6 +43,21 @@ test("a failed calibration can be tried again", async () => {
   expect(await findText("Calibration complete")).toBeOnTheScreen();
 });
 
+test("the advice for a compass error opens its calibration", async () => {
+  const app = await renderMissionApp();
+  await findText("Check by eye");
+  act(() => app.simulator.injectFault("compassError"));
+  await findText(/^The compass reports an error/);
+  fireEvent.press(screen.getAllByText("Calibrate").at(-1));
+  expect(await findText("Calibrate the compass")).toBeOnTheScreen();
+});
+
+test("a linked controller without a drone is not called unlinked", async () => {
+  await renderWithConnection("noAircraft");
+  await findButton("Try again");
+  expect(screen.getByTestId("preflight-controller")).toHaveTextContent(/No drone/);
+});
+
 test("a device that can never connect shows the export instead of the checklist", async () => {
   await renderWithConnection("unsupportedPlatform");
   await findButton("Export the mission");
@@ -67,6 +82,10 @@ describe("the safety settings of an export", () => {
 
   test("need an answer to the obstacle question", () => {
     expect(getButton("Use these settings")).toBeDisabled();
+  });
+
+  test("show no clearance before that answer", () => {
+    expect(screen.getByTestId("side-view")).toHaveTextContent(/Mission clearance–Return clearance–/);
   });
 
   test("raise the return altitude above the obstacle", async () => {

@@ -1,33 +1,12 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button.js";
 import { ConfirmDialog } from "../../components/ConfirmDialog.js";
 import { playOutcomeHaptic } from "../../components/haptics.js";
-import { InlineAlert } from "../../components/InlineAlert.js";
-import { BlockerAlert } from "../../components/safety/BlockerAlert.js";
-import { resetToMission } from "../../navigation/resetToMission.js";
 import { useFlightStore, useMissionExecutor } from "../../state/FlightContext.js";
 import { useFormatter } from "../../state/useFormatter.js";
-import { describeFlightError } from "../flight/describeFlightError.js";
 
-const PLAN_BLOCKER_CODES = ["missionAboveLimit", "missionClearance"];
-
-function ReadBackAlert({ readBack, camera }) {
-  const { t } = useTranslation();
-  const { formatQuantity } = useFormatter();
-  const message = t("safety.readBack", {
-    rthAlt: formatQuantity("length", readBack.rthAltM),
-    battery: formatQuantity("percent", readBack.lowBatteryPct),
-    geofence: formatQuantity("length", readBack.maxDistanceM),
-    action: t(`common.signalLossActions.${readBack.signalLossAction}`),
-    aspectRatio: camera.aspectRatio,
-    shutter: camera.shutterSpeedDenominator,
-  });
-  return <InlineAlert testID="safety-read-back" tone="success" title={t("safety.confirmedTitle")} message={message} />;
-}
-
-function TakeOffControl({ safetyCheck }) {
+function TakeOffControl({ error, onErrorChange }) {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
   const executor = useMissionExecutor();
@@ -39,18 +18,15 @@ function TakeOffControl({ safetyCheck }) {
   );
   const isLaunching = useFlightStore((state) => state.phase !== "idle");
   const [isConfirming, setIsConfirming] = useState(false);
-  const [error, setError] = useState(null);
-  const errorText = describeFlightError(error, t);
 
   async function takeOff(isHomeConfirmed) {
     setIsConfirming(false);
-    setError(null);
-    setError((await executor.takeOff({ isHomeConfirmed })).error);
+    onErrorChange(null);
+    onErrorChange((await executor.takeOff({ isHomeConfirmed })).error);
   }
 
   return (
     <>
-      {errorText ? <InlineAlert tone="error" message={errorText} /> : <ReadBackAlert {...safetyCheck} />}
       <Button
         label={resumeNumber ? t("flight.resumeFrom", { number: resumeNumber }) : t("safety.takeOff")}
         icon="arrow-up-circle"
@@ -74,41 +50,31 @@ function TakeOffControl({ safetyCheck }) {
         message={t("safety.homeMovedMessage", { distance: formatQuantity("distance", error?.params.distanceM) })}
         confirmLabel={t("safety.homeMovedConfirm")}
         onConfirm={() => takeOff(true)}
-        onDismiss={() => setError(null)}
+        onDismiss={() => onErrorChange(null)}
       />
     </>
   );
 }
 
-/** Sends `profile` to the drone unless it has `blockers`, and offers take-off once the drone has read it back. */
-export function SafetyFooter({ profile, blockers, onFix }) {
+/**
+ * Sends `profile` to the drone unless `isBlocked`, and offers take-off once the drone has read it back.
+ * `onTakeOffErrorChange` receives the executor's error for a take-off, or null.
+ */
+export function SafetyFooter({ profile, isBlocked, takeOffError, onTakeOffErrorChange }) {
   const { t } = useTranslation();
   const executor = useMissionExecutor();
-  const navigation = useNavigation();
-  const mission = useFlightStore((state) => state.mission);
-  const safetyCheck = useFlightStore((state) => state.safetyCheck);
-  const [blocker] = blockers;
-  if (!blocker && safetyCheck.status === "confirmed") return <TakeOffControl safetyCheck={safetyCheck} />;
+  const status = useFlightStore((state) => state.safetyCheck.status);
+  if (!isBlocked && status === "confirmed") {
+    return <TakeOffControl error={takeOffError} onErrorChange={onTakeOffErrorChange} />;
+  }
 
   async function sendProfile() {
+    onTakeOffErrorChange(null);
     const { error } = await executor.applySafety(profile);
     playOutcomeHaptic(error ? "error" : "success");
   }
 
-  const errorText = describeFlightError(safetyCheck.error, t);
-  const planAction = PLAN_BLOCKER_CODES.includes(blocker?.code)
-    ? { label: t("preflight.openPlan"), onPress: () => resetToMission(navigation, "MissionPlanner", mission) }
-    : undefined;
   return (
-    <>
-      {blocker && <BlockerAlert blocker={blocker} onFix={onFix} action={planAction} />}
-      {!blocker && errorText ? <InlineAlert tone="error" message={errorText} /> : null}
-      <Button
-        label={t("safety.confirm")}
-        disabled={Boolean(blocker)}
-        isLoading={safetyCheck.status === "sending"}
-        onPress={sendProfile}
-      />
-    </>
+    <Button label={t("safety.confirm")} disabled={isBlocked} isLoading={status === "sending"} onPress={sendProfile} />
   );
 }

@@ -9,6 +9,7 @@ import { useFlightStore, useMissionExecutor } from "../../state/FlightContext.js
 import { useFormatter } from "../../state/useFormatter.js";
 import { LaunchMap } from "../preflight/LaunchMap.js";
 import { LaunchStepScreen } from "../preflight/LaunchStepScreen.js";
+import { SafetyAdvice } from "./SafetyAdvice.js";
 import { SafetyFooter } from "./SafetyFooter.js";
 
 /** Clear of the badge above the circle and of the attribution below it. */
@@ -65,6 +66,8 @@ function SafetyWizard() {
     home,
     storedProfile,
   });
+  const [takeOffError, setTakeOffError] = useState(null);
+  const [blocker] = evaluation.blockers;
   const radiusM = profile.maxDistanceM;
 
   function editProfile(patch) {
@@ -87,7 +90,15 @@ function SafetyWizard() {
           )}
         </LaunchMap>
       }
-      footer={<SafetyFooter profile={profile} blockers={evaluation.blockers} onFix={editProfile} />}
+      advice={<SafetyAdvice blocker={blocker} takeOffError={takeOffError} onFix={editProfile} />}
+      footer={
+        <SafetyFooter
+          profile={profile}
+          isBlocked={Boolean(blocker)}
+          takeOffError={takeOffError}
+          onTakeOffErrorChange={setTakeOffError}
+        />
+      }
     >
       <SafetyForm profile={profile} evaluation={evaluation} onChange={editProfile} disabled={isLaunching} />
     </LaunchStepScreen>
