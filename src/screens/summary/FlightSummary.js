@@ -7,6 +7,7 @@ import { IconTile } from "../../components/IconTile.js";
 import { MapScreen } from "../../components/MapScreen.js";
 import { Metric } from "../../components/Metric.js";
 import { Text } from "../../components/Text.js";
+import { useLayout } from "../../components/useLayout.js";
 import { hasUnreportedLanding } from "../../flight/endInterruptedFlights.js";
 import { describeHeadlineFigures, STATE_TONES } from "../../formats/report/describeReview.js";
 import { reviewMission } from "../../formats/report/reviewMission.js";
@@ -33,6 +34,7 @@ export function FlightSummary({ record, onLeave }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
+  const { hasSidePanel, isNarrow, isShort } = useLayout();
   const { mission, waypoints, flights, photos } = record;
   const review = useMemo(
     () => reviewMission({ mission, waypoints, flights, photos }),
@@ -57,23 +59,31 @@ export function FlightSummary({ record, onLeave }) {
       map={<SummaryMap mission={mission} waypoints={waypoints} photos={photos} review={review} coverage={coverage} />}
       header={<SummaryHeader state={mission.state} />}
       footer={
-        <SummaryFooter mission={mission} waypoints={waypoints} onResume={() => openPreflight()} onLeave={onLeave} />
+        <SummaryFooter
+          mission={mission}
+          waypoints={waypoints}
+          review={review}
+          onResume={() => openPreflight()}
+          onRefly={() => openPreflight({ isGapReflight: true })}
+          onLeave={onLeave}
+        />
       }
     >
       {isLandingUnreported && <UnreportedLanding record={record} />}
-      <Card className="flex-row flex-wrap gap-y-3">
+      <Card className={isShort ? "flex-row flex-wrap gap-y-1 py-2" : "flex-row flex-wrap gap-y-3"}>
         {describeHeadlineFigures({ mission, summary: review.summary, coverage, t, formatter }).map(
           ({ key, ...figure }) => (
-            <Metric key={key} testID={`summary-${key}`} className="w-1/2 pr-2" {...figure} />
+            <Metric
+              key={key}
+              testID={`summary-${key}`}
+              isCompact={isShort}
+              className={hasSidePanel || isNarrow ? "w-1/2 pr-2" : "w-1/4 pr-2"}
+              {...figure}
+            />
           ),
         )}
       </Card>
-      <Findings
-        mission={mission}
-        review={review}
-        coverageQuery={coverageQuery}
-        onRefly={mission.deletedAt === null ? () => openPreflight({ isGapReflight: true }) : null}
-      />
+      <Findings mission={mission} review={review} coverageQuery={coverageQuery} />
       <Deliverables record={record} review={review} coverageQuery={coverageQuery} />
       <FlightList flights={flights} />
       {mission.state === "paused" && !isLandingUnreported && <AbortButton missionId={mission.id} />}
@@ -83,11 +93,12 @@ export function FlightSummary({ record, onLeave }) {
 
 function SummaryHeader({ state }) {
   const { t } = useTranslation();
+  const { isShort } = useLayout();
   // Flights can arrive by sync before the state that they caused.
   const shownState = state in STATE_ICONS ? state : "inProgress";
   return (
     <View className="flex-row items-center gap-3">
-      <IconTile isRound size={52} icon={STATE_ICONS[shownState]} tone={STATE_TONES[shownState]} />
+      <IconTile isRound size={isShort ? 32 : 52} icon={STATE_ICONS[shownState]} tone={STATE_TONES[shownState]} />
       <View className="flex-1">
         <Text variant="heading" role="heading">
           {t(`summary.states.${shownState}.title`)}
