@@ -32,6 +32,14 @@ export const MapThumbnail = memo(function MapThumbnail({ points, layers, insets,
       pointerEvents="none"
       onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
       className={joinClassNames("items-center justify-center overflow-hidden bg-map-blank", className)}
+      style={
+        insets && {
+          paddingTop: insets.top,
+          paddingRight: insets.right,
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+        }
+      }
     >
       {viewport && (bounds ? <Imagery viewport={viewport} /> : <BlankGrid viewport={viewport} overscanDp={0} />)}
       {viewport && <ShapeLayer layer={layer} viewport={viewport} overscanDp={0} />}
