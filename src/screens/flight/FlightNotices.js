@@ -12,7 +12,7 @@ const ANNOUNCED_PAUSE_REASONS = ["lowBattery", "controllerRth", "takeOver", "lin
 
 /** Returns the catalogue key of the most urgent message about the flight, or null. */
 function selectNoticeKey(state) {
-  if (!state.isAirborne) return null;
+  if (!state.isAirborne) return state.phase === "uploading" ? "flight.notices.uploading" : null;
   if (state.isLinkLost && state.phase === "landing") return "flight.notices.linkLostHelp.landing";
   if (state.isLinkLost) return `flight.notices.linkLostHelp.${state.safetyProfile.signalLossAction}`;
   if (state.isTelemetryStale) return "flight.notices.stale";
@@ -20,7 +20,7 @@ function selectNoticeKey(state) {
   return isAnnounced ? `flight.notices.pauseReasons.${state.pauseReason}` : null;
 }
 
-/** The messages over the map while the drone is in the air. */
+/** The messages over the map during the upload and in the air. */
 export function FlightNotices() {
   const { t } = useTranslation();
   const { isShort } = useLayout();

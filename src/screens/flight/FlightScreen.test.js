@@ -51,6 +51,16 @@ async function renderFailingTakeOff(faultName) {
   return app;
 }
 
+/** Resolves during an upload that never ends. */
+async function renderUploadingApp() {
+  const app = await renderMissionApp();
+  jest.spyOn(app.services.droneLink, "uploadWaypoints").mockReturnValue(new Promise(() => {}));
+  await prepareTakeOff();
+  await press("Take off now");
+  await findText(/^Uploading route/);
+  return app;
+}
+
 describe("in the air", () => {
   test("the second tap of a double tap on Pause does not resume", async () => {
     const app = await renderFlyingApp();
@@ -142,13 +152,14 @@ describe("on a phone in landscape", () => {
   });
 });
 
+test("the upload warns that the take-off follows", async () => {
+  await renderUploadingApp();
+  expect(screen.getByTestId("flight-notice")).toHaveTextContent(/takes off after the upload/);
+});
+
 describe("after a restart during the upload", () => {
   beforeEach(async () => {
-    const app = await renderMissionApp();
-    jest.spyOn(app.services.droneLink, "uploadWaypoints").mockReturnValue(new Promise(() => {}));
-    await prepareTakeOff();
-    await press("Take off now");
-    await findText(/^Uploading route/);
+    const app = await renderUploadingApp();
     await app.restartApp();
   });
 
@@ -159,6 +170,31 @@ describe("after a restart during the upload", () => {
   test("Pre-flight opens with its checks cleared", async () => {
     await press("Open Pre-flight");
     expect(await findText("Tick the three checks by eye to continue.")).toBeOnTheScreen();
+  });
+});
+
+describe("after a restart that follows an unanswered start", () => {
+  async function restartWithConnection(status) {
+    const app = await renderFailingTakeOff("commandTimeout");
+    await findText("Take-off not confirmed");
+    act(() => app.simulator.setConnection(status));
+    await app.restartApp();
+    await findText("Take-off was interrupted");
+  }
+
+  test("the pilot is warned that a disconnected drone may be flying", async () => {
+    await restartWithConnection("noController");
+    expect(screen.getByText(/the drone may have taken off/)).toBeOnTheScreen();
+  });
+
+  test("the status does not place a disconnected drone on the ground", async () => {
+    await restartWithConnection("noController");
+    expect(screen.getByTestId("flight-status")).toHaveTextContent("No recent data");
+  });
+
+  test("telemetry from the ground withdraws the warning", async () => {
+    await restartWithConnection("connected");
+    expect(await findText(/The drone reports that it is on the ground/)).toBeOnTheScreen();
   });
 });
 

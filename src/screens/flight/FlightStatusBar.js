@@ -18,6 +18,8 @@ const DOT_COLORS = {
 
 function selectStatus(state) {
   if (state.isLinkLost) return "linkLost";
+  // After an unanswered start, only telemetry can tell that the drone is on the ground.
+  if (state.phase === "idle" && !selectIsLive(state)) return "stale";
   return state.isAirborne && state.isTelemetryStale ? "stale" : state.phase;
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { DialogCard } from "../../components/DialogCard.js";
 import { resetToMission } from "../../navigation/resetToMission.js";
 import { useFlightStore } from "../../state/FlightContext.js";
+import { selectIsParked } from "./flightSelectors.js";
 
 /** Explains a take-off whose `step`, "upload" or "start", an app restart interrupted. Pre-flight must be repeated. */
 export function InterruptedLaunchDialog({ step }) {
@@ -10,6 +11,8 @@ export function InterruptedLaunchDialog({ step }) {
   const navigation = useNavigation();
   const mission = useFlightStore((state) => state.mission);
   const isGapReflight = useFlightStore((state) => state.isGapReflight);
+  const isParked = useFlightStore(selectIsParked);
+  const messageName = step === "start" && isParked ? "onGround" : step;
   const actions = [
     {
       label: t("flight.interrupted.openPreflight"),
@@ -20,9 +23,9 @@ export function InterruptedLaunchDialog({ step }) {
   return (
     <DialogCard
       icon="alert-circle-outline"
-      tone={step === "start" ? "error" : "warning"}
+      tone={messageName === "start" ? "error" : "warning"}
       title={t("flight.interrupted.title")}
-      message={t(`flight.interrupted.${step}`)}
+      message={t(`flight.interrupted.${messageName}`)}
       actions={actions}
     />
   );
