@@ -3,6 +3,7 @@ import { captureScreen, LONG_NAME } from "../support/captureScreen.js";
 import { test } from "../support/fixtures.js";
 import { getButton, getTextbox } from "../support/locators.js";
 import { submitProject } from "../support/projects.js";
+import { openSeededMission } from "../support/seedMission.js";
 import { signIn, submitLogin } from "../support/signIn.js";
 import { expireSession, SYNC_URL_PATTERN } from "../support/sync.js";
 
@@ -17,11 +18,12 @@ test.describe("signed out", () => {
     await submitLogin(page, t, { ...account, password: "not the password" });
     await page.getByRole("alert").waitFor();
     await captureScreen(page, "sign-in-error");
+    await context.setOffline(true);
+    await captureScreen(page, "sign-in-offline");
+    await context.setOffline(false);
     await page.route("**/auth/login", () => {});
     await submitLogin(page, t, account);
     await captureScreen(page, "sign-in-loading");
-    await context.setOffline(true);
-    await captureScreen(page, "sign-in-offline");
   });
 
   test("first sync", async ({ page, t, account }) => {
@@ -29,6 +31,16 @@ test.describe("signed out", () => {
     await signIn(page, t, account);
     await page.getByText(t("projects.firstSyncTitle")).waitFor();
     await captureScreen(page, "projects-first-sync");
+  });
+
+  test("unsent missions, long text", async ({ page, context, t, account }) => {
+    await openSeededMission(page, t, account, { photoCount: 20, mission: { name: LONG_NAME } });
+    await getButton(page, t("common.back")).click();
+    await context.setOffline(true);
+    await getButton(page, t("projects.actions", { name: LONG_NAME })).click();
+    await getButton(page, t("projects.detail.duplicate")).click();
+    await page.getByTestId("mission-card").getByTestId("sync-badge").waitFor();
+    await captureScreen(page, "project-detail-offline-long-text");
   });
 
   test("demo projects", async ({ page, t, language }) => {

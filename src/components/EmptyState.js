@@ -9,12 +9,16 @@ import { useLayout } from "./useLayout.js";
 export function EmptyState({ icon, tone, illustration, title, message, action }) {
   const { isShort } = useLayout();
   return (
-    <View className={joinClassNames("grow items-center justify-center px-6", isShort ? "gap-1 py-2" : "gap-2 py-6")}>
+    <View className={joinClassNames("grow items-center justify-center", isShort ? "gap-1 p-2" : "gap-2 p-6")}>
       {illustration ?? <IconTile icon={icon} tone={tone} size={isShort ? 44 : 72} isRound />}
-      <Text variant="heading" role="heading" className="mt-2 max-w-md text-center">
+      <Text variant="heading" role="heading" className="mt-2 max-w-[300px] text-center sm:max-w-md">
         {title}
       </Text>
-      {message ? <Text className="max-w-md text-center text-muted">{message}</Text> : null}
+      {message ? (
+        <Text className={joinClassNames("text-center text-muted", isShort ? "max-w-xl" : "max-w-[340px]")}>
+          {message}
+        </Text>
+      ) : null}
       {action && <Button className="mt-3" {...action} />}
     </View>
   );

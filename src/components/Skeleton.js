@@ -42,7 +42,7 @@ export function Skeleton({ children }) {
   );
 }
 
-/** A grey shape for a text or picture in a Skeleton. `className` sets its size. */
+/** A grey shape for a text or chart in a Skeleton. `className` sets its size. */
 export function SkeletonBlock({ className }) {
   return <View className={joinClassNames("rounded-full bg-fill", className)} />;
 }

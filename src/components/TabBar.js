@@ -31,7 +31,7 @@ export function TabBar({ isRail }) {
   return (
     <View
       className={joinClassNames("rounded-panel bg-white p-2", isRail ? "m-4 mr-0 w-[92px]" : "mx-3 mb-2")}
-      style={shadows.card}
+      style={isRail ? shadows.card : shadows.floating}
     >
       {isRail && (
         <View className="items-center pb-5 pt-2">

@@ -32,7 +32,7 @@ export function TabScreen({ title, subtitle, actions, onBack, children }) {
                 {title}
               </Text>
               {subtitle ? (
-                <Text numberOfLines={isNarrow ? 2 : 1} className="text-muted">
+                <Text variant={isShort ? "caption" : "body"} numberOfLines={2} className="text-muted">
                   {subtitle}
                 </Text>
               ) : null}

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "../../components/EmptyState.js";
 import { OptionRow } from "../../components/OptionRow.js";
+import { useLayout } from "../../components/useLayout.js";
 import { useFormatter } from "../../state/useFormatter.js";
 import { PanelList } from "./PanelList.js";
 
@@ -19,6 +20,7 @@ function FlightRow({ flight }) {
   const { t } = useTranslation();
   const { formatDatePattern, formatDuration } = useFormatter();
   const navigation = useNavigation();
+  const outcomeSeparator = useLayout().isShort ? "\n" : " · ";
   const { endReason, missionId, missionName, isMissionDeleted } = flight;
   const outcome = endReason ? t(`common.endReasons.${endReason}`) : t("projects.detail.inTheAir");
   const figures = [
@@ -33,7 +35,7 @@ function FlightRow({ flight }) {
       testID="flight-row"
       {...(END_REASON_APPEARANCES[endReason] ?? AIRBORNE_APPEARANCE)}
       title={isMissionDeleted ? t("projects.detail.deletedMission", { name: missionName }) : missionName}
-      description={`${formatDatePattern(flight.startedAt, "dateTime")} · ${outcome}\n${figures.filter(Boolean).join(" · ")}`}
+      description={`${formatDatePattern(flight.startedAt, "dateTime")}${outcomeSeparator}${outcome}\n${figures.filter(Boolean).join(" · ")}`}
       disabled={Boolean(isMissionDeleted)}
       onPress={() => navigation.navigate("FlightSummary", { missionId })}
     />

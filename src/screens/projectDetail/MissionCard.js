@@ -53,6 +53,7 @@ export const MissionCard = memo(function MissionCard({ mission, onExport, onDele
   const { openPlanner, openSummary, duplicateMission, nextAction } = useMissionActions(mission);
   const { projection, state } = mission;
   const isPlanned = state !== "draft";
+  const isSynced = mission.syncState === "synced";
   const figures = isPlanned
     ? [
         formatQuantity("area", projection.areaM2),
@@ -64,14 +65,15 @@ export const MissionCard = memo(function MissionCard({ mission, onExport, onDele
   return (
     <Card testID="mission-card" className="gap-1 p-0 pb-3">
       <Touchable aria-label={mission.name} onPress={openPlanner} className="gap-0.5 px-4 pb-1 pt-3.5">
-        <Text variant="subheading" numberOfLines={2} className="pr-8">
+        <Text variant="subheading" numberOfLines={2} className={isSynced ? "pr-8" : "pr-20"}>
           {mission.name}
         </Text>
         <Text variant="caption" className="text-muted">
           {[t(`common.modes.${mission.mode}`), ...figures].join(" · ")}
         </Text>
       </Touchable>
-      <View className="absolute right-1 top-0.5">
+      <View className="absolute right-1 top-0.5 flex-row">
+        {!isSynced && <SyncBadge mission={mission} isCompact />}
         <ActionMenu
           label={t("projects.actions", { name: mission.name })}
           items={[
@@ -88,7 +90,6 @@ export const MissionCard = memo(function MissionCard({ mission, onExport, onDele
       {mission.flightCount > 0 && <SummaryLink mission={mission} onPress={openSummary} />}
       <View className="flex-row flex-wrap items-center gap-x-1 pl-4 pr-3">
         <StatusBadge {...MISSION_STATE_APPEARANCES[state]} label={t(`common.missionStates.${state}`)} />
-        {mission.syncState !== "synced" && <SyncBadge mission={mission} />}
         <Button isCompact variant="tinted" className="ml-auto min-w-24" {...nextAction} />
       </View>
     </Card>

@@ -7,7 +7,7 @@ import { useWaypoints } from "../../state/missionQueries.js";
 import { MissionCard } from "./MissionCard.js";
 import { PanelList } from "./PanelList.js";
 
-export function MissionList({ missions, header }) {
+export function MissionList({ missions, header, footer }) {
   const { t } = useTranslation();
   const [exportedMission, setExportedMission] = useState(null);
   const { data: exportedWaypoints } = useWaypoints(exportedMission?.id);
@@ -17,6 +17,7 @@ export function MissionList({ missions, header }) {
       <PanelList
         data={missions}
         ListHeaderComponent={header}
+        ListFooterComponent={footer}
         ListEmptyComponent={
           <EmptyState
             icon="scan-outline"

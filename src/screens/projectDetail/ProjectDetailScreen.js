@@ -11,13 +11,13 @@ import { useMissions } from "../../state/missionQueries.js";
 import { useProject } from "../../state/projectQueries.js";
 import { FlightList } from "./FlightList.js";
 import { MissionList } from "./MissionList.js";
-import { ProjectHeader } from "./ProjectHeader.js";
+import { ProjectHeader, ProjectNotes } from "./ProjectHeader.js";
 import { ProjectMap } from "./ProjectMap.js";
 
 /** Memoized, because the list queries render the screen again whenever it gains or loses the focus. */
 const ProjectDetail = memo(function ProjectDetail({ navigation, project, missions, flights }) {
   const { t } = useTranslation();
-  const { isNarrow } = useLayout();
+  const { isNarrow, isShort } = useLayout();
   const [listName, setListName] = useState("missions");
   const params = { projectId: project.id };
   const listOptions = Object.entries({ missions, flights }).map(([value, rows]) => {
@@ -42,7 +42,11 @@ const ProjectDetail = memo(function ProjectDetail({ navigation, project, mission
       }
       list={
         listName === "missions" ? (
-          <MissionList missions={missions} header={<ProjectHeader project={project} />} />
+          <MissionList
+            missions={missions}
+            header={<ProjectHeader project={project} />}
+            footer={isShort ? <ProjectNotes project={project} /> : null}
+          />
         ) : (
           <FlightList flights={flights} />
         )

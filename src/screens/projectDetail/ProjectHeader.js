@@ -7,13 +7,25 @@ import { Text } from "../../components/Text.js";
 import { colors } from "../../components/theme.js";
 import { useLayout } from "../../components/useLayout.js";
 
-/** The project's job type, sync state and notes, with the way to edit them. */
+export function ProjectNotes({ project }) {
+  if (!project.notes) return null;
+  return (
+    <Text variant="caption" numberOfLines={3} className="mb-1 text-muted">
+      {project.notes}
+    </Text>
+  );
+}
+
+/**
+ * The project's job type, sync state and notes, with the way to edit them. On a phone in landscape the notes follow
+ * the missions instead, so that the first mission's action needs no scroll.
+ */
 export function ProjectHeader({ project }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isShort } = useLayout();
   return (
-    <View className="-mt-2 pl-1">
+    <View className={isShort ? "-my-2 pl-1" : "-mt-2 pl-1"}>
       <View className="flex-row items-center gap-1">
         <Text variant={isShort ? "caption" : "subheading"} className="flex-1 font-bold">
           {t(`common.jobTypes.${project.jobType}`)}
@@ -26,11 +38,7 @@ export function ProjectHeader({ project }) {
           onPress={() => navigation.navigate("ProjectForm", { projectId: project.id })}
         />
       </View>
-      {project.notes ? (
-        <Text variant="caption" numberOfLines={isShort ? 1 : 3} className="pb-1 text-muted">
-          {project.notes}
-        </Text>
-      ) : null}
+      {!isShort && <ProjectNotes project={project} />}
     </View>
   );
 }

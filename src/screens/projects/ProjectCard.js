@@ -11,7 +11,14 @@ import { Touchable } from "../../components/Touchable.js";
 import { useFormatter } from "../../state/useFormatter.js";
 import { ProjectThumbnail } from "./ProjectThumbnail.js";
 
-export const ProjectCard = memo(function ProjectCard({ project, width, onRename, onDelete, onOpenSyncDetails }) {
+export const ProjectCard = memo(function ProjectCard({
+  project,
+  width,
+  thumbnailHeight,
+  onRename,
+  onDelete,
+  onOpenSyncDetails,
+}) {
   const { t } = useTranslation();
   const { formatDay } = useFormatter();
   const navigation = useNavigation();
@@ -27,9 +34,11 @@ export const ProjectCard = memo(function ProjectCard({ project, width, onRename,
         onPress={() => navigation.navigate("ProjectDetail", params)}
         className="overflow-hidden rounded-t-card"
       >
-        <ProjectThumbnail project={project} />
+        <View style={{ height: thumbnailHeight }}>
+          <ProjectThumbnail project={project} />
+        </View>
         <View className="absolute inset-x-3 top-3 flex-row items-start justify-between gap-2">
-          <View className="shrink rounded-full bg-overlay px-3 py-1.5">
+          <View className="shrink rounded-full bg-overlay px-3 py-1">
             <Text variant="caption" numberOfLines={1} className="font-bold text-white">
               {t(`common.jobTypes.${project.jobType}`)}
             </Text>
@@ -45,7 +54,7 @@ export const ProjectCard = memo(function ProjectCard({ project, width, onRename,
           </Text>
         </View>
       </Touchable>
-      <View className="absolute right-1 top-48">
+      <View className="absolute right-1" style={{ top: thumbnailHeight }}>
         <ActionMenu
           label={t("projects.actions", { name: project.name })}
           items={[
@@ -60,9 +69,15 @@ export const ProjectCard = memo(function ProjectCard({ project, width, onRename,
         />
       </View>
       <View className="min-h-[52px] flex-row items-center justify-between gap-2 px-4 pb-1">
-        <Text variant="caption" className="flex-1 text-muted">
-          {`${t("projects.missionCount", { count: project.missionCount })} · ${flownText}`}
-        </Text>
+        <View className="flex-1 flex-row flex-wrap">
+          <Text
+            variant="caption"
+            className="text-muted"
+          >{`${t("projects.missionCount", { count: project.missionCount })} · `}</Text>
+          <Text variant="caption" className="text-muted">
+            {flownText}
+          </Text>
+        </View>
         <SyncBadge project={project} onPress={() => onOpenSyncDetails(project.id)} />
       </View>
     </Card>

@@ -10,7 +10,7 @@ import { CARD_GAP_DP, useGridLayout } from "./useGridLayout.js";
 /** The project cards in as many columns as fit. It holds the cards' dialogs, because a rotation remounts the cards. */
 export function ProjectGrid({ projects }) {
   const { t } = useTranslation();
-  const { isMeasured, columnCount, cardWidth, contentStyle, handleLayout } = useGridLayout();
+  const { isMeasured, columnCount, cardWidth, thumbnailHeight, contentStyle, handleLayout } = useGridLayout();
   const [renamedProject, setRenamedProject] = useState(null);
   const [syncDetailsId, setSyncDetailsId] = useState(null);
   const syncDetailsProject = projects.find((project) => project.id === syncDetailsId);
@@ -35,6 +35,7 @@ export function ProjectGrid({ projects }) {
             <ProjectCard
               project={item}
               width={cardWidth}
+              thumbnailHeight={thumbnailHeight}
               onRename={setRenamedProject}
               onDelete={requestDelete}
               onOpenSyncDetails={setSyncDetailsId}
