@@ -1,5 +1,6 @@
 import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import { useLayout } from "../../components/useLayout.js";
 import {
   buildBoundaryLayer,
   buildCoverageLayer,
@@ -24,7 +25,6 @@ const LABEL_OFFSET = { x: 0, y: -28 };
 
 /** The map of a flown mission: coverage, photo positions, gaps, and the route that is still to fly. */
 export const SummaryMap = memo(function SummaryMap({ mission, waypoints, photos, review, coverage }) {
-  const { t } = useTranslation();
   const { home, missedWaypoints, unflownWaypoints } = review;
   const largestGaps = useMemo(
     () => [...review.gaps].sort((left, right) => right.photoCount - left.photoCount).slice(0, MAX_OUTLINED_GAP_COUNT),
@@ -51,12 +51,18 @@ export const SummaryMap = memo(function SummaryMap({ mission, waypoints, photos,
       <HomeMarker point={home} />
       <ZoneLabels mission={mission} />
       <GapLabels gaps={largestGaps} />
-      {mission.state === "paused" && unflownWaypoints.length > 0 && (
-        <MapLabel point={unflownWaypoints[0]} icon="play" text={t("summary.resumePoint")} />
-      )}
+      {mission.state === "paused" && unflownWaypoints.length > 0 && <ResumeLabel point={unflownWaypoints[0]} />}
     </SiteMap>
   );
 });
+
+/** On a phone's map the text would cover the site and the home point, so only the icon shows. */
+function ResumeLabel({ point }) {
+  const { t } = useTranslation();
+  const { isNarrow, isShort } = useLayout();
+  const label = t("summary.resumePoint");
+  return <MapLabel point={point} icon="play" label={label} text={isNarrow || isShort ? undefined : label} />;
+}
 
 /** Distinguishes an exclusion zone from uncovered ground, which is also red. */
 function ZoneLabels({ mission }) {
