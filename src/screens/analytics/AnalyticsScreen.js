@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { EmptyState } from "../../components/EmptyState.js";
 import { QueryState } from "../../components/QueryState.js";
 import { SegmentedControl } from "../../components/SegmentedControl.js";
@@ -12,11 +13,12 @@ import { AnalyticsDashboard } from "./AnalyticsDashboard.js";
 import { AnalyticsSkeleton } from "./AnalyticsSkeleton.js";
 import { PERIODS } from "./periods.js";
 import { ProjectFilter } from "./ProjectFilter.js";
+import { ProjectFilterDialog } from "./ProjectFilterDialog.js";
 import { useAnalytics } from "./useAnalytics.js";
 
 const MIN_WIDTH_FOR_HEADER_FILTERS_DP = 1100;
 /** A phone in landscape needs the height for the chart, and its title is smaller. */
-const SHORT_MIN_WIDTH_FOR_HEADER_FILTERS_DP = 800;
+const SHORT_MIN_WIDTH_FOR_HEADER_FILTERS_DP = 830;
 
 function describeTotals({ flightCount, missionCount }, t) {
   return `${t("analytics.flightCount", { count: flightCount })} · ${t("analytics.missionCount", { count: missionCount })}`;
@@ -26,6 +28,7 @@ export function AnalyticsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { formatDay } = useFormatter();
   const { width, isNarrow, isShort } = useLayout();
+  const insets = useSafeAreaInsets();
   const padding = useScreenPadding();
   const [projectId, setProjectId] = useState(route.params?.projectId ?? null);
   const [period, setPeriod] = useState("all");
@@ -33,14 +36,14 @@ export function AnalyticsScreen({ navigation, route }) {
   const analyticsQuery = useAnalytics({ projectId, period });
   const totals = analyticsQuery.data?.totals;
 
-  const hasHeaderFilters = width >= (isShort ? SHORT_MIN_WIDTH_FOR_HEADER_FILTERS_DP : MIN_WIDTH_FOR_HEADER_FILTERS_DP);
+  const safeWidth = width - insets.left - insets.right;
+  const hasHeaderFilters =
+    safeWidth >= (isShort ? SHORT_MIN_WIDTH_FOR_HEADER_FILTERS_DP : MIN_WIDTH_FOR_HEADER_FILTERS_DP);
   const filters = (projectId !== null || totals !== undefined || analyticsQuery.isPending) && (
     <View className={isNarrow ? "gap-2" : "flex-row gap-3"}>
       <ProjectFilter
         projectId={projectId}
-        onChange={setProjectId}
-        isOpen={isFilterOpen}
-        onOpenChange={setIsFilterOpen}
+        onPress={() => setIsFilterOpen(true)}
         className={hasHeaderFilters ? "w-44 lg:w-72" : "sm:flex-1"}
       />
       <SegmentedControl
@@ -52,6 +55,11 @@ export function AnalyticsScreen({ navigation, route }) {
       />
     </View>
   );
+
+  function selectProject(selectedId) {
+    setIsFilterOpen(false);
+    setProjectId(selectedId);
+  }
 
   function renderAnalytics(analytics) {
     if (!analytics.hasFlights) {
@@ -94,6 +102,9 @@ export function AnalyticsScreen({ navigation, route }) {
           </QueryState>
         </View>
       </ScrollView>
+      {isFilterOpen && (
+        <ProjectFilterDialog projectId={projectId} onSelect={selectProject} onDismiss={() => setIsFilterOpen(false)} />
+      )}
     </TabScreen>
   );
 }
