@@ -49,6 +49,7 @@ export function ImagerySourceDialog({ onDismiss }) {
         { label: t("common.cancel"), variant: "secondary", onPress: onDismiss },
       ]}
     >
+      <InlineAlert tone="warning" message={t("settings.imagery.datumWarning")} />
       <TextField
         label={t("settings.imagery.url")}
         value={urlText}
@@ -68,7 +69,6 @@ export function ImagerySourceDialog({ onDismiss }) {
         hint={t("settings.imagery.attributionHint")}
         error={isSubmitted && !attribution ? t("settings.imagery.errors.missingAttribution") : undefined}
       />
-      <InlineAlert tone="warning" message={t("settings.imagery.datumWarning")} />
       {tileUrlTemplate !== null && (
         <Button
           isCompact

@@ -16,7 +16,8 @@ const TWO_COLUMN_MIN_WIDTH = 800;
 /** Every setting, in two columns where they fit. The route parameter `section: "map"` scrolls to the map's settings. */
 export function SettingsScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const hasTwoColumns = useLayout().width >= TWO_COLUMN_MIN_WIDTH;
+  const { width, hasSidePanel } = useLayout();
+  const hasTwoColumns = hasSidePanel && width >= TWO_COLUMN_MIN_WIDTH;
   const padding = useScreenPadding();
   const scrollViewRef = useRef(null);
   const [mapColumnTop, setMapColumnTop] = useState(0);
