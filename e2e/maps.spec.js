@@ -106,13 +106,13 @@ test("offline with no stored map, the grid and the banner are shown", async ({ p
   await expect(getVisibleByTestId(page, "map-grid")).toHaveCount(1);
 });
 
-test("imagery that failed to load returns after Try again", async ({ page, t }) => {
+test("imagery that failed to load returns after a tap on the banner", async ({ page, t }) => {
   await page.route(isTileUrl, (route) => route.abort());
   await drawNewMission(page, t);
   const banner = getVisibleByTestId(page, "missing-tiles-banner");
   await banner.waitFor();
   await page.unroute(isTileUrl);
-  await getButton(banner, t("common.retry")).click();
+  await banner.click();
   await expect(banner).toHaveCount(0);
   await expect(getTiles(page).first()).toHaveJSProperty("naturalWidth", 256);
 });

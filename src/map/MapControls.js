@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { FrostedPanel } from "../components/FrostedPanel.js";
 import { IconButton } from "../components/IconButton.js";
-import { InlineAlert } from "../components/InlineAlert.js";
+import { joinClassNames } from "../components/joinClassNames.js";
 import { useMapInsets } from "../components/MapInsetsContext.js";
 import { StatusBadge } from "../components/StatusBadge.js";
 import { Text } from "../components/Text.js";
@@ -18,71 +18,75 @@ import { MAX_ZOOM, MIN_ZOOM } from "./viewport.js";
 
 export const ZOOM_BUTTONS_WIDTH_DP = 48;
 export const SCALE_BAR_HEIGHT_DP = 24;
+/** A narrower row has no room for the full banner, the attribution and the scale bar together. */
+const FULL_ROW_MIN_WIDTH_DP = 700;
 
-function ScaleAndAttribution({ attribution }) {
+function ScaleAndAttribution({ attribution, hasScale }) {
   const { formatQuantity } = useFormatter();
   const { lengthM, widthDp } = getScaleBar(useMetersPerDp(), useSettings().units);
   return (
-    <View pointerEvents="none" className="max-w-full flex-row items-center gap-2 rounded-lg bg-overlay px-2 py-0.5">
+    <View pointerEvents="none" className="shrink flex-row items-center gap-2 rounded-lg bg-overlay px-2 py-0.5">
       {attribution ? (
         <Text variant="caption" numberOfLines={2} className="shrink text-[11px] text-on-overlay">
           {attribution}
         </Text>
       ) : null}
-      <Text testID="map-scale" variant="caption" isNumeric className="shrink-0 text-[11px] font-bold text-white">
-        {formatQuantity("distance", lengthM, 0)}
-      </Text>
-      <View className="h-1.5 border-x-2 border-b-2 border-white" style={{ width: widthDp }} />
+      {hasScale && (
+        <>
+          <Text testID="map-scale" variant="caption" isNumeric className="shrink-0 text-[11px] font-bold text-white">
+            {formatQuantity("distance", lengthM, 0)}
+          </Text>
+          <View className="h-1.5 border-x-2 border-b-2 border-white" style={{ width: widthDp }} />
+        </>
+      )}
     </View>
   );
 }
 
-function MissingTilesBanner({ onRetry }) {
+function MissingTilesBanner({ isCompact, onRetry }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { urlTemplate } = useImagerySource();
-  const { isNarrow, isShort } = useLayout();
   const connectionCause = isOnline ? "failed" : "offline";
   const cause = urlTemplate ? connectionCause : "noSource";
   const canRetry = cause === "failed";
-  const appearance = { testID: "missing-tiles-banner", tone: "warning", icon: "cloud-offline-outline" };
-  // On a phone the full banner would hide much of the site.
+  const labelGroup = isCompact ? "missingTilesShort" : "missingTiles";
+  // The negative margin keeps the touch target from making the row taller.
   return (
-    <View pointerEvents={canRetry ? "auto" : "none"} className="max-w-full">
-      {isNarrow || isShort ? (
-        <StatusBadge
-          {...appearance}
-          label={t(`map.missingTilesShort.${cause}`)}
-          onPress={canRetry ? onRetry : undefined}
-        />
-      ) : (
-        <InlineAlert
-          {...appearance}
-          message={t(`map.missingTiles.${cause}`)}
-          action={canRetry && { label: t("common.retry"), onPress: onRetry }}
-        />
-      )}
+    <View pointerEvents={canRetry ? "auto" : "none"} className={joinClassNames("max-w-[70%]", canRetry && "-my-3")}>
+      <StatusBadge
+        testID="missing-tiles-banner"
+        tone="warning"
+        icon={canRetry ? "refresh" : "cloud-offline-outline"}
+        label={t(`map.${labelGroup}.${cause}`)}
+        onPress={canRetry ? onRetry : undefined}
+      />
     </View>
   );
 }
 
 /**
  * The zoom buttons, scale bar, attribution and missing-tile banner, at the bottom right inside the map insets.
+ * The banner shares the scale bar's row, which a framed site stays clear of.
  * `imagery` is what TileMap reports, or null on Google's map, which draws its own attribution.
  */
 export const MapControls = memo(function MapControls({ imagery, onZoom }) {
   const { t } = useTranslation();
   const { right, bottom, left } = useMapInsets();
-  const { zoom } = useMap().viewport;
+  const { zoom, width } = useMap().viewport;
+  const { isNarrow } = useLayout();
+  const { attribution, hasMissingTiles, retryFailedTiles } = imagery ?? {};
+  const isCompact = width - left - right < FULL_ROW_MIN_WIDTH_DP;
   return (
     <View
       pointerEvents="box-none"
       className="absolute flex-row items-end gap-2 pb-2 pl-2"
-      style={{ right, bottom, left }}
+      // On a phone in portrait the row needs the full width, and the toolbar ends above it.
+      style={{ right, bottom, left: isNarrow ? 0 : left }}
     >
-      <View pointerEvents="box-none" className="flex-1 items-end gap-1">
-        {imagery?.hasMissingTiles && <MissingTilesBanner onRetry={imagery.retryFailedTiles} />}
-        <ScaleAndAttribution attribution={imagery?.attribution} />
+      <View pointerEvents="box-none" className="flex-1 flex-row items-center justify-end gap-1">
+        {hasMissingTiles && <MissingTilesBanner isCompact={isCompact} onRetry={retryFailedTiles} />}
+        <ScaleAndAttribution attribution={attribution} hasScale={!(isCompact && hasMissingTiles && attribution)} />
       </View>
       <FrostedPanel className="rounded-2xl">
         <IconButton icon="add" label={t("map.zoomIn")} disabled={zoom >= MAX_ZOOM} onPress={() => onZoom(1)} />

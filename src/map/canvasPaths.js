@@ -8,7 +8,7 @@ import { toScreen } from "./viewport.js";
 
 /** Room for the widest stroke and its glow. */
 const STROKE_PADDING_DP = 16;
-const MIN_DOT_SPACING_DP = 6;
+const MIN_DOT_SPACING_DP = 10;
 const MAX_DOT_COUNT = 4000;
 const SPACING_SAMPLE_COUNT = 15;
 
