@@ -29,7 +29,7 @@ test.describe("a new orbit", () => {
   test("a tall object adds a ring and meets the standard", async ({ page, t }) => {
     await setField(page, t, "objectHeightM", 60);
 
-    await expect(getProjection(page, "lineCount")).toHaveText("Lines2");
+    await expect(getProjection(page, "lineCount")).toHaveText("Rings2");
     await expect(page.getByTestId("capture-standard")).toHaveAccessibleName("Meets capture standard");
   });
 

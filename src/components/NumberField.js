@@ -115,7 +115,7 @@ export function NumberField({
           </View>
         </Pressable>
       </View>
-      {children}
+      {children && <View className={shownError || hint ? "pb-1" : "pb-0"}>{children}</View>}
       <FieldMessage error={shownError} hint={hint} />
     </View>
   );

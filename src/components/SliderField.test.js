@@ -2,6 +2,8 @@ import { screen } from "@testing-library/react-native";
 import { renderWithMapProviders } from "../../test/renderWithMapProviders.js";
 import { SliderField } from "./SliderField.js";
 
+beforeEach(() => jest.useFakeTimers());
+
 function renderField(props) {
   return renderWithMapProviders(<SliderField label="Direction" quantity="angle" min={0} max={180} {...props} />);
 }

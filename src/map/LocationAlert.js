@@ -2,11 +2,16 @@ import { useTranslation } from "react-i18next";
 import { InlineAlert } from "../components/InlineAlert.js";
 import { useServices } from "../state/ServicesContext.js";
 
+/** Returns whether LocationAlert has something to show for `operator`. */
+export function hasLocationFailed({ status }) {
+  return status === "denied" || status === "unavailable";
+}
+
 /** Explains why `operator`, the result of `useOperatorPosition`, has no position, and what to do about it. */
 export function LocationAlert({ operator: { status, locate, dismiss } }) {
   const { t } = useTranslation();
   const { location } = useServices();
-  if (status !== "denied" && status !== "unavailable") return null;
+  if (!hasLocationFailed({ status })) return null;
 
   function openSystemSettings() {
     dismiss();

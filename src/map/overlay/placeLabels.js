@@ -5,7 +5,7 @@ import { toScreen } from "../viewport.js";
 
 const MIN_GAP_DP = 2;
 /** The distances from a point to the near side of its label, in the order in which they are tried. */
-const POINT_GAPS_DP = [6, 18, 36];
+const POINT_GAPS_DP = [6, 18, 36, 54];
 const DIRECTIONS = [-1, 0, 1].flatMap((x) => [-1, 0, 1].map((y) => ({ x, y }))).filter(({ x, y }) => x || y);
 const NO_OFFSET = { x: 0, y: 0 };
 

@@ -10,7 +10,7 @@ import { MapTitle } from "../../components/MapTitle.js";
 import { useLayout } from "../../components/useLayout.js";
 import { CoverageLegend } from "../../map/CoverageLegend.js";
 import { getMissionPoints } from "../../map/layers.js";
-import { LocationAlert } from "../../map/LocationAlert.js";
+import { hasLocationFailed, LocationAlert } from "../../map/LocationAlert.js";
 import { useOperatorPosition } from "../../map/useOperatorPosition.js";
 import { CaptureStandardBadge } from "./CaptureStandardBadge.js";
 import { LeaveDialog } from "./dialogs/LeaveDialog.js";
@@ -18,6 +18,7 @@ import { PlannerDialogs } from "./dialogs/PlannerDialogs.js";
 import { selectIsZoneActive } from "./editor/selectors.js";
 import { EditingHint } from "./map/EditingHint.js";
 import { PlannerMap } from "./map/PlannerMap.js";
+import { SelectedCornerHint } from "./map/SelectedCornerHint.js";
 import { EditFooter } from "./panel/EditFooter.js";
 import { EditPanel } from "./panel/EditPanel.js";
 import { ReviewFooter } from "./panel/ReviewFooter.js";
@@ -50,7 +51,7 @@ function getFramedPoints(draft, projectPoints) {
 export const Planner = memo(function Planner({ project, projectPoints }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { hasSidePanel, isNarrow } = useLayout();
+  const { hasSidePanel, isNarrow, isShort } = useLayout();
   const store = usePlannerStore();
   const name = useDraftField("name");
   const panelName = usePlannerState(selectPanelName);
@@ -80,6 +81,8 @@ export const Planner = memo(function Planner({ project, projectPoints }) {
     onOpenDialog: setDialogName,
   });
   const { Panel, Footer } = PANELS[panelName];
+  // On a phone in landscape, two notices would cover the map.
+  const hasRoomForHint = !(isShort && hasLocationFailed(operator));
   const renameAction = { icon: "create-outline", label: t("planner.rename"), onPress: () => setDialogName("name") };
 
   return (
@@ -102,15 +105,18 @@ export const Planner = memo(function Planner({ project, projectPoints }) {
         notice={
           <>
             {hasSidePanel && <LocationAlert operator={operator} />}
-            <EditingHint hasSite={frame.length > 0} onImport={() => setDialogName("import")} />
+            {!isShort && <SelectedCornerHint />}
+            {hasRoomForHint && <EditingHint hasSite={frame.length > 0} onImport={() => setDialogName("import")} />}
           </>
         }
         tools={tools}
         legend={
           (isCoverageShown || hasSidePanel) && (
             <>
-              {isCoverageShown && <CoverageLegend />}
-              {hasSidePanel && <ProjectionsCard isOnDark />}
+              {isCoverageShown && !isShort && <CoverageLegend />}
+              {hasSidePanel && (
+                <ProjectionsCard isOnDark footer={isCoverageShown && isShort && <CoverageLegend isInline />} />
+              )}
             </>
           )
         }
@@ -123,8 +129,14 @@ export const Planner = memo(function Planner({ project, projectPoints }) {
             </>
           )
         }
-        footer={<Footer onSaved={frameSite} />}
-        sheetFraction={isNarrow ? 0.49 : 0.44}
+        footer={
+          <>
+            {/* On a phone in landscape, it would cover corners on the map. */}
+            {isShort && <SelectedCornerHint />}
+            <Footer onSaved={frameSite} />
+          </>
+        }
+        sheetFraction={isNarrow ? 0.5 : 0.44}
       >
         <Panel onOpenDialog={setDialogName} />
       </MapScreen>

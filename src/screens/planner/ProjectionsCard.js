@@ -7,7 +7,7 @@ import { Text } from "../../components/Text.js";
 import { useLayout } from "../../components/useLayout.js";
 import { getGsdCm } from "../../planning/camera.js";
 import { useFormatter } from "../../state/useFormatter.js";
-import { selectDroneModel, selectProjection } from "./editor/selectors.js";
+import { selectDroneModel, selectIsOrbit, selectProjection } from "./editor/selectors.js";
 import { usePlannerState } from "./PlannerContext.js";
 
 /** Below this window width, the map beside the panel has no room for all seven metrics in one row. */
@@ -32,16 +32,22 @@ function selectGsdCm(state) {
   return hasGsd ? getGsdCm(selectDroneModel(state), state.editor.draft.altitudeM) : undefined;
 }
 
-/** The live estimates of the mission. `isOnDark` is for the map; the sheet has the light card. */
-export function ProjectionsCard({ isOnDark = false }) {
+/**
+ * The live estimates of the mission. `isOnDark` is for the map; the sheet has the light card.
+ * `footer` replaces the line of secondary figures.
+ */
+export function ProjectionsCard({ isOnDark = false, footer }) {
   const { t } = useTranslation();
   const { getQuantityParts, formatQuantity } = useFormatter();
   const { width, hasSidePanel, isNarrow } = useLayout();
   const projection = usePlannerState(selectProjection);
   const gsdCm = usePlannerState(selectGsdCm);
   const batteriesToBring = usePlannerState((state) => state.swapPlan?.batteries);
+  const isOrbit = usePlannerState(selectIsOrbit);
   const values = { gsdCm, ...projection };
   const isCompact = hasSidePanel ? width < FULL_ROW_MIN_WIDTH : isNarrow;
+
+  const getLabel = (field) => t(`planner.projections.${isOrbit && field === "lineCount" ? "ringCount" : field}`);
 
   function getParts({ field, quantity }) {
     const parts = getQuantityParts(quantity, values[field]);
@@ -65,20 +71,18 @@ export function ProjectionsCard({ isOnDark = false }) {
           <MemoizedMetric
             key={metric.field}
             testID={`projection-${metric.field}`}
-            label={t(`planner.projections.${metric.field}`)}
+            label={getLabel(metric.field)}
             isOnDark={isOnDark}
             isCompact={isCompact}
             {...getParts(metric)}
           />
         ))}
       </View>
-      {isCompact && (
+      {footer}
+      {isCompact && !footer && (
         <Text variant="caption" isNumeric className={isOnDark ? "text-on-overlay" : "text-muted"}>
           {METRICS.filter((metric) => metric.isSecondary)
-            .map(
-              ({ field, quantity }) =>
-                `${t(`planner.projections.${field}`)} ${formatQuantity(quantity, values[field])}`,
-            )
+            .map(({ field, quantity }) => `${getLabel(field)} ${formatQuantity(quantity, values[field])}`)
             .join("  ·  ")}
         </Text>
       )}

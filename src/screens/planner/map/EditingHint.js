@@ -8,8 +8,7 @@ import { usePlannerState, usePlannerStore } from "../PlannerContext.js";
 
 function selectHintName(state) {
   const { draft, activeShape, isDrawing, selectedVertexIndex } = state.editor;
-  if (!state.isEditing) return null;
-  if (selectedVertexIndex !== null) return "vertexSelected";
+  if (!state.isEditing || selectedVertexIndex !== null) return null;
   // The zone's panel has its instructions.
   if (selectIsZoneActive(state)) return null;
   if (selectIsOrbit(state)) return selectIsAreaUndrawn(state) ? "orbitEmpty" : null;
@@ -24,7 +23,6 @@ export function EditingHint({ hasSite, onImport }) {
   const { t } = useTranslation();
   const { dispatch } = usePlannerStore();
   const hintName = usePlannerState(selectHintName);
-  const selectedIndex = usePlannerState((state) => state.editor.selectedVertexIndex);
   const { isNarrow, isShort } = useLayout();
   // On a phone this hint would cover the corners that it describes.
   if (!hintName || (hintName === "drawn" && (isNarrow || isShort))) return null;
@@ -43,11 +41,6 @@ export function EditingHint({ hasSite, onImport }) {
     drawn: {
       message: t("planner.hints.drawn"),
       action: { label: t("common.done"), onPress: () => dispatch({ type: "finishShape" }) },
-    },
-    vertexSelected: {
-      icon: "radio-button-on",
-      message: t("planner.map.corner", { number: selectedIndex + 1 }),
-      action: { label: t("common.delete"), onPress: () => dispatch({ type: "deleteSelectedVertex" }) },
     },
   };
   return <InlineAlert testID="editing-hint" icon="finger-print-outline" {...hints[hintName]} />;

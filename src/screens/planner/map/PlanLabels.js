@@ -1,12 +1,12 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
+import { getMissionPoints } from "../../../map/layers.js";
 import { useMap } from "../../../map/MapContext.js";
 import { estimateLabelSize } from "../../../map/overlay/labelSize.js";
 import { MapLabel, MapLabelAnchor } from "../../../map/overlay/MapLabel.js";
 import { placeLabels } from "../../../map/overlay/placeLabels.js";
 import { useSpacedIndexes } from "../../../map/overlay/useSpacedIndexes.js";
-import { getMissionPoints } from "../../../map/layers.js";
 import { getCenter } from "../../../planning/geodesy.js";
 import { useFormatter } from "../../../state/useFormatter.js";
 import { selectIsOrbit, selectIsZoneActive, selectSettledDraft } from "../editor/selectors.js";
@@ -24,7 +24,7 @@ function useErrorLabels(error) {
   const { t } = useTranslation();
   if (!error) return [];
   const text = t(error.code === "routeBlocked" ? "planner.map.routeBlocked" : "planner.map.edgesCross");
-  return [{ id: "error", point: error.position, tone: "danger", icon: "close-circle", text }];
+  return [{ id: "error", point: error.position, hasOwnMarker: true, tone: "danger", icon: "close-circle", text }];
 }
 
 function useEndLabels() {
@@ -74,7 +74,7 @@ function useSwapLabels() {
 }
 
 /**
- * Labels the located `error`, the route's ends, the exclusion zones and the battery swaps, in that order of priority.
+ * Labels the exclusion zones, the located `error`, the route's ends and the battery swaps, in that order of priority.
  * They avoid each other, the handles if `hasHandles`, and the edge lengths if `hasEdgeLabels`.
  */
 export const PlanLabels = memo(function PlanLabels({ error, hasHandles, hasEdgeLabels }) {
@@ -82,18 +82,19 @@ export const PlanLabels = memo(function PlanLabels({ error, hasHandles, hasEdgeL
   const { fontScale } = useWindowDimensions();
   const draft = usePlannerState(selectSettledDraft);
   const obstacles = useLabelObstacles({ hasHandles, hasEdgeLabels, errorPosition: error?.position });
-  const labels = [...useErrorLabels(error), ...useEndLabels(), ...useZoneLabels(draft), ...useSwapLabels()];
+  const labels = [...useZoneLabels(draft), ...useErrorLabels(error), ...useEndLabels(), ...useSwapLabels()];
   if (labels.length === 0) return null;
 
   const sitePoints = getMissionPoints(draft);
   const center = sitePoints.length > 0 ? getCenter(sitePoints) : labels[0].point;
   const sizedLabels = labels.map((label) => ({ ...label, ...estimateLabelSize(label, fontScale) }));
   const placedLabels = placeLabels(sizedLabels, obstacles, center, viewport);
+  const anchoredLabels = placedLabels.filter(({ offset, hasOwnMarker }) => offset && !hasOwnMarker);
   return (
     <>
-      {placedLabels.map(
-        ({ id, point, offset, tone }) => offset && <MapLabelAnchor key={id} point={point} tone={tone} />,
-      )}
+      {anchoredLabels.map(({ id, point, tone }) => (
+        <MapLabelAnchor key={id} point={point} tone={tone} />
+      ))}
       {placedLabels.map((label) => (
         <MapLabel key={label.id} {...label} />
       ))}

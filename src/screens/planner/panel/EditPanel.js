@@ -1,6 +1,5 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { OptionRow } from "../../../components/OptionRow.js";
 import { SegmentedControl } from "../../../components/SegmentedControl.js";
 import { useLayout } from "../../../components/useLayout.js";
@@ -10,25 +9,22 @@ import { selectDroneModel } from "../editor/selectors.js";
 import { useDraftField, usePlannerState, usePlannerStore } from "../PlannerContext.js";
 import { AdvancedSettings } from "./AdvancedSettings.js";
 import { DraftField } from "./DraftField.js";
+import { PanelColumns } from "./PanelColumns.js";
 import { HighestGroundPrompt, PlanWarnings } from "./PlanWarnings.js";
 import { ZoneList } from "./ZoneList.js";
 
 const MODE_ICONS = { grid: "reorder-four-outline", doubleGrid: "grid-outline", orbit: "sync-outline" };
 const RADIUS_SLIDER_MAX_M = 200;
 
-function OrbitFields() {
+function ObjectHeightField() {
   const { t } = useTranslation();
-  const isHeightUnanswered = usePlannerState((state) => state.editor.draft.objectHeightM === null);
+  const isUnanswered = usePlannerState((state) => state.editor.draft.objectHeightM === null);
   return (
-    <>
-      <DraftField
-        field="objectHeightM"
-        hasSlider={false}
-        placeholder="?"
-        hint={isHeightUnanswered ? t("planner.objectHeightQuestion") : undefined}
-      />
-      <DraftField field="radiusM" sliderMax={RADIUS_SLIDER_MAX_M} />
-    </>
+    <DraftField
+      field="objectHeightM"
+      hasSlider={false}
+      hint={isUnanswered ? t("planner.objectHeightQuestion") : undefined}
+    />
   );
 }
 
@@ -59,28 +55,31 @@ export const EditPanel = memo(function EditPanel({ onOpenDialog }) {
 
   return (
     <>
-      <SegmentedControl
-        label={t("planner.fields.mode")}
-        options={Object.entries(MODE_ICONS).map(([value, icon]) => ({
-          value,
-          icon,
-          label: t(`common.modes.${value}`),
-        }))}
-        value={mode}
-        onChange={changeMode}
-        disabled={!droneModel}
-      />
-      {!(isNarrow && droneModel) && droneModelRow}
+      <PanelColumns className="items-center gap-y-3">
+        <SegmentedControl
+          label={t("planner.fields.mode")}
+          options={Object.entries(MODE_ICONS).map(([value, icon]) => ({
+            value,
+            icon,
+            label: t(`common.modes.${value}`),
+          }))}
+          value={mode}
+          onChange={changeMode}
+          disabled={!droneModel}
+        />
+        {!(isNarrow && droneModel) && droneModelRow}
+      </PanelColumns>
       {droneModel && (
         <>
-          <View className="gap-0.5">
-            {mode === "orbit" && <OrbitFields />}
+          <PanelColumns className="gap-y-0.5">
+            {mode === "orbit" && <ObjectHeightField />}
+            {mode === "orbit" && <DraftField field="radiusM" sliderMax={RADIUS_SLIDER_MAX_M} />}
             <DraftField field="altitudeM" />
             <DraftField field="frontOverlapPct" />
             <DraftField field="sideOverlapPct" />
             <DraftField field="gimbalPitchDeg" />
             <DraftField field="speedMs" sliderMax={droneModel.maxSpeedMs} />
-          </View>
+          </PanelColumns>
           <PlanWarnings />
           {isNarrow && droneModelRow}
           <AdvancedSettings />

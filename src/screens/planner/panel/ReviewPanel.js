@@ -13,6 +13,7 @@ import { useFormatter } from "../../../state/useFormatter.js";
 import { selectDroneModel } from "../editor/selectors.js";
 import { usePlannerState } from "../PlannerContext.js";
 import { DRAFT_FIELDS } from "./draftFields.js";
+import { PanelColumns, useColumnCount } from "./PanelColumns.js";
 import { HighestGroundPrompt, PlanWarnings } from "./PlanWarnings.js";
 
 const COMMON_FIELDS = ["altitudeM", "frontOverlapPct", "sideOverlapPct", "gimbalPitchDeg", "speedMs"];
@@ -58,6 +59,7 @@ function StateCard({ mission }) {
 function SettingsCard({ mission }) {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
+  const columnCount = useColumnCount();
   const droneModel = usePlannerState(selectDroneModel);
   const projectHighestGroundM = usePlannerState((state) => state.context.projectHighestGroundM);
   const values = {
@@ -77,18 +79,23 @@ function SettingsCard({ mission }) {
   ];
   return (
     <Card testID="mission-settings" className="py-1">
-      {rows.map(([field, text], index) => (
-        <View
-          key={field}
-          accessible
-          className={joinClassNames("min-h-11 flex-row items-center gap-3", index > 0 && "border-t border-fill")}
-        >
-          <Text className="flex-1 text-muted">{t(`planner.fields.${field}`)}</Text>
-          <Text variant="label" className="shrink text-right font-bold">
-            {text}
-          </Text>
-        </View>
-      ))}
+      <PanelColumns>
+        {rows.map(([field, text], index) => (
+          <View
+            key={field}
+            accessible
+            className={joinClassNames(
+              "min-h-11 flex-row items-center gap-3",
+              index >= columnCount && "border-t border-fill",
+            )}
+          >
+            <Text className="flex-1 text-muted">{t(`planner.fields.${field}`)}</Text>
+            <Text variant="label" className="shrink text-right font-bold">
+              {text}
+            </Text>
+          </View>
+        ))}
+      </PanelColumns>
     </Card>
   );
 }

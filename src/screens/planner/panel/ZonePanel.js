@@ -5,12 +5,15 @@ import { IconTile } from "../../../components/IconTile.js";
 import { InlineAlert } from "../../../components/InlineAlert.js";
 import { NumberField } from "../../../components/NumberField.js";
 import { Text } from "../../../components/Text.js";
+import { useLayout } from "../../../components/useLayout.js";
 import { EXCLUSION_CLEARANCE_M, LIMITS, MIN_VERTEX_COUNT } from "../../../planning/limits.js";
 import { useFormatter } from "../../../state/useFormatter.js";
 import { getShapeHeightM, getShapeVertices } from "../editor/shapes.js";
 import { usePlannerState, usePlannerStore } from "../PlannerContext.js";
 import { getShapeTitle } from "../useExclusionShapes.js";
 import { BlockingErrorAlert } from "./BlockingErrorAlert.js";
+import { PanelColumns } from "./PanelColumns.js";
+import { ZoneIllustration } from "./ZoneIllustration.js";
 
 const selectIsComplete = ({ editor }) => getShapeVertices(editor.draft, editor.activeShape).length >= MIN_VERTEX_COUNT;
 const selectHeightM = ({ editor }) => getShapeHeightM(editor.draft, editor.activeShape);
@@ -20,41 +23,45 @@ export function ZonePanel() {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
   const { dispatch } = usePlannerStore();
+  const { isNarrow, isShort } = useLayout();
   const shape = usePlannerState((state) => state.editor.activeShape);
   const isComplete = usePlannerState(selectIsComplete);
   const heightM = usePlannerState(selectHeightM);
   const clearance = formatQuantity("length", EXCLUSION_CLEARANCE_M);
   return (
-    <>
-      <View className="flex-row items-center gap-3">
-        <IconTile icon="hand-left-outline" tone="error" />
-        <View className="flex-1">
-          <Text variant="heading" role="heading">
-            {getShapeTitle(shape, t)}
-          </Text>
-          <Text variant="caption" className="text-muted">
-            {t("planner.zone.clearance", { clearance })}
-          </Text>
+    <PanelColumns className="gap-y-3">
+      <View className="gap-3">
+        <View className="flex-row items-center gap-3">
+          <IconTile icon="hand-left-outline" tone="error" />
+          <View className="flex-1">
+            <Text variant="heading" role="heading">
+              {getShapeTitle(shape, t)}
+            </Text>
+            <Text variant="caption" className="text-muted">
+              {t("planner.zone.clearance", { clearance })}
+            </Text>
+          </View>
         </View>
-      </View>
-      {isComplete && (
-        <NumberField
-          testID="field-zoneHeightM"
-          label={t("planner.zone.height")}
-          hint={t("planner.zone.heightHint")}
-          quantity="length"
-          value={heightM}
-          min={LIMITS.zoneHeightM.min}
-          max={LIMITS.zoneHeightM.max}
-          onChange={(enteredHeightM) => dispatch({ type: "setZoneHeight", heightM: enteredHeightM })}
-          onCommit={() => dispatch({ type: "endGesture" })}
+        {isComplete && (
+          <NumberField
+            testID="field-zoneHeightM"
+            label={t("planner.zone.height")}
+            hint={t("planner.zone.heightHint")}
+            quantity="length"
+            value={heightM}
+            min={LIMITS.zoneHeightM.min}
+            max={LIMITS.zoneHeightM.max}
+            onChange={(enteredHeightM) => dispatch({ type: "setZoneHeight", heightM: enteredHeightM })}
+            onCommit={() => dispatch({ type: "endGesture" })}
+          />
+        )}
+        <InlineAlert
+          icon="finger-print-outline"
+          message={t(isComplete ? "planner.zone.editHelp" : "planner.zone.drawHelp")}
         />
-      )}
-      <InlineAlert
-        icon="finger-print-outline"
-        message={t(isComplete ? "planner.zone.editHelp" : "planner.zone.drawHelp")}
-      />
-    </>
+      </View>
+      {!isNarrow && !isShort && <ZoneIllustration />}
+    </PanelColumns>
   );
 }
 
