@@ -8,7 +8,7 @@ import { Touchable } from "./Touchable.js";
 
 /**
  * A tappable card with an icon tile, a title and one line of help. It is a radio button when `isSelected` is
- * defined. `leading` replaces the icon tile.
+ * defined. `leading` replaces the icon tile, and without `icon` there is none.
  */
 export function OptionRow({
   icon,
@@ -37,7 +37,7 @@ export function OptionRow({
       )}
       {...touchableProps}
     >
-      {leading ?? <IconTile icon={icon} tone={disabled ? "neutral" : tone} />}
+      {leading ?? (icon && <IconTile icon={icon} tone={disabled ? "neutral" : tone} />)}
       <View className="flex-1">
         <Text variant="label" className="font-bold">
           {title}

@@ -67,7 +67,7 @@ export function DownloadOptionsDialog({ name, points, onStart, onDismiss }) {
       isWide
       testID="offline-map-dialog"
       title={t("map.offline.title")}
-      message={t("map.offline.help")}
+      message={isShort && (blocker || storedArea) ? undefined : t("map.offline.help")}
       onDismiss={onDismiss}
       actions={[
         !isStored && startAction,

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { Dialog } from "../../../components/Dialog.js";
 import { OptionRow } from "../../../components/OptionRow.js";
 import { Text } from "../../../components/Text.js";
+import { useLayout } from "../../../components/useLayout.js";
 import { DRONE_MODELS } from "../../../drone/droneModels.js";
 import { describeCamera } from "../describeCamera.js";
 import { useDraftField, usePlannerStore } from "../PlannerContext.js";
@@ -15,6 +16,7 @@ const FLIGHT_METHODS = [
 /** Lists the supported models, grouped by how each is flown. */
 export function DroneModelDialog({ onDismiss }) {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   const { dispatch } = usePlannerStore();
   const selectedId = useDraftField("droneModelId");
 
@@ -49,7 +51,7 @@ export function DroneModelDialog({ onDismiss }) {
           {DRONE_MODELS.filter((droneModel) => droneModel.flightMethod === flightMethod).map((droneModel) => (
             <OptionRow
               key={droneModel.id}
-              icon={icon}
+              icon={isNarrow ? undefined : icon}
               tone={tone}
               className="min-h-14 py-1"
               title={droneModel.name}

@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { Dialog } from "../../../components/Dialog.js";
 import { OptionRow } from "../../../components/OptionRow.js";
 import { getDistanceM } from "../../../planning/geodesy.js";
-import { getPolygonAreaM2 } from "../../../planning/polygons.js";
 import { useFormatter } from "../../../state/useFormatter.js";
 import { BoundaryShape } from "./BoundaryShape.js";
 
@@ -17,10 +16,9 @@ export function AxisOrderDialog({ readings, sitePoint, onChoose, onBack }) {
       t(lat < 0 ? "import.south" : "import.north", { degrees: formatNumber(Math.abs(lat), 4) }),
       t(lon < 0 ? "import.west" : "import.east", { degrees: formatNumber(Math.abs(lon), 4) }),
     ].join(", ");
-    const area = formatQuantity("area", getPolygonAreaM2(polygon));
-    if (!sitePoint) return `${position} · ${area}`;
-    const distance = formatQuantity("distance", getDistanceM(sitePoint, { lat, lon }));
-    return `${position} · ${area}\n${t("import.distanceFromSite", { distance })}`;
+    if (!sitePoint) return position;
+    const distance = formatQuantity("distance", getDistanceM(sitePoint, { lat, lon }), 0);
+    return `${position}\n${t("import.distanceFromSite", { distance })}`;
   }
 
   return (

@@ -44,6 +44,7 @@ export function SourceDialog({ text, error, fileName, busySource, onChangeText, 
       )}
       <TextField
         multiline
+        isLabelHidden={!showsFileOption}
         label={t("import.coordinates")}
         value={text}
         onChangeText={onChangeText}
