@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "../../components/Button.js";
 import { ConfirmDialog } from "../../components/ConfirmDialog.js";
-import { InlineAlert } from "../../components/InlineAlert.js";
 import { useSnackbar } from "../../components/Snackbar.js";
 import { Text } from "../../components/Text.js";
 import { usePurgeableFlightCount } from "../../state/flightQueries.js";
 import { useSaveMutation } from "../../state/useSaveMutation.js";
+import { LoadErrorAlert } from "./LoadErrorAlert.js";
 import { SettingsSection } from "./SettingsSection.js";
 
 export function FlightLogSection() {
@@ -33,11 +33,7 @@ export function FlightLogSection() {
       description={t("settings.flightLogs.help")}
     >
       {isError ? (
-        <InlineAlert
-          tone="error"
-          message={t("common.loadFailedHelp")}
-          action={{ label: t("common.retry"), onPress: refetch }}
-        />
+        <LoadErrorAlert onRetry={refetch} />
       ) : (
         <View className="flex-row items-center gap-3">
           <Text className="flex-1">{isPending ? t("common.loading") : status}</Text>

@@ -8,6 +8,7 @@ import { DownloadProgressDialog } from "../../map/offline/DownloadProgressDialog
 import { useAreaDownload } from "../../map/offline/useAreaDownload.js";
 import { useOfflineAreas, useOfflineAreaStore } from "../../map/offline/useOfflineAreas.js";
 import { useFormatter } from "../../state/useFormatter.js";
+import { LoadErrorAlert } from "./LoadErrorAlert.js";
 import { OfflineAreaRow } from "./OfflineAreaRow.js";
 import { SettingsSection } from "./SettingsSection.js";
 
@@ -40,13 +41,7 @@ export function OfflineMapsSection() {
       title={t("settings.offline.title")}
       description={isPending ? t("common.loading") : summary}
     >
-      {isError && (
-        <InlineAlert
-          tone="error"
-          message={t("common.loadFailedHelp")}
-          action={{ label: t("common.retry"), onPress: refetch }}
-        />
-      )}
+      {isError && <LoadErrorAlert onRetry={refetch} />}
       {isSuccess && areas.length === 0 && (
         <InlineAlert tone="neutral" icon="information-circle-outline" message={t("settings.offline.empty")} />
       )}
