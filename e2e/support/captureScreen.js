@@ -32,7 +32,10 @@ export async function captureScreen(page, name, { scrollTarget } = {}) {
     const [width, height] = size.split("x").map(Number);
     await page.setViewportSize({ width, height });
     await page.waitForTimeout(SETTLE_DELAY_MS);
-    await scrollTarget?.scrollIntoViewIfNeeded();
+    if (scrollTarget) {
+      await scrollTarget.scrollIntoViewIfNeeded();
+      await page.waitForTimeout(SETTLE_DELAY_MS);
+    }
     await page.screenshot({
       path: path.join(ROOT_DIRECTORY, "screenshots", test.info().project.name, `${name}-${size}.png`),
     });
