@@ -1,12 +1,16 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon } from "../../components/Icon.js";
+import { MapInsetsContext } from "../../components/MapInsetsContext.js";
 import { Text } from "../../components/Text.js";
 import { colors, shadows } from "../../components/theme.js";
 import { Touchable } from "../../components/Touchable.js";
 import { useLayout } from "../../components/useLayout.js";
 import { useFlightStore } from "../../state/FlightContext.js";
 import { selectIsLive } from "./flightSelectors.js";
+
+/** Keeps the home marker inside the thumbnail, in dp. */
+const MAP_INSETS = { top: 8, right: 8, bottom: 8, left: 8 };
 
 /** The thumbnail that swaps with the main view on a tap. Its `children` are the camera when `isCamera`, else the map. */
 export function PictureInPicture({ isCamera, onPress, children }) {
@@ -21,7 +25,7 @@ export function PictureInPicture({ isCamera, onPress, children }) {
       style={shadows.floating}
     >
       <View aria-hidden pointerEvents="none" className={isCamera && !isLive ? "flex-1 opacity-30" : "flex-1"}>
-        {children}
+        <MapInsetsContext value={MAP_INSETS}>{children}</MapInsetsContext>
       </View>
       {isCamera && (
         <View className="absolute left-1.5 top-1.5 flex-row items-center gap-1.5 rounded-full bg-overlay px-2 py-0.5">
