@@ -1,7 +1,8 @@
 import { createFlownMission, createSitePolygon } from "../../test/flownMission.js";
 import { captureScreen } from "../support/captureScreen.js";
+import { suspendDatabaseReads } from "../support/databaseFaults.js";
 import { test } from "../support/fixtures.js";
-import { getButton } from "../support/locators.js";
+import { getButton, getVisibleText } from "../support/locators.js";
 import { openFlownMission, openPhotoPositions } from "../support/summary.js";
 
 const SITE = {
@@ -67,6 +68,25 @@ for (const [name, createRecord] of Object.entries(RECORD_FACTORIES)) {
   });
 }
 
+test("summary: loading and error", async ({ page, t, account }) => {
+  await getButton(page, t("signIn.submit")).waitFor({ timeout: 90_000 });
+  const rejectReads = await suspendDatabaseReads(page, "FROM photos WHERE flightId = flights.id");
+  await openFlownMission({ page, t, account }, createFlownMission(SITE));
+  await captureScreen(page, "summary-loading");
+  await rejectReads();
+  await getVisibleText(page, t("common.loadFailed"), { exact: true }).waitFor();
+  await captureScreen(page, "summary-error");
+});
+
+test("summary: failed report", async ({ page, t, account }) => {
+  await openFlownMission({ page, t, account }, createFlownMission(SITE));
+  await page.evaluate(() => {
+    globalThis.swathlineDev.services.printing.sharePdf = () => Promise.reject(new Error("No space left on device"));
+  });
+  await page.getByRole("button", { name: t("report.title") }).click();
+  await captureScreen(page, "summary-report-error", { scrollTarget: page.getByText(t("summary.exportFailed")) });
+});
+
 test("summary: photo positions", async ({ page, t, account }) => {
   await openFlownMission({ page, t, account }, createFlownMission(SITE));
   await openPhotoPositions(page, t);
@@ -84,8 +104,7 @@ test("summary: flights and abort", async ({ page, t, account }) => {
     { page, t, account },
     createFlownMission({ ...SITE, state: "paused", resumeWaypointIndex: 220, photosPerFlight: 100 }),
   );
-  await getButton(page, t("summary.abort.action")).scrollIntoViewIfNeeded();
-  await captureScreen(page, "summary-flights");
+  await captureScreen(page, "summary-flights", { scrollTarget: getButton(page, t("summary.abort.action")) });
   await getButton(page, t("summary.abort.action")).click();
   await captureScreen(page, "summary-abort");
 });
