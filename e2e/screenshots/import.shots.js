@@ -10,7 +10,7 @@ import { createSitePolygon } from "../../test/flownMission.js";
 import { chooseBoundaryFile, openBoundaryImport, pasteCoordinates } from "../support/boundaryImport.js";
 import { captureScreen } from "../support/captureScreen.js";
 import { test } from "../support/fixtures.js";
-import { getButton } from "../support/locators.js";
+import { getButton, getTextbox } from "../support/locators.js";
 
 const createRing = (corners) => createSitePolygon(corners).coordinates[0];
 const L_SHAPE = createRing([
@@ -79,7 +79,10 @@ test("boundary import", async ({ page, t }) => {
     buildKmlPolygon(index % 2 ? L_SHAPE : PENTAGON),
   ]);
   await chooseBoundaryFile(page, t, { name: "cadastre.kml", content: buildKml(...parcels) });
-  await captureStep("import-chooser-search");
+  await getTextbox(page, t("import.search")).waitFor();
+  await captureScreen(page, "import-chooser-search");
+  await getTextbox(page, t("import.search")).fill("Quarry");
+  await captureStep("import-chooser-no-matches");
 
   await chooseBoundaryFile(page, t, { name: "county.kml", content: buildKml(["County", buildKmlPolygon(COUNTY)]) });
   await captureStep("import-over-limit");
@@ -93,4 +96,15 @@ test("boundary import", async ({ page, t }) => {
 
   await pasteCoordinates(page, t, "22.541, 114.057\n22.541, 114.O61\n22.543, 114.061");
   await captureScreen(page, "import-text-error");
+});
+
+test("a file that is slow to read", async ({ page, t }) => {
+  await openBoundaryImport(page, t);
+  await page.evaluate(() => {
+    const file = { name: "site.kml", sizeBytes: 1000, readBytes: () => new Promise(() => {}) };
+    globalThis.swathlineDev.services.files.pickFile = async () => file;
+  });
+  await page.getByRole("button", { name: t("import.chooseFile") }).click();
+  await page.getByText(t("import.reading")).waitFor();
+  await captureScreen(page, "import-reading");
 });

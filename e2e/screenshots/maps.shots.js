@@ -10,6 +10,7 @@ import {
   openOfflineMapDialog,
   openSettings,
 } from "../support/maps.js";
+import { createRectangle, importBoundary } from "../support/planner.js";
 
 test("map without imagery", async ({ page, context, t }) => {
   await page.route(isTileUrl, (route) => route.abort());
@@ -34,6 +35,14 @@ test("offline map before there is an area or a source", async ({ page, t }) => {
   await captureScreen(page, "offline-map-no-source");
   await getButton(dialog, t("map.offline.noSource.action")).click();
   await captureScreen(page, "settings-no-source");
+});
+
+test("offline map over the tile limit", async ({ page, t }) => {
+  await openNewMission(page, t);
+  await importBoundary(page, t, createRectangle(2000, 2000));
+  const dialog = await openOfflineMapDialog(page, t);
+  await dialog.getByRole("radio", { name: t("map.offline.details.highest") }).click();
+  await captureScreen(page, "offline-map-over-limit");
 });
 
 test("offline map download", async ({ page, t }) => {

@@ -1,4 +1,5 @@
 import { captureScreen, LONG_NAME } from "../support/captureScreen.js";
+import { failDatabaseWrites } from "../support/databaseFaults.js";
 import { test } from "../support/fixtures.js";
 import { getButton, getTextbox } from "../support/locators.js";
 import {
@@ -137,6 +138,23 @@ test("long text, offline, imperial", async ({ page, context, t }) => {
   await renameMission(page, t, LONG_NAME);
   await page.getByTestId("capture-standard").waitFor();
   await captureScreen(page, "planner-offline-long-text-imperial");
+});
+
+test("a project without a site", async ({ page, t }) => {
+  await createProject(page, t, { site: "" });
+  await startMission(page, t);
+  await captureScreen(page, "planner-no-site");
+});
+
+test("battery swaps and a failed save", async ({ page, t }) => {
+  await planSite(page, t);
+  await importBoundary(page, t, createRectangle(600, 400));
+  await page.getByText(t("planner.map.swap", { number: 1 })).waitFor();
+  await captureScreen(page, "planner-swaps");
+  await failDatabaseWrites(page);
+  await getButton(page, t("common.save")).click();
+  await page.getByText(t("common.saveFailed")).waitFor();
+  await captureScreen(page, "planner-save-failed");
 });
 
 test("not found", async ({ page, t }) => {

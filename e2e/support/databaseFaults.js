@@ -17,3 +17,11 @@ export async function suspendDatabaseReads(page, sqlFragment) {
   }, sqlFragment);
   return () => failure.evaluate((deferred) => deferred.reject(new Error("disk I/O error")));
 }
+
+/** Makes every later SQLite write of the app fail. */
+export function failDatabaseWrites(page) {
+  return page.evaluate(async () => {
+    const connection = await window.swathlineDev.services.openDatabase(":memory:");
+    Object.getPrototypeOf(connection).runAsync = () => Promise.reject(new Error("database or disk is full"));
+  });
+}
