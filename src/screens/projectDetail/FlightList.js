@@ -20,22 +20,28 @@ function FlightRow({ flight }) {
   const { t } = useTranslation();
   const { formatDatePattern, formatDuration } = useFormatter();
   const navigation = useNavigation();
-  const outcomeSeparator = useLayout().isShort ? "\n" : " · ";
+  const { isShort } = useLayout();
   const { endReason, missionId, missionName, isMissionDeleted } = flight;
   const outcome = endReason ? t(`common.endReasons.${endReason}`) : t("projects.detail.inTheAir");
-  const figures = [
-    flight.isGapReflight
-      ? t("projects.detail.gapReflight")
-      : t("projects.detail.battery", { number: flight.batteryIndex }),
-    t("common.photoCount", { count: flight.photosTaken }),
-    flight.endedAt && formatDuration((flight.endedAt - flight.startedAt) / 1000),
-  ];
+  const startTime = formatDatePattern(flight.startedAt, "dateTime");
+  const battery = flight.isGapReflight
+    ? t("projects.detail.gapReflight")
+    : t("projects.detail.battery", { number: flight.batteryIndex });
+  const photoCount = t("common.photoCount", { count: flight.photosTaken });
+  const duration = flight.endedAt && formatDuration((flight.endedAt - flight.startedAt) / 1000);
+  // The side panel of a phone in landscape is too narrow for two lines.
+  const lines = isShort
+    ? [[startTime], [outcome, battery], [photoCount, duration]]
+    : [
+        [startTime, outcome],
+        [battery, photoCount, duration],
+      ];
   return (
     <OptionRow
       testID="flight-row"
       {...(END_REASON_APPEARANCES[endReason] ?? AIRBORNE_APPEARANCE)}
       title={isMissionDeleted ? t("projects.detail.deletedMission", { name: missionName }) : missionName}
-      description={`${formatDatePattern(flight.startedAt, "dateTime")}${outcomeSeparator}${outcome}\n${figures.filter(Boolean).join(" · ")}`}
+      description={lines.map((parts) => parts.filter(Boolean).join(" · ")).join("\n")}
       disabled={Boolean(isMissionDeleted)}
       onPress={() => navigation.navigate("FlightSummary", { missionId })}
     />
