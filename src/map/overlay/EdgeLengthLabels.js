@@ -5,6 +5,7 @@ import { useFormatter } from "../../state/useFormatter.js";
 import { useMap } from "../MapContext.js";
 import { MapLabel } from "./MapLabel.js";
 import { layOutEdgeLabels } from "./overlayLayout.js";
+import { useEdgeLabelSize } from "./useEdgeLabelSize.js";
 import { useSpacedIndexes } from "./useSpacedIndexes.js";
 
 const LABEL_SPACING_DP = 64;
@@ -16,9 +17,10 @@ export function EdgeLengthLabels({ points, isClosed = true, tone }) {
   const { formatQuantity } = useFormatter();
   const { viewport } = useMap();
   const insets = useMapInsets();
+  const labelSize = useEdgeLabelSize();
   const labels = useMemo(
-    () => layOutEdgeLabels(points, isClosed, viewport, insets),
-    [points, isClosed, viewport, insets],
+    () => layOutEdgeLabels(points, isClosed, viewport, insets, labelSize),
+    [points, isClosed, viewport, insets, labelSize],
   );
   const labelPoints = useMemo(() => labels.map(({ point }) => point), [labels]);
   return useSpacedIndexes(labelPoints, LABEL_SPACING_DP).map((labelIndex) => {

@@ -5,9 +5,9 @@ import { fromScreen, isOnScreen, toScreen } from "../viewport.js";
 
 const MAX_ITEM_COUNT = 80;
 const MIN_LABELLED_EDGE_DP = 88;
-/** From an edge to the centre of its label: half the label's size and room for a midpoint handle. */
-const LABEL_CLEARANCE_DP = { x: 44, y: 25 };
-export const EDGE_LABEL_SIZE_DP = { width: 64, height: 26 };
+/** From an edge to the near side of its label, which leaves room for a midpoint handle. */
+const LABEL_GAP_DP = 12;
+const DEFAULT_LABEL_SIZE = { width: 64, height: 26 };
 
 /**
  * Returns the ascending indexes of at most 80 `points` within `marginDp` of the screen, at least `spacingDp` apart.
@@ -31,10 +31,16 @@ export function selectSpacedIndexes(points, viewport, spacingDp, marginDp) {
 
 /**
  * Returns `{ index, point, offset }` for each edge of `points` that is long enough on the screen for a label: the index
- * of its first vertex, its midpoint, and the offset in dp that moves the label outside the shape.
+ * of its first vertex, its midpoint, and the offset in dp that moves a label of `labelSize` outside the shape.
  * A label that `insets` would cut off, and so show another figure, moves inside.
  */
-export function layOutEdgeLabels(points, isClosed, viewport, insets = { left: 0, right: 0 }) {
+export function layOutEdgeLabels(
+  points,
+  isClosed,
+  viewport,
+  insets = { left: 0, right: 0 },
+  labelSize = DEFAULT_LABEL_SIZE,
+) {
   const vertices = points.map((point) => toScreen(toWorld(point), viewport));
   const outwardSign = vertices.length > 2 && getSignedArea(vertices) < 0 ? -1 : 1;
   const edgeCount = isClosed && vertices.length > 2 ? vertices.length : vertices.length - 1;
@@ -45,10 +51,10 @@ export function layOutEdgeLabels(points, isClosed, viewport, insets = { left: 0,
     const lengthDp = getLength(start, end);
     if (lengthDp < MIN_LABELLED_EDGE_DP) continue;
     const midpoint = interpolate(start, end, 0.5);
-    const x = (outwardSign * LABEL_CLEARANCE_DP.x * (end.y - start.y)) / lengthDp;
-    const y = (outwardSign * LABEL_CLEARANCE_DP.y * (start.x - end.x)) / lengthDp;
+    const x = (outwardSign * (labelSize.width / 2 + LABEL_GAP_DP) * (end.y - start.y)) / lengthDp;
+    const y = (outwardSign * (labelSize.height / 2 + LABEL_GAP_DP) * (start.x - end.x)) / lengthDp;
     const marginDp = x < 0 ? midpoint.x - insets.left : viewport.width - insets.right - midpoint.x;
-    const isCutOff = Math.abs(x) + EDGE_LABEL_SIZE_DP.width / 2 > marginDp;
+    const isCutOff = Math.abs(x) + labelSize.width / 2 > marginDp;
     labels.push({
       index,
       point: toPoint(fromScreen(midpoint, viewport)),

@@ -34,6 +34,14 @@ test("the label of the west edge moves inside when a toolbar would cover it", ()
   expect(layOutEdgeLabels(RECTANGLE, true, viewport, insets)[3].offset.x).toBeGreaterThan(20);
 });
 
+test("a wide label keeps its gap from the west edge", () => {
+  const labels = layOutEdgeLabels(RECTANGLE, true, createViewport(RECTANGLE, -1), undefined, {
+    width: 100,
+    height: 26,
+  });
+  expect(labels[3].offset.x).toBeCloseTo(-62);
+});
+
 test("an edge too short for its label has none", () => {
   const points = createPoints([
     [0, 0],

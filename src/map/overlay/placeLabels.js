@@ -21,6 +21,15 @@ function areOverlapping(first, second) {
   );
 }
 
+function isInsideInsets({ x, y, width, height }, viewport, insets) {
+  return (
+    x - width / 2 >= insets.left &&
+    y - height / 2 >= insets.top &&
+    x + width / 2 <= viewport.width - insets.right &&
+    y + height / 2 <= viewport.height - insets.bottom
+  );
+}
+
 /** Returns the offsets that put `box` beside its point, nearest first, and then by their distance from `target`. */
 function listOffsets(box, target) {
   const getTargetDistance = ({ x, y }) => getLength({ x: box.x + x, y: box.y + y }, target);
@@ -34,16 +43,18 @@ function listOffsets(box, target) {
 /**
  * Returns the boxes of `labels` with an `offset` at which each overlaps neither `obstacles` nor an earlier label.
  * A label that `canCoverPoint` stays on its point, with no offset, when that is free. Otherwise it moves beside it,
- * preferably towards the point `center`. A label with no free position is omitted.
+ * preferably towards the point `center`, and inside `insets` if its point is. A label with no free position is omitted.
  */
-export function placeLabels(labels, obstacles, center, viewport) {
+export function placeLabels(labels, obstacles, center, viewport, insets) {
   const occupiedBoxes = obstacles.map((obstacle) => toScreenBox(obstacle, viewport));
   const target = toScreen(toWorld(center), viewport);
   return labels.flatMap((label) => {
     const box = toScreenBox(label, viewport);
+    const isPointVisible = isInsideInsets({ ...box, width: 0, height: 0 }, viewport, insets);
     const offsets = [...(label.canCoverPoint ? [undefined] : []), ...listOffsets(box, target)];
     for (const offset of offsets) {
       const movedBox = offset ? { ...box, x: box.x + offset.x, y: box.y + offset.y } : box;
+      if (isPointVisible && !isInsideInsets(movedBox, viewport, insets)) continue;
       if (occupiedBoxes.some((occupiedBox) => areOverlapping(movedBox, occupiedBox))) continue;
       occupiedBoxes.push(movedBox);
       return [{ ...label, offset }];

@@ -1,14 +1,18 @@
 import { createRectangle, createViewport } from "../../../test/mapFixtures.js";
 import { getCenter } from "../../planning/geodesy.js";
+import { toWorld } from "../mercator.js";
+import { toScreen } from "../viewport.js";
 import { placeLabels } from "./placeLabels.js";
 
 const RECTANGLE = createRectangle(400, 250);
 const [SOUTH_WEST] = RECTANGLE;
+const VIEWPORT = createViewport(RECTANGLE);
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 const LABEL = { point: SOUTH_WEST, width: 60, height: 26, canCoverPoint: true };
 const HANDLE = { point: SOUTH_WEST, width: 24, height: 24 };
 
-function getOffsets(labels, obstacles = []) {
-  return placeLabels(labels, obstacles, getCenter(RECTANGLE), createViewport(RECTANGLE)).map(({ offset }) => offset);
+function getOffsets(labels, obstacles = [], insets = NO_INSETS) {
+  return placeLabels(labels, obstacles, getCenter(RECTANGLE), VIEWPORT, insets).map(({ offset }) => offset);
 }
 
 test("a label with free space stays on its point", () => {
@@ -29,6 +33,11 @@ test("the later of two labels on one point moves", () => {
 
 test("an obstacle is avoided at its offset, not at its point", () => {
   expect(getOffsets([LABEL], [{ ...HANDLE, offset: { x: 0, y: 60 } }])).toEqual([undefined]);
+});
+
+test("a label that a toolbar would cut off moves beside its point", () => {
+  const left = toScreen(toWorld(SOUTH_WEST), VIEWPORT).x - 10;
+  expect(getOffsets([LABEL], [], { ...NO_INSETS, left })).toEqual([{ x: 36, y: -19 }]);
 });
 
 test("a label with no free position is omitted", () => {

@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
+import { useMapInsets } from "../../../components/MapInsetsContext.js";
 import { getMissionPoints } from "../../../map/layers.js";
 import { useMap } from "../../../map/MapContext.js";
 import { estimateLabelSize } from "../../../map/overlay/labelSize.js";
@@ -79,6 +80,7 @@ function useSwapLabels() {
  */
 export const PlanLabels = memo(function PlanLabels({ error, hasHandles, hasEdgeLabels }) {
   const { viewport } = useMap();
+  const insets = useMapInsets();
   const { fontScale } = useWindowDimensions();
   const draft = usePlannerState(selectSettledDraft);
   const obstacles = useLabelObstacles({ hasHandles, hasEdgeLabels, errorPosition: error?.position });
@@ -88,7 +90,7 @@ export const PlanLabels = memo(function PlanLabels({ error, hasHandles, hasEdgeL
   const sitePoints = getMissionPoints(draft);
   const center = sitePoints.length > 0 ? getCenter(sitePoints) : labels[0].point;
   const sizedLabels = labels.map((label) => ({ ...label, ...estimateLabelSize(label, fontScale) }));
-  const placedLabels = placeLabels(sizedLabels, obstacles, center, viewport);
+  const placedLabels = placeLabels(sizedLabels, obstacles, center, viewport, insets);
   const anchoredLabels = placedLabels.filter(({ offset, hasOwnMarker }) => offset && !hasOwnMarker);
   return (
     <>

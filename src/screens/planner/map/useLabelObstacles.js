@@ -1,6 +1,7 @@
 import { useMapInsets } from "../../../components/MapInsetsContext.js";
 import { useMap } from "../../../map/MapContext.js";
-import { EDGE_LABEL_SIZE_DP, layOutEdgeLabels } from "../../../map/overlay/overlayLayout.js";
+import { layOutEdgeLabels } from "../../../map/overlay/overlayLayout.js";
+import { useEdgeLabelSize } from "../../../map/overlay/useEdgeLabelSize.js";
 import { getOrbitCenter } from "../../../planning/polygons.js";
 import { selectSettledDraft } from "../editor/selectors.js";
 import { usePlannerState } from "../PlannerContext.js";
@@ -17,6 +18,7 @@ export function useLabelObstacles({ hasHandles, hasEdgeLabels, errorPosition }) 
   const { viewport } = useMap();
   const insets = useMapInsets();
   const { vertices, vertexIndexes, midpoints, midpointIndexes } = useHandleLayout();
+  const edgeLabelSize = useEdgeLabelSize();
   const home = usePlannerState((state) => state.context.home);
   const draft = usePlannerState(selectSettledDraft);
   const orbitCenter = draft.mode === "orbit" ? getOrbitCenter(draft) : null;
@@ -25,10 +27,10 @@ export function useLabelObstacles({ hasHandles, hasEdgeLabels, errorPosition }) 
     ...vertexIndexes.map((index) => createBox(vertices[index], VERTEX_SIZE_DP)),
     ...midpointIndexes.map((index) => createBox(midpoints[index], MIDPOINT_SIZE_DP)),
   ];
-  const edgeLabels = hasEdgeLabels ? layOutEdgeLabels(vertices, true, viewport, insets) : [];
+  const edgeLabels = hasEdgeLabels ? layOutEdgeLabels(vertices, true, viewport, insets, edgeLabelSize) : [];
   return [
     ...(hasHandles ? handleBoxes : []),
-    ...edgeLabels.map((label) => ({ ...label, ...EDGE_LABEL_SIZE_DP })),
+    ...edgeLabels.map((label) => ({ ...label, ...edgeLabelSize })),
     ...[home, orbitCenter, errorPosition].filter(Boolean).map((point) => createBox(point, MARKER_SIZE_DP)),
   ];
 }
