@@ -94,11 +94,8 @@ function BoundaryRow({ boundary, ordinal, isSelected, onPress }) {
   const { t } = useTranslation();
   const { formatQuantity, formatCoordinates } = useFormatter();
   const { areaM2, vertexCount, holeCount, center, exceededLimit } = describeBoundary(boundary.polygon);
-  const figures = [
-    formatQuantity("area", areaM2),
-    t("import.vertexCount", { count: vertexCount }),
-    holeCount > 0 && t("import.holeCount", { count: holeCount }),
-  ];
+  const figures = `${formatQuantity("area", areaM2)} · ${t("import.vertexCount", { count: vertexCount })}`;
+  const holes = holeCount > 0 && t("import.holeCount", { count: holeCount });
   const detail = exceededLimit
     ? t(`import.limits.${exceededLimit}`, { maxArea: formatQuantity("area", MAX_AREA_M2, 0), limit: MAX_VERTEX_COUNT })
     : formatCoordinates(center);
@@ -106,7 +103,7 @@ function BoundaryRow({ boundary, ordinal, isSelected, onPress }) {
     <OptionRow
       leading={<BoundaryShape polygon={boundary.polygon} isMuted={exceededLimit !== null} />}
       title={boundary.name || t("import.unnamedBoundary", { ordinal })}
-      description={`${figures.filter(Boolean).join(" · ")}\n${detail}`}
+      description={[figures, holes, detail].filter(Boolean).join("\n")}
       isSelected={isSelected}
       disabled={exceededLimit !== null}
       onPress={onPress}
