@@ -25,7 +25,7 @@ function useMeasuredHeight(initialHeight = 0) {
  * The panel, at the side or as a bottom sheet, has a pinned `header`, scrolling `children` and a pinned `footer`.
  * A virtualised `list` replaces `children`.
  * Over the visible map are the title (or `topBar`), `badge`, `notice`, `tools` (IconButton props) and `legend`.
- * `corner` lies at the bottom left. A phone frames the map beside it.
+ * `corner` lies at the bottom left, above the scale bar's row. A phone frames the map beside it.
  * `overlay` covers everything except the footer. `sheetFraction` is the sheet's default share of the height.
  */
 export function MapScreen({
@@ -141,9 +141,7 @@ export function MapScreen({
               )}
             </View>
           </View>
-          {corner && (
-            <View className={isPhone ? "absolute bottom-7 left-0" : "absolute bottom-0 left-0"}>{corner}</View>
-          )}
+          {corner && <View className="absolute bottom-9 left-0">{corner}</View>}
           {legend && (
             <View pointerEvents="box-none" onLayout={handleLegendLayout} className="items-start gap-2">
               {legend}

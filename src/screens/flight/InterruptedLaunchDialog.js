@@ -13,9 +13,11 @@ export function InterruptedLaunchDialog({ step }) {
   const isGapReflight = useFlightStore((state) => state.isGapReflight);
   const isParked = useFlightStore(selectIsParked);
   const messageName = step === "start" && isParked ? "onGround" : step;
+  const mayBeFlying = messageName === "start";
   const actions = [
     {
       label: t("flight.interrupted.openPreflight"),
+      variant: mayBeFlying ? "secondary" : "primary",
       onPress: () => resetToMission(navigation, "Preflight", mission, { isGapReflight }),
     },
     { label: t("flight.notStarted.leave"), variant: "secondary", onPress: navigation.goBack },
@@ -23,7 +25,7 @@ export function InterruptedLaunchDialog({ step }) {
   return (
     <DialogCard
       icon="alert-circle-outline"
-      tone={messageName === "start" ? "error" : "warning"}
+      tone={mayBeFlying ? "error" : "warning"}
       title={t("flight.interrupted.title")}
       message={t(`flight.interrupted.${messageName}`)}
       actions={actions}

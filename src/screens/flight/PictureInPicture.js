@@ -21,7 +21,7 @@ export function PictureInPicture({ isCamera, onPress, children }) {
     <Touchable
       aria-label={t(isCamera ? "flight.showCamera" : "flight.showMap")}
       onPress={onPress}
-      className={`overflow-hidden rounded-2xl border-2 border-white bg-ink ${isNarrow || isShort ? "h-[84px] w-28" : "h-[168px] w-[252px]"}`}
+      className={`overflow-hidden rounded-2xl border-2 border-white bg-ink ${isNarrow || isShort ? "h-[84px] w-28" : "h-[140px] w-[210px]"}`}
       style={shadows.floating}
     >
       <View aria-hidden pointerEvents="none" className={isCamera && !isLive ? "flex-1 opacity-30" : "flex-1"}>
