@@ -16,7 +16,7 @@ function PullProgress({ fraction }) {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
   return (
-    <View className="gap-2 rounded-alert bg-white px-3 py-2.5">
+    <View className="gap-2 rounded-alert border border-line bg-white px-3 py-2.5">
       <View className="flex-row justify-between gap-3">
         <Text variant="caption" className="shrink font-semibold text-ink">
           {t("sync.notice.pulling")}
