@@ -1,3 +1,4 @@
+import { suspendDatabaseReads } from "./support/databaseFaults.js";
 import { expect, test } from "./support/fixtures.js";
 import { getButton, getTextbox, getVisibleText } from "./support/locators.js";
 import { submitProject } from "./support/projects.js";
@@ -104,4 +105,13 @@ test.describe("Project form", () => {
     await getButton(page, "Back").click();
     await expect(getVisibleText(page, "Discard your changes?")).toBeVisible();
   });
+});
+
+test("Back leaves a project that is still loading", async ({ page, t }) => {
+  await submitProject(page, t, { name: "Site A" });
+  await suspendDatabaseReads(page, "FROM missions");
+  await getButton(page, "Site A").click();
+  await expect(page.getByRole("progressbar", { name: "Loading…" })).toBeVisible();
+  await getButton(page, "Back").click();
+  await expect(getButton(page, "New project")).toBeVisible();
 });

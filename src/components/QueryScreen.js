@@ -1,12 +1,15 @@
 import { FallbackScreen } from "./FallbackScreen.js";
+import { MapScreenSkeleton } from "./MapScreenSkeleton.js";
 import { QueryState } from "./QueryState.js";
-import { ScreenBackground } from "./ScreenBackground.js";
 
-/** A QueryState for a whole screen: its loading, error and not-found states get the screen background. */
+const isUnavailable = ({ data, isError }) => data === null || (isError && data === undefined);
+
+/** A QueryState for a whole map screen. Its loading, error and not-found states have a back button. */
 export function QueryScreen({ queries, children }) {
-  const state = <QueryState queries={queries}>{children}</QueryState>;
-  const hasData = queries.every((query) => query.data !== undefined && query.data !== null);
-  if (hasData) return state;
-  const Background = queries.some((query) => query.isError) ? FallbackScreen : ScreenBackground;
-  return <Background>{state}</Background>;
+  const state = (
+    <QueryState queries={queries} skeleton={<MapScreenSkeleton />}>
+      {children}
+    </QueryState>
+  );
+  return queries.some(isUnavailable) ? <FallbackScreen>{state}</FallbackScreen> : state;
 }

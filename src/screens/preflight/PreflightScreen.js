@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "../../components/EmptyState.js";
-import { LoadingState } from "../../components/LoadingState.js";
+import { MapScreenSkeleton } from "../../components/MapScreenSkeleton.js";
 import { ScreenBackground } from "../../components/ScreenBackground.js";
 import { useFlightStore, useMissionExecutor } from "../../state/FlightContext.js";
 import { describeFlightError } from "../flight/describeFlightError.js";
@@ -21,13 +21,7 @@ export function PreflightScreen({ navigation, route }) {
 
   // A failure to connect leaves the mission open, and the checklist explains it.
   if (openResult && isMissionOpen) return <Preflight />;
-  if (!openResult?.error) {
-    return (
-      <ScreenBackground>
-        <LoadingState />
-      </ScreenBackground>
-    );
-  }
+  if (!openResult?.error) return <MapScreenSkeleton />;
 
   const { error } = openResult;
   const action =
