@@ -24,7 +24,8 @@ function useMeasuredHeight(initialHeight = 0) {
  * The layout of every map screen: `map` fills the window and the rest floats over it.
  * The panel, at the side or as a bottom sheet, has a pinned `header`, scrolling `children` and a pinned `footer`.
  * A virtualised `list` replaces `children`.
- * Over the visible map are the title (or `topBar`), `badge`, `notice`, `tools` (IconButton props) and `legend`.
+ * Over the visible map are the title (or `topBar`), `badge`, `notice`, `tools` and `legend`.
+ * A tool is the props of an IconButton, or of its own `Button` component.
  * `corner` lies at the bottom left, above the scale bar's row. A phone frames the map beside it.
  * `overlay` covers everything except the footer. `sheetFraction` is the sheet's default share of the height.
  */
@@ -126,8 +127,8 @@ export function MapScreen({
             {shownTools.length > 0 && (
               <FrostedPanel className="max-h-full rounded-2xl">
                 <ScrollView keyboardShouldPersistTaps="handled" className="grow-0">
-                  {shownTools.map((tool) => (
-                    <IconButton key={tool.label} {...tool} />
+                  {shownTools.map(({ Button = IconButton, ...tool }) => (
+                    <Button key={tool.label} {...tool} />
                   ))}
                 </ScrollView>
               </FrostedPanel>

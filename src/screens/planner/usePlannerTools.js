@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useLayout } from "../../components/useLayout.js";
 import { selectIsOrbit, selectIsZoneActive, selectSettledDraft } from "./editor/selectors.js";
+import { HistoryButton } from "./HistoryButton.js";
 import { usePlannerState, usePlannerStore } from "./PlannerContext.js";
 
 /**
@@ -12,8 +13,6 @@ export function usePlannerTools({ isCoverageShown, onToggleCoverage, onLocate, o
   const { isNarrow, isShort } = useLayout();
   const { dispatch } = usePlannerStore();
   const isEditing = usePlannerState((state) => state.isEditing);
-  const canUndo = usePlannerState((state) => state.editor.undoStack.length > 0);
-  const canRedo = usePlannerState((state) => state.editor.redoStack.length > 0);
   const hasBoundary = usePlannerState((state) => !selectIsOrbit(state) && selectSettledDraft(state).polygon !== null);
   const isZoneActive = usePlannerState(selectIsZoneActive);
   const isPhone = isNarrow || isShort;
@@ -25,9 +24,9 @@ export function usePlannerTools({ isCoverageShown, onToggleCoverage, onLocate, o
     onPress,
     ...options,
   });
+  const createHistoryTool = (actionType) =>
+    createAction(actionType, `arrow-${actionType}-outline`, undefined, { Button: HistoryButton, actionType });
 
-  const undo = createAction("undo", "arrow-undo-outline", () => dispatch({ type: "undo" }), { disabled: !canUndo });
-  const redo = createAction("redo", "arrow-redo-outline", () => dispatch({ type: "redo" }), { disabled: !canRedo });
   const importBoundary = createAction("import", "document-attach-outline", () => onOpenDialog("import"));
   const addZone = createAction("addZone", "hand-left-outline", () => dispatch({ type: "startZone" }));
   const coverage = createAction("coverage", "layers-outline", onToggleCoverage, { isActive: isCoverageShown });
@@ -44,7 +43,7 @@ export function usePlannerTools({ isCoverageShown, onToggleCoverage, onLocate, o
 
   const editingActions = isEditing ? [importBoundary, addZone] : [];
   const outputActions = [downloadMap, exportMission];
-  const historyTools = isEditing ? [undo, redo] : [];
+  const historyTools = isEditing ? ["undo", "redo"].map(createHistoryTool) : [];
   return {
     tools: isPhone
       ? [...historyTools, coverage, locate]
