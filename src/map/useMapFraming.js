@@ -23,8 +23,7 @@ export function useMapFraming({ camera, size, insets, frameBounds, moveCamera })
 
   const applyLayout = useStableCallback(() => {
     const framing = framingRef.current;
-    if (framing.bounds) moveCamera(fitCamera(framing.bounds, size, insets), 0);
-    if (!framing.layout) return;
+    if (!framing.layout) return moveCamera(fitCamera(framing.bounds, size, insets), 0);
     // The insets settle over several renders after a rotation, so each starts again from the camera before it.
     if (size.width !== framing.layout.size.width) framing.camera ??= camera.get();
     if (framing.camera) moveCamera(adaptCamera(framing.camera, framing.layout, { size, insets }), 0);
@@ -33,7 +32,9 @@ export function useMapFraming({ camera, size, insets, frameBounds, moveCamera })
   const fitFrame = useStableCallback(() => fitBounds(frameBounds));
   const frameKey = JSON.stringify(frameBounds);
   useEffect(() => fitFrame(), [frameKey, fitFrame]);
-  useEffect(() => applyLayout(), [size, insets, applyLayout]);
+  useEffect(() => {
+    applyLayout();
+  }, [size, insets, applyLayout]);
 
   return { fitBounds, releaseFit };
 }

@@ -14,7 +14,7 @@ const MAX_FIT_ZOOM = 19.5;
 /** Free space around fitted content, as a fraction of the shorter visible side. */
 const FIT_PADDING_RATIO = 0.11;
 const MIN_VISIBLE_SIZE_DP = 64;
-const WORLD_CAMERA = { x: 0.5, y: 0.42, zoom: MIN_ZOOM };
+const WORLD_VIEW_CENTER = { x: 0.5, y: 0.42 };
 
 /** Returns `value` limited to the range from `min` to `max`. */
 export function clamp(value, min, max) {
@@ -76,7 +76,7 @@ export function adaptCamera(camera, layout, nextLayout) {
 
 /** Returns the camera that fits world `bounds` inside `insets` on a map of `size`. Null bounds give the world view. */
 export function fitCamera(bounds, size, insets = NO_INSETS) {
-  if (!bounds) return WORLD_CAMERA;
+  if (!bounds) return alignCamera(WORLD_VIEW_CENTER, getVisibleCenter(size, insets), MIN_ZOOM, size);
   const { width: visibleWidth, height: visibleHeight } = getVisibleSize(size, insets);
   const paddingDp = 2 * FIT_PADDING_RATIO * Math.min(visibleWidth, visibleHeight);
   const worldSize = Math.min(

@@ -7,6 +7,7 @@ import {
   fromScreen,
   getCameraTransform,
   getMetersPerDp,
+  getVisibleCenter,
   MAX_ZOOM,
   SITE_ZOOM,
   toScreen,
@@ -106,4 +107,12 @@ test.each([
     lengthM: expect.closeTo(lengthM),
     widthDp: expect.closeTo(lengthM / metersPerDp),
   });
+});
+
+test("the world view is centred in the part that the insets leave visible", () => {
+  const getCenterPoint = (insets) =>
+    toPoint(fromScreen(getVisibleCenter(SIZE, insets), { ...fitCamera(null, SIZE, insets), ...SIZE }));
+  const withSheet = getCenterPoint({ top: 0, right: 0, bottom: 400, left: 0 });
+  const withoutSheet = getCenterPoint({ top: 0, right: 0, bottom: 0, left: 0 });
+  expect(withSheet.lat).toBeCloseTo(withoutSheet.lat);
 });
