@@ -66,8 +66,7 @@ test("offline map download", async ({ page, t }) => {
   await stopFailing();
 
   await openSettings(page, t);
-  await page.getByTestId("offline-area").scrollIntoViewIfNeeded();
-  await captureScreen(page, "settings-incomplete-map");
+  await captureScreen(page, "settings-incomplete-map", { scrollTarget: page.getByTestId("offline-area") });
   await getButton(page, t("settings.offline.resume")).click();
   await getButton(dialog, t("common.done")).waitFor({ timeout: 60_000 });
   await captureScreen(page, "offline-map-complete");
