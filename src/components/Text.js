@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Text as NativeText } from "react-native";
 import { joinUnitsToNumbers } from "../utils/joinUnitsToNumbers.js";
 import { joinClassNames } from "./joinClassNames.js";
@@ -18,7 +19,14 @@ const TEXT_STYLE = { fontFamily: FONT_FAMILY };
 const NUMBER_STYLE = { fontFamily: FONT_FAMILY, fontVariant: ["tabular-nums"] };
 
 /** Text in the app's typeface. `isNumeric` selects tabular figures. */
-export function Text({ variant = "body", isNumeric = false, className, style, children, ...textProps }) {
+export const Text = memo(function Text({
+  variant = "body",
+  isNumeric = false,
+  className,
+  style,
+  children,
+  ...textProps
+}) {
   return (
     <NativeText
       maxFontSizeMultiplier={1.6}
@@ -29,4 +37,4 @@ export function Text({ variant = "body", isNumeric = false, className, style, ch
       {typeof children === "string" ? joinUnitsToNumbers(children) : children}
     </NativeText>
   );
-}
+});

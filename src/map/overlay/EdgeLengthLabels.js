@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { memo, useMemo } from "react";
 import { useMapInsets } from "../../components/MapInsetsContext.js";
 import { getDistanceM } from "../../planning/geodesy.js";
 import { useFormatter } from "../../state/useFormatter.js";
@@ -11,6 +11,11 @@ import { useSpacedIndexes } from "./useSpacedIndexes.js";
 const LABEL_SPACING_DP = 64;
 /** A longer edge is labelled in kilometres or miles. */
 const MAX_EXACT_LENGTH_M = 10_000;
+
+/** Its props are primitive, so that a drag renders only the labels of the two edges that move. */
+const EdgeLabel = memo(function EdgeLabel({ lat, lon, x, y, ...labelProps }) {
+  return <MapLabel point={{ lat, lon }} offset={{ x, y }} {...labelProps} />;
+});
 
 /** Labels each edge of `points` that is long enough on the screen with its length, outside the shape. */
 export function EdgeLengthLabels({ points, isClosed = true, tone }) {
@@ -27,6 +32,6 @@ export function EdgeLengthLabels({ points, isClosed = true, tone }) {
     const { index, point, offset } = labels[labelIndex];
     const lengthM = getDistanceM(points[index], points[(index + 1) % points.length]);
     const quantity = lengthM < MAX_EXACT_LENGTH_M ? "length" : "distance";
-    return <MapLabel key={index} point={point} offset={offset} tone={tone} text={formatQuantity(quantity, lengthM)} />;
+    return <EdgeLabel key={index} {...point} {...offset} tone={tone} text={formatQuantity(quantity, lengthM)} />;
   });
 }
