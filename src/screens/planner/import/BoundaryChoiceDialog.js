@@ -9,6 +9,7 @@ import { TextField } from "../../../components/TextField.js";
 import { describeBoundary } from "../../../formats/boundary/describeBoundary.js";
 import { MAX_AREA_M2, MAX_VERTEX_COUNT } from "../../../planning/limits.js";
 import { useFormatter } from "../../../state/useFormatter.js";
+import { waitForPaint } from "../../../utils/waitForPaint.js";
 import { BoundaryShape } from "./BoundaryShape.js";
 
 /** A cadastral file has thousands of parcels. Past this many, a search narrows the list. */
@@ -23,12 +24,19 @@ export function BoundaryChoiceDialog({ fileName, boundaries, onChoose, onBack })
   const { formatQuantity } = useFormatter();
   const [selectedBoundary, setSelectedBoundary] = useState(() => boundaries.find(isUsable));
   const [searchText, setSearchText] = useState("");
+  const [isApplying, setIsApplying] = useState(false);
   const matches = findMatches(boundaries, searchText);
   const listedBoundaries = matches.slice(0, MAX_LISTED_COUNT);
 
   function handleSearch(nextSearchText) {
     setSearchText(nextSearchText);
     setSelectedBoundary(findMatches(boundaries, nextSearchText).slice(0, MAX_LISTED_COUNT).find(isUsable));
+  }
+
+  async function applySelection() {
+    setIsApplying(true);
+    await waitForPaint();
+    onChoose(selectedBoundary);
   }
 
   return (
@@ -38,10 +46,10 @@ export function BoundaryChoiceDialog({ fileName, boundaries, onChoose, onBack })
       icon="shapes-outline"
       title={t("import.choiceTitle", { count: boundaries.length })}
       message={fileName}
-      onDismiss={onBack}
+      onDismiss={isApplying ? undefined : onBack}
       actions={[
-        selectedBoundary && { label: t("import.useBoundary"), onPress: () => onChoose(selectedBoundary) },
-        { label: t("common.back"), variant: "secondary", onPress: onBack },
+        selectedBoundary && { label: t("import.useBoundary"), isLoading: isApplying, onPress: applySelection },
+        { label: t("common.back"), variant: "secondary", disabled: isApplying, onPress: onBack },
       ]}
     >
       {boundaries.length > MAX_LISTED_COUNT && (
