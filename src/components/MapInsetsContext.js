@@ -6,3 +6,6 @@ export const MapInsetsContext = createContext({ top: 0, right: 0, bottom: 0, lef
 export function useMapInsets() {
   return useContext(MapInsetsContext);
 }
+
+/** The `{ width, height }` in dp that a thumbnail also hides at the bottom left, inside the insets; or null. */
+export const MapCornerContext = createContext(null);

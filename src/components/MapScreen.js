@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FrostedPanel } from "./FrostedPanel.js";
 import { IconButton } from "./IconButton.js";
-import { MapInsetsContext } from "./MapInsetsContext.js";
+import { MapCornerContext, MapInsetsContext } from "./MapInsetsContext.js";
 import { MapPanel, SHEET_HANDLE_HEIGHT } from "./MapPanel.js";
 import { MapTitle } from "./MapTitle.js";
 import { useLayout } from "./useLayout.js";
@@ -11,7 +11,8 @@ import { useScrollDivider } from "./useScrollDivider.js";
 
 const TOOLBAR_WIDTH = 50;
 const CAPTIONED_TOOLBAR_WIDTH = 74;
-const PHONE_CORNER_WIDTH = 112;
+/** The corner lies above the row of the scale bar. */
+const CORNER_OFFSET = 36;
 const TOP_BAR_HEIGHT = 50;
 const BADGE_ROW_HEIGHT = 32;
 
@@ -26,7 +27,7 @@ function useMeasuredHeight(initialHeight = 0) {
  * A virtualised `list` replaces `children`.
  * Over the visible map are the title (or `topBar`), `badge`, `notice`, `tools` and `legend`.
  * A tool is the props of an IconButton, or of its own `Button` component.
- * `corner` lies at the bottom left, above the scale bar's row. A phone frames the map beside it.
+ * `corner` lies at the bottom left, and the map frames its content clear of it.
  * `overlay` covers everything except the footer. `sheetFraction` is the sheet's default share of the height.
  */
 export function MapScreen({
@@ -53,6 +54,7 @@ export function MapScreen({
   const [headerHeight, handleHeaderLayout] = useMeasuredHeight();
   const [footerHeight, handleFooterLayout] = useMeasuredHeight();
   const [legendHeight, handleLegendLayout] = useMeasuredHeight();
+  const [cornerLayout, setCornerLayout] = useState(null);
   const [snapIndex, setSnapIndex] = useState(1);
   const dividerProps = useScrollDivider();
 
@@ -71,13 +73,16 @@ export function MapScreen({
   // An expanded sheet hides the map, so the map keeps the framing of the default height.
   const bottom = gap + (hasSidePanel ? safeArea.bottom : snapHeights[Math.min(snapIndex, 1)]);
   const toolbarWidth = shownTools.some((tool) => tool.caption) ? CAPTIONED_TOOLBAR_WIDTH : TOOLBAR_WIDTH;
-  const leftInset =
-    left + Math.max(shownTools.length > 0 ? toolbarWidth : 0, isPhone && corner ? PHONE_CORNER_WIDTH : 0);
+  const leftInset = left + (shownTools.length > 0 ? toolbarWidth : 0);
   const topInset = top + TOP_BAR_HEIGHT + (isNarrow && badge ? BADGE_ROW_HEIGHT : 0);
   const bottomInset = bottom + (legend ? legendHeight : 0);
   const mapInsets = useMemo(
     () => ({ top: topInset, right, bottom: bottomInset, left: leftInset }),
     [topInset, right, bottomInset, leftInset],
+  );
+  const hiddenCorner = useMemo(
+    () => cornerLayout && { width: left + cornerLayout.width - leftInset, height: CORNER_OFFSET + cornerLayout.height },
+    [cornerLayout, left, leftInset],
   );
 
   // On a phone in landscape, a pinned header and footer would leave room for two rows.
@@ -113,7 +118,9 @@ export function MapScreen({
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-map-blank">
       <View onLayout={handleContainerLayout} className="flex-1 overflow-hidden">
         <MapInsetsContext value={mapInsets}>
-          <View className="absolute inset-0">{map}</View>
+          <MapCornerContext value={hiddenCorner}>
+            <View className="absolute inset-0">{map}</View>
+          </MapCornerContext>
         </MapInsetsContext>
         {/* The status bar's dark icons cannot be read on imagery. */}
         <View pointerEvents="none" className="absolute inset-x-0 top-0 bg-panel" style={{ height: safeArea.top }} />
@@ -142,7 +149,15 @@ export function MapScreen({
               )}
             </View>
           </View>
-          {corner && <View className="absolute bottom-9 left-0">{corner}</View>}
+          {corner && (
+            <View
+              onLayout={(event) => setCornerLayout(event.nativeEvent.layout)}
+              className="absolute left-0"
+              style={{ bottom: CORNER_OFFSET }}
+            >
+              {corner}
+            </View>
+          )}
           {legend && (
             <View pointerEvents="box-none" onLayout={handleLegendLayout} className="items-start gap-2">
               {legend}

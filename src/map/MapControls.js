@@ -16,7 +16,7 @@ import { getScaleBar } from "./scaleBar.js";
 import { useImagerySource } from "./tiles/useImagerySource.js";
 import { MAX_ZOOM, MIN_ZOOM } from "./viewport.js";
 
-export const ZOOM_BUTTONS_WIDTH_DP = 48;
+export const ZOOM_BUTTONS_SIZE_DP = { width: 48, height: 104 };
 export const SCALE_BAR_HEIGHT_DP = 24;
 /** A narrower row has no room for the full banner, the attribution and the scale bar together. */
 const FULL_ROW_MIN_WIDTH_DP = 700;

@@ -1,9 +1,10 @@
-import { useImperativeHandle, useMemo, useRef, useState } from "react";
+import { useContext, useImperativeHandle, useMemo, useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { useMapInsets } from "../components/MapInsetsContext.js";
+import { MapCornerContext, useMapInsets } from "../components/MapInsetsContext.js";
 import { useLayout } from "../components/useLayout.js";
+import { chooseFitInsets } from "./fitInsets.js";
 import { MapContext } from "./MapContext.js";
-import { MapControls, SCALE_BAR_HEIGHT_DP, ZOOM_BUTTONS_WIDTH_DP } from "./MapControls.js";
+import { MapControls, SCALE_BAR_HEIGHT_DP, ZOOM_BUTTONS_SIZE_DP } from "./MapControls.js";
 import { getWorldBounds, toPoint, toWorld, unwrapX } from "./mercator.js";
 import { useBaseMap } from "./useBaseMap.js";
 import { useMapCamera } from "./useMapCamera.js";
@@ -17,6 +18,7 @@ const MAX_ANIMATED_OFFSET_DP = 1500;
 const MAX_ANIMATED_ZOOM_CHANGE = 3;
 /** Below this zoom a site is too small to see, so `centerOn` also zooms in. */
 const MIN_CENTERED_ZOOM = 13;
+const NO_CORNER = { width: 0, height: 0 };
 
 /** Returns the map's size in dp and its onLayout handler. Until it is measured, it is taken to fill the window. */
 function useMapSize() {
@@ -30,16 +32,17 @@ function useMapSize() {
   return [size, handleLayout];
 }
 
-/** Returns the insets that content is fitted in. On a phone, the fit padding alone does not clear the controls. */
-function useFitInsets(insets, hasControls) {
+/** Returns the insets that `bounds` are fitted in. On a tablet, the fit padding alone clears the map's own controls. */
+function useFitInsets(bounds, size, insets, hasControls) {
   const { isNarrow, isShort } = useLayout();
+  const hiddenCorner = useContext(MapCornerContext);
   const needsClearance = hasControls && (isNarrow || isShort);
-  const extraRightDp = needsClearance ? ZOOM_BUTTONS_WIDTH_DP : 0;
-  const extraBottomDp = needsClearance ? SCALE_BAR_HEIGHT_DP : 0;
-  return useMemo(
-    () => ({ ...insets, right: insets.right + extraRightDp, bottom: insets.bottom + extraBottomDp }),
-    [insets, extraRightDp, extraBottomDp],
-  );
+  const { top, right, bottom, left } = chooseFitInsets(bounds, size, insets, {
+    leftCorner: hiddenCorner ?? NO_CORNER,
+    rightCorner: needsClearance ? ZOOM_BUTTONS_SIZE_DP : NO_CORNER,
+    rowHeight: needsClearance ? SCALE_BAR_HEIGHT_DP : 0,
+  });
+  return useMemo(() => ({ top, right, bottom, left }), [top, right, bottom, left]);
 }
 
 /**
@@ -61,9 +64,9 @@ export function SiteMap({
   children,
 }) {
   const insets = useMapInsets();
-  const fitInsets = useFitInsets(insets, hasControls);
   const [size, handleLayout] = useMapSize();
   const frameBounds = getWorldBounds(frame);
+  const fitInsets = useFitInsets(frameBounds, size, insets, hasControls);
   const { map, settleCamera } = useMapCamera(() => fitCamera(frameBounds, size, fitInsets), size);
   const [isGestureActive, setIsGestureActive] = useState(false);
   const [imagery, setImagery] = useState(null);
