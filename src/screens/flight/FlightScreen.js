@@ -10,7 +10,7 @@ import { LoadingState } from "../../components/LoadingState.js";
 import { ScreenBackground } from "../../components/ScreenBackground.js";
 import { useFlightStore, useMissionExecutor } from "../../state/FlightContext.js";
 import { FlightButtons } from "./FlightButtons.js";
-import { selectCanAbort, selectIsOnGround } from "./flightSelectors.js";
+import { selectCanAbort, selectCanLeave, selectIsOnGround } from "./flightSelectors.js";
 import { FlightView } from "./FlightView.js";
 import { useCommandStatus } from "./useCommandStatus.js";
 
@@ -52,14 +52,15 @@ export function FlightScreen({ navigation, route }) {
   const isMissionOpen = useFlightStore((state) => state.mission?.id === missionId);
   const isOnGround = useFlightStore(selectIsOnGround);
   const canAbort = useFlightStore(selectCanAbort);
+  const canLeave = useFlightStore(selectCanLeave);
   const outcome = useFlightStore((state) => state.outcome);
   // The question that the pilot has raised: "leave", "abort", "land" or null.
   const [question, setQuestion] = useState(null);
-  const isQuestionObsolete = question === "abort" ? !canAbort : isOnGround;
+  const isQuestionObsolete = question === "abort" ? !canAbort : canLeave;
   if (question !== null && isQuestionObsolete) setQuestion(null);
 
   usePreventRemove(isMissionOpen, async ({ data }) => {
-    if (!selectIsOnGround(executor.store.getState())) return setQuestion("leave");
+    if (!selectCanLeave(executor.store.getState())) return setQuestion("leave");
     const { error } = await executor.close();
     if (error?.code !== "droneAirborne") navigation.dispatch(data.action);
   });

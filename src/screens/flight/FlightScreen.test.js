@@ -192,10 +192,36 @@ describe("after a restart that follows an unanswered start", () => {
     expect(screen.getByTestId("flight-status")).toHaveTextContent("No recent data");
   });
 
+  test("Pre-flight is not offered while a disconnected drone may be flying", async () => {
+    await restartWithConnection("noController");
+    expect(screen.queryByText("Open Pre-flight")).toBeNull();
+  });
+
+  test("leaving a disconnected drone needs a confirmation", async () => {
+    await restartWithConnection("noController");
+    await press("Back to project");
+    expect(await findText("The drone may still be flying")).toBeOnTheScreen();
+  });
+
+  test("the confirmation returns to the project", async () => {
+    await restartWithConnection("noController");
+    await press("Back to project");
+    await press("End this flight");
+    expect(await findButton("New mission")).toBeOnTheScreen();
+  });
+
   test("telemetry from the ground withdraws the warning", async () => {
     await restartWithConnection("connected");
     expect(await findText(/The drone reports that it is on the ground/)).toBeOnTheScreen();
   });
+});
+
+test("leaving a disconnected drone after an unanswered start needs a confirmation", async () => {
+  const app = await renderFailingTakeOff("commandTimeout");
+  await findText("Take-off not confirmed");
+  act(() => app.simulator.setConnection("noController"));
+  await press("Back to project");
+  expect(await findText("The drone may still be flying")).toBeOnTheScreen();
 });
 
 describe("on the ground", () => {

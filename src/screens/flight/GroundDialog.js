@@ -13,6 +13,7 @@ import { useFlightStore, useMissionExecutor } from "../../state/FlightContext.js
 import { useFormatter } from "../../state/useFormatter.js";
 import { ItemAdvice } from "../preflight/Checklist.js";
 import { describeFlightError } from "./describeFlightError.js";
+import { selectIsStartUnanswered } from "./flightSelectors.js";
 import { TAP_GUARD_MS, useHasElapsed } from "./useHasElapsed.js";
 
 /** The pre-flight items and errors that only the Pre-flight and Safety screens can clear. */
@@ -53,13 +54,8 @@ const HEADINGS = {
   landed: { icon: "pause", tone: "info", titleKey: "flight.landed.title", messageKey: "flight.landed.message" },
 };
 
-/** Returns whether the start command may have reached the drone although no answer came back. */
-function isStartUnanswered(launchError) {
-  return launchError?.params.command === "start" && ["timeout", "notConnected"].includes(launchError.code);
-}
-
 function selectHeading(state) {
-  if (isStartUnanswered(state.launchError)) return HEADINGS.notConfirmed;
+  if (selectIsStartUnanswered(state)) return HEADINGS.notConfirmed;
   if (state.phase === "idle") return HEADINGS.notStarted;
   if (state.isBatterySwapped) return HEADINGS.swapped;
   return state.pauseReason === "lowBattery" ? HEADINGS.swapNeeded : HEADINGS.landed;

@@ -15,9 +15,9 @@ export function InterruptedLaunchDialog({ step }) {
   const messageName = step === "start" && isParked ? "onGround" : step;
   const mayBeFlying = messageName === "start";
   const actions = [
-    {
+    // Pre-flight closes the recovered session, which is what follows a drone that did take off.
+    !mayBeFlying && {
       label: t("flight.interrupted.openPreflight"),
-      variant: mayBeFlying ? "secondary" : "primary",
       onPress: () => resetToMission(navigation, "Preflight", mission, { isGapReflight }),
     },
     { label: t("flight.notStarted.leave"), variant: "secondary", onPress: navigation.goBack },

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { DialogCard } from "../../components/DialogCard.js";
 import { useFlightStore, useMissionExecutor } from "../../state/FlightContext.js";
-import { selectIsOnGround } from "./flightSelectors.js";
+import { selectIsOnGround, selectMayHaveTakenOff } from "./flightSelectors.js";
 import { GroundDialog } from "./GroundDialog.js";
 import { InterruptedLaunchDialog } from "./InterruptedLaunchDialog.js";
 
@@ -12,7 +12,8 @@ function QuestionDialog({ question, onClose }) {
   const navigation = useNavigation();
   const { missionId } = useRoute().params;
   const executor = useMissionExecutor();
-  const isLinkLost = useFlightStore((state) => state.isLinkLost);
+  const mayHaveTakenOff = useFlightStore(selectMayHaveTakenOff);
+  const isLinkLost = useFlightStore((state) => state.isLinkLost) || mayHaveTakenOff;
   const cancelAction = { label: t("common.cancel"), variant: "secondary", onPress: onClose };
   const createDangerAction = (label, run) => ({
     label,
@@ -25,7 +26,9 @@ function QuestionDialog({ question, onClose }) {
 
   async function endFlight() {
     const { error } = await executor.close();
-    if (error?.code !== "droneAirborne") navigation.replace("FlightSummary", { missionId });
+    if (error?.code === "droneAirborne") return;
+    if (mayHaveTakenOff) navigation.goBack();
+    else navigation.replace("FlightSummary", { missionId });
   }
 
   const propsByQuestion = {
