@@ -43,7 +43,8 @@ function listOffsets(box, target) {
 /**
  * Returns the boxes of `labels` with an `offset` at which each overlaps neither `obstacles` nor an earlier label.
  * A label that `canCoverPoint` stays on its point, with no offset, when that is free. Otherwise it moves beside it,
- * preferably towards the point `center`, and inside `insets` if its point is. A label with no free position is omitted.
+ * preferably towards the point `center`, and inside `insets` if its point is. A label with no free position is omitted,
+ * unless it `isRequired`: then it takes the first position inside `insets`, whatever it overlaps.
  */
 export function placeLabels(labels, obstacles, center, viewport, insets) {
   const occupiedBoxes = obstacles.map((obstacle) => toScreenBox(obstacle, viewport));
@@ -51,14 +52,20 @@ export function placeLabels(labels, obstacles, center, viewport, insets) {
   return labels.flatMap((label) => {
     const box = toScreenBox(label, viewport);
     const isPointVisible = isInsideInsets({ ...box, width: 0, height: 0 }, viewport, insets);
-    const offsets = [...(label.canCoverPoint ? [undefined] : []), ...listOffsets(box, target)];
-    for (const offset of offsets) {
-      const movedBox = offset ? { ...box, x: box.x + offset.x, y: box.y + offset.y } : box;
-      if (isPointVisible && !isInsideInsets(movedBox, viewport, insets)) continue;
-      if (occupiedBoxes.some((occupiedBox) => areOverlapping(movedBox, occupiedBox))) continue;
-      occupiedBoxes.push(movedBox);
-      return [{ ...label, offset }];
-    }
-    return [];
+    const isVisible = (candidate) => !isPointVisible || isInsideInsets(candidate, viewport, insets);
+    const isFree = (candidate) =>
+      isVisible(candidate) && !occupiedBoxes.some((other) => areOverlapping(candidate, other));
+    const candidates = listOffsets(box, target).map((offset) => ({
+      ...box,
+      x: box.x + offset.x,
+      y: box.y + offset.y,
+      offset,
+    }));
+    if (label.canCoverPoint) candidates.unshift(box);
+
+    const placedBox = candidates.find(isFree) ?? (label.isRequired && (candidates.find(isVisible) ?? candidates[0]));
+    if (!placedBox) return [];
+    occupiedBoxes.push(placedBox);
+    return [{ ...label, offset: placedBox.offset }];
   });
 }

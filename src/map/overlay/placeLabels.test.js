@@ -43,3 +43,8 @@ test("a label that a toolbar would cut off moves beside its point", () => {
 test("a label with no free position is omitted", () => {
   expect(getOffsets([LABEL], [{ ...HANDLE, width: 300, height: 300 }])).toEqual([]);
 });
+
+test("a required label with no free position lies beside its point", () => {
+  const label = { ...LABEL, canCoverPoint: false, isRequired: true };
+  expect(getOffsets([label], [{ ...HANDLE, width: 300, height: 300 }])).toEqual([{ x: 36, y: -19 }]);
+});

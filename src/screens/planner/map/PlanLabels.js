@@ -25,7 +25,17 @@ function useErrorLabels(error) {
   const { t } = useTranslation();
   if (!error) return [];
   const text = t(error.code === "routeBlocked" ? "planner.map.routeBlocked" : "planner.map.edgesCross");
-  return [{ id: "error", point: error.position, hasOwnMarker: true, tone: "danger", icon: "close-circle", text }];
+  return [
+    {
+      id: "error",
+      point: error.position,
+      hasOwnMarker: true,
+      isRequired: true,
+      tone: "danger",
+      icon: "close-circle",
+      text,
+    },
+  ];
 }
 
 function useEndLabels() {
@@ -75,7 +85,7 @@ function useSwapLabels() {
 }
 
 /**
- * Labels the exclusion zones, the located `error`, the route's ends and the battery swaps, in that order of priority.
+ * Labels the located `error`, the exclusion zones, the route's ends and the battery swaps, in that order of priority.
  * They avoid each other, the handles if `hasHandles`, and the edge lengths if `hasEdgeLabels`.
  */
 export const PlanLabels = memo(function PlanLabels({ error, hasHandles, hasEdgeLabels }) {
@@ -84,7 +94,7 @@ export const PlanLabels = memo(function PlanLabels({ error, hasHandles, hasEdgeL
   const { fontScale } = useWindowDimensions();
   const draft = usePlannerState(selectSettledDraft);
   const obstacles = useLabelObstacles({ hasHandles, hasEdgeLabels, errorPosition: error?.position });
-  const labels = [...useZoneLabels(draft), ...useErrorLabels(error), ...useEndLabels(), ...useSwapLabels()];
+  const labels = [...useErrorLabels(error), ...useZoneLabels(draft), ...useEndLabels(), ...useSwapLabels()];
   if (labels.length === 0) return null;
 
   const sitePoints = getMissionPoints(draft);
