@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { createGridMission, createRectangle, toPolygon } from "../../../test/planningFixtures.js";
 import { renderFlyingApp } from "../../../test/renderMissionApp.js";
 import { advanceTime } from "../../../test/renderWithMapProviders.js";
-import * as textModule from "../../components/Text.js";
+import { Text } from "../../components/Text.js";
 import * as markersModule from "../../map/overlay/markers.js";
 import * as siteMapModule from "../../map/SiteMap.js";
 
@@ -10,6 +10,12 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+
+// Text is memoised, so the spy wraps it to count each render of its parent.
+jest.mock("../../components/Text.js", () => {
+  const { Text: MemoizedText } = jest.requireActual("../../components/Text.js");
+  return { Text: jest.fn((props) => <MemoizedText {...props} />) };
+});
 
 // The first run on a machine compiles each screen as it opens.
 jest.setTimeout(600_000);
@@ -22,7 +28,7 @@ const SAMPLE_COUNT = 100;
 const SAMPLE_INTERVAL_MS = 100;
 
 const renderSpies = {
-  Text: jest.spyOn(textModule, "Text"),
+  Text,
   SiteMap: jest.spyOn(siteMapModule, "SiteMap"),
   DroneMarker: jest.spyOn(markersModule, "DroneMarker"),
 };
