@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { getShapeHeightM, getShapeVertices, listExclusionShapes } from "./editor/shapes.js";
+import { getShapeHeightM, listExclusionShapes } from "./editor/shapes.js";
 import { useDraftField } from "./PlannerContext.js";
 
 /** Returns the name of the exclusion zone or hole `shape` in the user's language. */
@@ -7,7 +7,7 @@ export function getShapeTitle({ kind, index }, t) {
   return t(kind === "hole" ? "planner.zone.holeTitle" : "planner.zone.title", { number: index + 1 });
 }
 
-/** Returns the draft's exclusion zones and holes as `{ shape, title, heightM, vertices }`. */
+/** Returns the draft's exclusion zones and holes as `{ shape, title, heightM }`. */
 export function useExclusionShapes() {
   const { t } = useTranslation();
   const draft = {
@@ -19,6 +19,5 @@ export function useExclusionShapes() {
     shape,
     title: getShapeTitle(shape, t),
     heightM: getShapeHeightM(draft, shape),
-    vertices: getShapeVertices(draft, shape),
   }));
 }
