@@ -1,5 +1,7 @@
 import { checkFlightProperty } from "../../test/flightProperty.js";
 import { createFlightRig, createFlyingRig } from "../../test/flightRig.js";
+import { ROUTE_KEY } from "./executor/session.js";
+import { FlightError } from "./FlightError.js";
 
 const PLANNED_PHOTO_COUNT = 33;
 const pausedBy = (pauseReason) => ({ pauseReason, mission: { state: "paused" } });
@@ -182,6 +184,18 @@ describe("an app restart", () => {
     return rig;
   }
 
+  /** Takes off with `faultName` injected into the start command, and then restarts the app. */
+  async function restartAfterFailedStart(faultName) {
+    const rig = await createFlightRig();
+    await rig.passWizard();
+    const takingOff = rig.executor.takeOff();
+    await rig.waitForPhase("uploading");
+    rig.simulator.injectFault(faultName);
+    await rig.clock.settle(takingOff);
+    await rig.restartApp();
+    return rig;
+  }
+
   test("returns to the flight with every confirmed photo", async () => {
     const rig = await createFlyingRig({ photoCount: 9 });
     await rig.restartApp();
@@ -238,24 +252,33 @@ describe("an app restart", () => {
   });
 
   test("after an unanswered start names the interrupted step", async () => {
-    const rig = await createFlightRig();
-    await rig.passWizard();
-    const takingOff = rig.executor.takeOff();
-    await rig.waitForPhase("uploading");
-    rig.simulator.injectFault("commandTimeout");
-    await rig.clock.settle(takingOff);
-    await rig.restartApp();
+    const rig = await restartAfterFailedStart("commandTimeout");
     expect(rig.getState()).toMatchObject({ recoveredMissionId: rig.missionId, interruptedLaunchStep: "start" });
   });
 
-  test("recovers nothing after a start that was refused", async () => {
-    const rig = await createFlightRig();
-    await rig.passWizard();
-    const takingOff = rig.executor.takeOff();
-    await rig.waitForPhase("uploading");
-    rig.simulator.injectFault("refusedCommand");
-    await rig.clock.settle(takingOff);
+  test("after an unanswered start sends no command", async () => {
+    const rig = await restartAfterFailedStart("commandTimeout");
+    await rig.clock.advance(30_000);
+    const { commandLog } = rig.simulator.getState();
+    expect(commandLog.slice(commandLog.indexOf("start") + 1)).toEqual([]);
+  });
+
+  test("returns to a hovering drone whose resume failed during the upload", async () => {
+    const rig = await createFlyingRig();
+    rig.executor.pause();
+    await rig.waitForPhase("hovering");
+    // Without a stored route, the resume needs an upload.
+    await rig.repositories.localValues.remove(ROUTE_KEY);
     await rig.restartApp();
+    await rig.clock.runUntil(() => rig.getState().canResume);
+    jest.spyOn(rig.droneLink, "uploadWaypoints").mockRejectedValue(new FlightError("refused"));
+    await rig.clock.settle(rig.executor.resume());
+    await rig.restartApp();
+    expect(rig.getState()).toMatchObject({ recoveredMissionId: rig.missionId, isAirborne: true });
+  });
+
+  test("recovers nothing after a start that was refused", async () => {
+    const rig = await restartAfterFailedStart("refusedCommand");
     expect(rig.getState().recoveredMissionId).toBeNull();
   });
 

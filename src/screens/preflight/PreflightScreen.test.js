@@ -25,6 +25,15 @@ async function openExportSafety() {
   await press("Check");
 }
 
+test("Back returns to the planner while the mission is still opening", async () => {
+  const app = await renderMissionApp({ routeName: "MissionPlanner" });
+  jest.spyOn(app.services.droneLink, "connect").mockReturnValue(new Promise(() => {}));
+  await press("Pre-flight");
+  await screen.findByRole("progressbar", { name: "Loading…" });
+  await press("Back");
+  expect(await findButton("Pre-flight")).toBeOnTheScreen();
+});
+
 test("an IMU calibration clears the propeller check", async () => {
   await renderMissionApp();
   await press("Propellers secure and undamaged", "checkbox");

@@ -13,19 +13,24 @@ const CONTEXT = {
 };
 const MOVE_VERTEX = { type: "moveVertex", index: 2, point: toPoint([500, 300]) };
 
-/** A clock with one timer, on which each step takes longer than a time slice. `runTimer` is false when none is set. */
+/** A clock on which each step takes longer than a time slice. `runTimers(count)` runs timers in the order set. */
 function createSlowClock() {
   let nowMs = 0;
-  let pendingCallback = null;
+  const timers = new Set();
   return {
     now: () => (nowMs += 100),
-    setTimeout: (callback) => void (pendingCallback = callback),
-    clearTimeout: () => void (pendingCallback = null),
-    runTimer() {
-      const callback = pendingCallback;
-      pendingCallback = null;
-      callback?.();
-      return callback !== null;
+    setTimeout(callback) {
+      const timer = { callback };
+      timers.add(timer);
+      return timer;
+    },
+    clearTimeout: (timer) => timers.delete(timer),
+    runTimers(count = Infinity) {
+      for (let index = 0; index < count && timers.size > 0; index++) {
+        const [timer] = timers;
+        timers.delete(timer);
+        timer.callback();
+      }
     },
   };
 }
@@ -75,17 +80,37 @@ test("a drag that starts between two time slices cancels the coverage", () => {
   const clock = createSlowClock();
   const { store } = openSavedMission(clock);
   store.scheduleAnalysis();
-  for (let sliceCount = 0; sliceCount < 4; sliceCount++) clock.runTimer();
+  clock.runTimers(4);
   store.dispatch({ type: "startDrag" });
-  while (clock.runTimer());
+  clock.runTimers();
   expect(store.getState()).toMatchObject({ swapPlan: { isFeasible: true }, coverage: null });
+});
+
+test("an edit between two time slices discards the analysis of the previous draft", () => {
+  const clock = createSlowClock();
+  const { store, change } = openSavedMission(clock);
+  store.scheduleAnalysis();
+  clock.runTimers(4);
+  change({ altitudeM: 1000 });
+  clock.runTimers();
+  expect(store.getState()).toMatchObject({ coverage: null, standard: null });
+});
+
+test("a context that changes between two time slices decides the standard", () => {
+  const clock = createSlowClock();
+  const { store } = openSavedMission(clock);
+  store.scheduleAnalysis();
+  clock.runTimers(4);
+  store.setContext({ ...CONTEXT, projectHighestGroundM: 100 });
+  clock.runTimers();
+  expect(store.getState().standard.status).toBe("fail");
 });
 
 test("an analysis that takes many time slices ends with the standard", () => {
   const clock = createSlowClock();
   const { store, change } = openSavedMission(clock);
   change({ altitudeM: 70 });
-  while (clock.runTimer());
+  clock.runTimers();
   expect(store.getState().standard.status).toBe("pass");
 });
 
