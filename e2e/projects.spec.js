@@ -1,7 +1,10 @@
+import { createTestRepositories } from "../test/database.js";
+import { createSampleProject } from "../test/storageFixtures.js";
 import { suspendDatabaseReads } from "./support/databaseFaults.js";
 import { expect, test } from "./support/fixtures.js";
 import { getButton, getTextbox, getVisibleText } from "./support/locators.js";
 import { submitProject } from "./support/projects.js";
+import { signInToSeededAccount } from "./support/signIn.js";
 
 async function chooseProjectAction(page, projectName, actionLabel) {
   await getButton(page, `Actions for ${projectName}`).click();
@@ -48,6 +51,27 @@ test("a card's sync details stay open when the device rotates", async ({ page, t
   await page.setViewportSize({ width: 390, height: 844 });
   await expect.poll(async () => (await card.boundingBox())?.x).toBeLessThan(landscapeBox.x);
   await expect(page.getByRole("dialog")).toBeVisible();
+});
+
+test.describe("with 40 projects", () => {
+  test.use({ isSignedIn: false });
+
+  test("the top card stays in view when the device rotates", async ({ page, t, account }) => {
+    const repositories = await createTestRepositories();
+    // The list sorts by newest and then by name, so both orders start at Site 10.
+    for (let number = 49; number >= 10; number--) await createSampleProject(repositories, { name: `Site ${number}` });
+    await signInToSeededAccount({ page, t, account }, repositories);
+    await expect(page.getByText("40 sites")).toBeVisible();
+    await getButton(page, "Site 10").hover();
+    await page.mouse.wheel(0, 1900);
+    const topCard = getButton(page, "Site 28");
+    await expect(topCard).toBeInViewport();
+    const landscapeBox = await topCard.boundingBox();
+
+    await page.setViewportSize({ width: 390, height: 844 });
+    await expect.poll(async () => (await topCard.boundingBox())?.x).toBeLessThan(landscapeBox.x);
+    await expect(topCard).toBeInViewport();
+  });
 });
 
 test("search keeps only the matching projects", async ({ page, t }) => {

@@ -1,18 +1,12 @@
-import { createApiClient } from "../../src/api/createApiClient.js";
-import { pushOutbox } from "../../src/sync/pushOutbox.js";
-import { SERVER_URL } from "./environment.js";
-import { signIn } from "./signIn.js";
+import { signInToSeededAccount } from "./signIn.js";
 
 export function openAnalytics(page, t) {
   return page.getByRole("tab", { name: t("common.tabs.analytics") }).click();
 }
 
-/** Pushes `repositories` to `account` as another device would, then signs in and opens Analytics. */
+/** Signs in to `account`, seeded with `repositories`, and opens Analytics. */
 export async function openAnalyticsOf({ page, t, account }, repositories) {
-  const apiClient = createApiClient({ baseUrl: SERVER_URL });
-  const { token } = await apiClient.login(account);
-  await pushOutbox({ repositories, apiClient, token });
-  await signIn(page, t, account);
+  await signInToSeededAccount({ page, t, account }, repositories);
   await openAnalytics(page, t);
 }
 

@@ -15,6 +15,8 @@ const VARIANT_CLASS_NAMES = {
   caption: "text-caption font-medium",
 };
 
+export const MAX_FONT_SCALE = 1.6;
+
 const TEXT_STYLE = { fontFamily: FONT_FAMILY };
 const NUMBER_STYLE = { fontFamily: FONT_FAMILY, fontVariant: ["tabular-nums"] };
 
@@ -29,7 +31,7 @@ export const Text = memo(function Text({
 }) {
   return (
     <NativeText
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={joinClassNames("text-ink", VARIANT_CLASS_NAMES[variant], className)}
       style={[isNumeric ? NUMBER_STYLE : TEXT_STYLE, style]}
       {...textProps}

@@ -14,6 +14,7 @@ import { ProjectThumbnail } from "./ProjectThumbnail.js";
 export const ProjectCard = memo(function ProjectCard({
   project,
   width,
+  minHeight,
   thumbnailHeight,
   onRename,
   onDelete,
@@ -28,7 +29,7 @@ export const ProjectCard = memo(function ProjectCard({
     : t("projects.notFlown");
 
   return (
-    <Card testID="project-card" className="p-0" style={{ width }}>
+    <Card testID="project-card" className="p-0" style={{ width, minHeight }}>
       <Touchable
         aria-label={project.name}
         onPress={() => navigation.navigate("ProjectDetail", params)}
@@ -68,7 +69,7 @@ export const ProjectCard = memo(function ProjectCard({
           ]}
         />
       </View>
-      <View className="min-h-[52px] flex-row items-center justify-between gap-2 px-4 pb-1">
+      <View className="min-h-[52px] grow flex-row items-center justify-between gap-2 px-4 pb-1">
         <View className="flex-1 flex-row flex-wrap">
           <Text
             variant="caption"

@@ -6,11 +6,15 @@ import { useSoftDelete } from "../../components/useSoftDelete.js";
 import { ProjectCard } from "./ProjectCard.js";
 import { RenameProjectDialog } from "./RenameProjectDialog.js";
 import { CARD_GAP_DP, useGridLayout } from "./useGridLayout.js";
+import { useGridScrollPosition } from "./useGridScrollPosition.js";
 
 /** The project cards in as many columns as fit. It holds the cards' dialogs, because a rotation remounts the cards. */
 export function ProjectGrid({ projects }) {
   const { t } = useTranslation();
-  const { isMeasured, columnCount, cardWidth, thumbnailHeight, contentStyle, handleLayout } = useGridLayout();
+  const { isMeasured, columnCount, cardWidth, cardHeight, thumbnailHeight, contentStyle, handleLayout } =
+    useGridLayout();
+  const rowHeight = cardHeight + CARD_GAP_DP;
+  const scrollPositionProps = useGridScrollPosition(columnCount, rowHeight);
   const [renamedProject, setRenamedProject] = useState(null);
   const [syncDetailsId, setSyncDetailsId] = useState(null);
   const syncDetailsProject = projects.find((project) => project.id === syncDetailsId);
@@ -22,7 +26,9 @@ export function ProjectGrid({ projects }) {
         <FlatList
           // FlatList cannot change its column count while mounted.
           key={columnCount}
+          {...scrollPositionProps}
           data={projects}
+          getItemLayout={(_, index) => ({ index, length: cardHeight, offset: index * rowHeight })}
           numColumns={columnCount}
           initialNumToRender={3}
           maxToRenderPerBatch={2}
@@ -35,6 +41,7 @@ export function ProjectGrid({ projects }) {
             <ProjectCard
               project={item}
               width={cardWidth}
+              minHeight={cardHeight}
               thumbnailHeight={thumbnailHeight}
               onRename={setRenamedProject}
               onDelete={requestDelete}
