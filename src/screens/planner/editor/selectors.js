@@ -28,6 +28,12 @@ export function selectBlockingError({ errors, routeError }) {
 /** Selects whether the draft has a route, or will have one once editing pauses. */
 export const selectIsRoutable = (state) => state.route !== null || selectBlockingError(state) === null;
 
+/** Selects the index of the route's last flown waypoint, or -1. */
+export function selectFlownEndIndex({ route, savedRoute, savedMission }) {
+  if (!route || route !== savedRoute) return -1;
+  return (savedMission.state === "completed" ? route.waypoints.length : savedMission.resumeWaypointIndex) - 1;
+}
+
 /** Selects the route's projection, or the preview's estimate until there is a route. */
 export function selectProjection({ route, routeError, preview }) {
   return routeError ? null : ((route ?? preview)?.projection ?? null);

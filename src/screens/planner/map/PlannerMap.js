@@ -10,17 +10,13 @@ import {
 } from "../../../map/layers.js";
 import { OperatorMarker } from "../../../map/overlay/markers.js";
 import { SiteMap } from "../../../map/SiteMap.js";
-import { selectIsAreaUndrawn } from "../editor/selectors.js";
+import { selectFlownEndIndex, selectIsAreaUndrawn } from "../editor/selectors.js";
 import { useDraftField, usePlannerState, usePlannerStore } from "../PlannerContext.js";
 import { EditingOverlay } from "./EditingOverlay.js";
 import { RouteOverlay } from "./RouteOverlay.js";
 
 function selectIsBoundaryInvalid(state) {
   return !selectIsAreaUndrawn(state) && state.errors.some((error) => error.field === "polygon");
-}
-
-function selectFlownEndIndex({ route, savedRoute, savedMission }) {
-  return route === savedRoute && savedMission.state !== "completed" ? savedMission.resumeWaypointIndex - 1 : -1;
 }
 
 function useBoundaryLayer() {
