@@ -12,14 +12,22 @@ import { useFormatter } from "../state/useFormatter.js";
 import { useIsOnline } from "../state/useIsOnline.js";
 import { useSettings } from "../state/useSettings.js";
 import { useMap, useMetersPerDp } from "./MapContext.js";
+import { toPoint } from "./mercator.js";
 import { getScaleBar } from "./scaleBar.js";
 import { useImagerySource } from "./tiles/useImagerySource.js";
-import { MAX_ZOOM, MIN_ZOOM } from "./viewport.js";
+import { fromScreen, MAX_ZOOM, MIN_ZOOM } from "./viewport.js";
 
 export const ZOOM_BUTTONS_SIZE_DP = { width: 48, height: 104 };
 export const SCALE_BAR_HEIGHT_DP = 24;
 /** A narrower row has no room for the full banner, the attribution and the scale bar together. */
 const FULL_ROW_MIN_WIDTH_DP = 700;
+
+/** Returns the box that the zoom buttons hide in `viewport`, as an obstacle for `placeLabels`. */
+export function getZoomButtonsBox(viewport, insets) {
+  const { width, height } = ZOOM_BUTTONS_SIZE_DP;
+  const center = { x: viewport.width - insets.right - width / 2, y: viewport.height - insets.bottom - height / 2 };
+  return { point: toPoint(fromScreen(center, viewport)), width, height };
+}
 
 function ScaleAndAttribution({ attribution, hasScale }) {
   const { formatQuantity } = useFormatter();

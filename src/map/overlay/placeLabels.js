@@ -43,8 +43,9 @@ function listOffsets(box, target) {
 /**
  * Returns the boxes of `labels` with an `offset` at which each overlaps neither `obstacles` nor an earlier label.
  * A label that `canCoverPoint` stays on its point, with no offset, when that is free. Otherwise it moves beside it,
- * preferably towards the point `center`, and inside `insets` if its point is. A label with no free position is omitted,
- * unless it `isRequired`: then it takes the first position inside `insets`, whatever it overlaps.
+ * inside `insets` if its point is: preferably towards the point `center`, or straight above or below if it
+ * `hasOwnMarker`. A label with no free position is omitted, unless it `isRequired`: then it takes the first position
+ * inside `insets`, whatever it overlaps.
  */
 export function placeLabels(labels, obstacles, center, viewport, insets) {
   const occupiedBoxes = obstacles.map((obstacle) => toScreenBox(obstacle, viewport));
@@ -55,7 +56,7 @@ export function placeLabels(labels, obstacles, center, viewport, insets) {
     const isVisible = (candidate) => !isPointVisible || isInsideInsets(candidate, viewport, insets);
     const isFree = (candidate) =>
       isVisible(candidate) && !occupiedBoxes.some((other) => areOverlapping(candidate, other));
-    const candidates = listOffsets(box, target).map((offset) => ({
+    const candidates = listOffsets(box, label.hasOwnMarker ? box : target).map((offset) => ({
       ...box,
       x: box.x + offset.x,
       y: box.y + offset.y,

@@ -1,5 +1,6 @@
 import { createRectangle, createViewport } from "../../../test/mapFixtures.js";
 import { getCenter } from "../../planning/geodesy.js";
+import { getZoomButtonsBox } from "../MapControls.js";
 import { toWorld } from "../mercator.js";
 import { toScreen } from "../viewport.js";
 import { placeLabels } from "./placeLabels.js";
@@ -21,6 +22,15 @@ test("a label with free space stays on its point", () => {
 
 test("a label that cannot cover its point moves towards the centre", () => {
   expect(getOffsets([{ ...LABEL, canCoverPoint: false }])).toEqual([{ x: 36, y: -19 }]);
+});
+
+test("a label with its own marker is centred above it", () => {
+  expect(getOffsets([{ ...LABEL, canCoverPoint: false, hasOwnMarker: true }])).toEqual([{ x: 0, y: -19 }]);
+});
+
+test("a label under the zoom buttons moves to their left", () => {
+  const zoomButtons = getZoomButtonsBox(VIEWPORT, NO_INSETS);
+  expect(getOffsets([{ ...LABEL, point: zoomButtons.point }], [zoomButtons])).toEqual([{ x: -66, y: -49 }]);
 });
 
 test("a label moves clear of a handle on its point", () => {

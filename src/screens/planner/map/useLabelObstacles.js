@@ -1,5 +1,6 @@
 import { useMapInsets } from "../../../components/MapInsetsContext.js";
 import { useMap } from "../../../map/MapContext.js";
+import { getZoomButtonsBox } from "../../../map/MapControls.js";
 import { layOutEdgeLabels } from "../../../map/overlay/overlayLayout.js";
 import { useEdgeLabelSize } from "../../../map/overlay/useEdgeLabelSize.js";
 import { getOrbitCenter } from "../../../planning/polygons.js";
@@ -9,11 +10,11 @@ import { useHandleLayout } from "./useHandleLayout.js";
 
 const VERTEX_SIZE_DP = 24;
 const MIDPOINT_SIZE_DP = 18;
-const MARKER_SIZE_DP = 32;
+const MARKER_SIZE_DP = 30;
 
 const createBox = (point, sizeDp) => ({ point, width: sizeDp, height: sizeDp });
 
-/** Returns the boxes of the handles, edge lengths and markers that labels must not overlap. See `placeLabels`. */
+/** Returns the boxes of the handles, edge lengths, markers and zoom buttons that labels avoid. See `placeLabels`. */
 export function useLabelObstacles({ hasHandles, hasEdgeLabels, errorPosition }) {
   const { viewport } = useMap();
   const insets = useMapInsets();
@@ -32,5 +33,6 @@ export function useLabelObstacles({ hasHandles, hasEdgeLabels, errorPosition }) 
     ...(hasHandles ? handleBoxes : []),
     ...edgeLabels.map((label) => ({ ...label, ...edgeLabelSize })),
     ...[home, orbitCenter, errorPosition].filter(Boolean).map((point) => createBox(point, MARKER_SIZE_DP)),
+    getZoomButtonsBox(viewport, insets),
   ];
 }
