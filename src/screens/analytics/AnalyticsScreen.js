@@ -43,6 +43,7 @@ export function AnalyticsScreen({ navigation, route }) {
     <View className={isNarrow ? "gap-2" : "flex-row gap-3"}>
       <ProjectFilter
         projectId={projectId}
+        isCompact={hasHeaderFilters && isShort}
         onPress={() => setIsFilterOpen(true)}
         className={hasHeaderFilters ? "w-44 lg:w-72" : "sm:flex-1"}
       />
