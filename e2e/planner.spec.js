@@ -164,7 +164,7 @@ test.describe("a new grid mission", () => {
 
   test("high ground fails the capture standard until its one-tap fix is applied", async ({ page, t }) => {
     await planTenHectares(page, t);
-    await expect(page.getByTestId("capture-standard")).toHaveAccessibleName("Capture standard: add height");
+    await expect(page.getByTestId("capture-standard")).toHaveAccessibleName("Capture standard: enter height");
 
     await answerHighestGround(page, t, 20);
     await getButton(page, "Below capture standard").click();
@@ -199,7 +199,7 @@ test.describe("a new grid mission", () => {
 
     await setField(page, t, "speedMs", 4);
 
-    await expect(getProjection(page, "batteries")).toHaveText("Batteries1 bring 2");
+    await expect(getProjection(page, "batteries")).toHaveText("Batteries1 (bring 2)");
   });
 
   test("an imported hole is saved with its height", async ({ page, t }) => {

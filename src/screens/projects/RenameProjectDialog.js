@@ -18,6 +18,7 @@ export function RenameProjectDialog({ project, onDismiss }) {
     <Dialog
       visible
       onDismiss={onDismiss}
+      icon="pencil"
       title={t("projects.renameTitle")}
       actions={[
         { label: t("common.save"), disabled: Boolean(nameError), isLoading: rename.isPending, onPress: submitName },
