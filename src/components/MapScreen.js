@@ -48,7 +48,7 @@ export function MapScreen({
   list,
   children,
 }) {
-  const { width, height: windowHeight, hasSidePanel, isShort, isNarrow } = useLayout();
+  const { width, height: windowHeight, hasSidePanel, isShort, isNarrow, isPhone } = useLayout();
   const safeArea = useSafeAreaInsets();
   const [height, handleContainerLayout] = useMeasuredHeight(windowHeight);
   const [headerHeight, handleHeaderLayout] = useMeasuredHeight();
@@ -58,7 +58,6 @@ export function MapScreen({
   const [snapIndex, setSnapIndex] = useState(1);
   const dividerProps = useScrollDivider();
 
-  const isPhone = isShort || isNarrow;
   const gap = isPhone ? 12 : 16;
   const panelWidth = isShort ? 340 : Math.min(420, Math.max(384, width * 0.3));
   const expandedHeight = height - safeArea.top - TOP_BAR_HEIGHT - 2 * gap;

@@ -49,6 +49,6 @@ export function TabScreen({ title, subtitle, actions, onBack, children }) {
 
 /** Returns the horizontal padding of a TabScreen's content in dp. */
 export function useScreenPadding() {
-  const { isNarrow, isShort } = useLayout();
-  return isNarrow || isShort ? 16 : 28;
+  const { isPhone } = useLayout();
+  return isPhone ? 16 : 28;
 }

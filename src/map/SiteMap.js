@@ -34,9 +34,9 @@ function useMapSize() {
 
 /** Returns the insets that `bounds` are fitted in. On a tablet, the fit padding alone clears the map's own controls. */
 function useFitInsets(bounds, size, insets, hasControls) {
-  const { isNarrow, isShort } = useLayout();
+  const { isPhone } = useLayout();
   const hiddenCorner = useContext(MapCornerContext);
-  const needsClearance = hasControls && (isNarrow || isShort);
+  const needsClearance = hasControls && isPhone;
   const { top, right, bottom, left } = chooseFitInsets(bounds, size, insets, {
     leftCorner: hiddenCorner ?? NO_CORNER,
     rightCorner: needsClearance ? ZOOM_BUTTONS_SIZE_DP : NO_CORNER,

@@ -20,7 +20,7 @@ export function getTileWidthClassName(metric, hasSidePanel) {
 export function MetricTiles({ totals, selectedMetric, onSelect }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { width, hasSidePanel, isNarrow, isShort } = useLayout();
+  const { width, hasSidePanel, isNarrow, isPhone } = useLayout();
   const hasIcons = hasSidePanel ? width >= MIN_WIDTH_FOR_ICONS_DP : !isNarrow;
 
   return (
@@ -45,7 +45,7 @@ export function MetricTiles({ totals, selectedMetric, onSelect }) {
               testID={`total-${metric.field}`}
               label={t(`analytics.metrics.${metric.field}`)}
               {...getMetricParts(formatter, metric, totals)}
-              isCompact={isNarrow || isShort}
+              isCompact={isPhone}
               className="shrink"
             />
           </Touchable>

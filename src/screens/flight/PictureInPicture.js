@@ -15,13 +15,13 @@ const MAP_INSETS = { top: 8, right: 8, bottom: 8, left: 8 };
 /** The thumbnail that swaps with the main view on a tap. Its `children` are the camera when `isCamera`, else the map. */
 export function PictureInPicture({ isCamera, onPress, children }) {
   const { t } = useTranslation();
-  const { isNarrow, isShort } = useLayout();
+  const { isPhone } = useLayout();
   const isLive = useFlightStore(selectIsLive);
   return (
     <Touchable
       aria-label={t(isCamera ? "flight.showCamera" : "flight.showMap")}
       onPress={onPress}
-      className={`overflow-hidden rounded-2xl border-2 border-white bg-ink ${isNarrow || isShort ? "h-[84px] w-28" : "h-[140px] w-[210px]"}`}
+      className={`overflow-hidden rounded-2xl border-2 border-white bg-ink ${isPhone ? "h-[84px] w-28" : "h-[140px] w-[210px]"}`}
       style={shadows.floating}
     >
       <View aria-hidden pointerEvents="none" className={isCamera && !isLive ? "flex-1 opacity-30" : "flex-1"}>

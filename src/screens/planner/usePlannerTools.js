@@ -10,12 +10,11 @@ import { usePlannerState, usePlannerStore } from "./PlannerContext.js";
  */
 export function usePlannerTools({ isCoverageShown, onToggleCoverage, onLocate, onFrameSite, onOpenDialog }) {
   const { t } = useTranslation();
-  const { isNarrow, isShort } = useLayout();
+  const { isPhone } = useLayout();
   const { dispatch } = usePlannerStore();
   const isEditing = usePlannerState((state) => state.isEditing);
   const hasBoundary = usePlannerState((state) => !selectIsOrbit(state) && selectSettledDraft(state).polygon !== null);
   const isZoneActive = usePlannerState(selectIsZoneActive);
-  const isPhone = isNarrow || isShort;
 
   const createAction = (key, icon, onPress, options) => ({
     icon,

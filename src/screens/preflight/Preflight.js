@@ -46,7 +46,7 @@ function ManualChecks() {
 export function Preflight() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isNarrow, isShort, height } = useLayout();
+  const { height, isPhone } = useLayout();
   const mission = useFlightStore((state) => state.mission);
   const connectionStatus = useFlightStore((state) => state.connection.status);
   const items = useFlightStore((state) => state.preflightItems);
@@ -68,7 +68,7 @@ export function Preflight() {
   const [failedItem] = getFailedItems(items);
   const isTicked = MANUAL_CHECK_KEYS.every((key) => manualChecks[key]);
   // A phone has no room for both lists, and the footer names an item that is red or amber.
-  const areManualChecksFirst = isNarrow || isShort;
+  const areManualChecksFirst = isPhone;
   const footerItem = failedItem ?? (isTicked ? items.find((item) => item.status === "warn") : undefined);
 
   function getAdviceAction({ key, code }) {

@@ -23,9 +23,9 @@ export function EditingHint({ hasSite, onImport }) {
   const { t } = useTranslation();
   const { dispatch } = usePlannerStore();
   const hintName = usePlannerState(selectHintName);
-  const { isNarrow, isShort } = useLayout();
+  const { isPhone } = useLayout();
   // On a phone this hint would cover the corners that it describes.
-  if (!hintName || (hintName === "drawn" && (isNarrow || isShort))) return null;
+  if (!hintName || (hintName === "drawn" && isPhone)) return null;
 
   const hints = {
     empty: {

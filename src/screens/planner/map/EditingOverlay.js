@@ -40,9 +40,9 @@ export const EditingOverlay = memo(function EditingOverlay() {
   const isOrbitActive = usePlannerState(selectIsOrbit) && !isZoneActive;
   const locatedError = usePlannerState(selectLocatedError);
   const isShapeChanging = usePlannerState(selectIsShapeChanging);
-  const { isNarrow, isShort } = useLayout();
+  const { isPhone } = useLayout();
   // A phone has no room beside a framed site, so it shows lengths only while they change.
-  const hasEdgeLabels = !isOrbitActive && !locatedError && (isShapeChanging || !(isNarrow || isShort));
+  const hasEdgeLabels = !isOrbitActive && !locatedError && (isShapeChanging || !isPhone);
   const hasHandles = isEditing && !isOrbitActive;
   const tone = isZoneActive ? "danger" : "primary";
   return (

@@ -23,7 +23,7 @@ export function ZonePanel() {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
   const { dispatch } = usePlannerStore();
-  const { isNarrow, isShort } = useLayout();
+  const { isPhone } = useLayout();
   const shape = usePlannerState((state) => state.editor.activeShape);
   const isComplete = usePlannerState(selectIsComplete);
   const heightM = usePlannerState(selectHeightM);
@@ -60,7 +60,7 @@ export function ZonePanel() {
           message={t(isComplete ? "planner.zone.editHelp" : "planner.zone.drawHelp")}
         />
       </View>
-      {!isNarrow && !isShort && <ZoneIllustration />}
+      {!isPhone && <ZoneIllustration />}
     </PanelColumns>
   );
 }
