@@ -1,7 +1,6 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Button } from "../../components/Button.js";
 import { MapScreen } from "../../components/MapScreen.js";
 import { Text } from "../../components/Text.js";
 import { useLayout } from "../../components/useLayout.js";
@@ -17,7 +16,7 @@ import { PictureInPicture } from "./PictureInPicture.js";
 import { useCommandStatus } from "./useCommandStatus.js";
 import { useFlightDialog } from "./useFlightDialog.js";
 
-/** Fits the compact instruments, the Abort button and the flight buttons, in dp. */
+/** Fits the compact instruments, a command status and the flight buttons, in dp. */
 const SHEET_HEIGHT = 440;
 /** Leaves a small phone some map. */
 const MAX_SHEET_FRACTION = 0.62;
@@ -99,16 +98,7 @@ export function FlightView({ question, onQuestionChange }) {
       }
       sheetFraction={Math.min(MAX_SHEET_FRACTION, (SHEET_HEIGHT + safeArea.bottom) / height)}
     >
-      <Instruments />
-      {canAbort && (
-        <Button
-          isCompact
-          variant="secondary"
-          icon="stop-circle-outline"
-          label={t("flight.abort")}
-          onPress={() => onQuestionChange("abort")}
-        />
-      )}
+      <Instruments onAbort={canAbort ? () => onQuestionChange("abort") : undefined} />
     </MapScreen>
   );
 }

@@ -1,7 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
+import { Button } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";
+import { IconButton } from "../../components/IconButton.js";
 import { Metric } from "../../components/Metric.js";
 import { ProgressBar } from "../../components/ProgressBar.js";
 import { StatusBadge } from "../../components/StatusBadge.js";
@@ -134,8 +136,19 @@ function BatteryLevel({ isCompact, isStale }) {
   );
 }
 
-/** Photos, time left, battery, altitude, speed and distance. */
-export function Instruments() {
+/** A compact panel has no room for another row, so the button is then a tile beside the readings. */
+function AbortButton({ isCompact, onPress }) {
+  const { t } = useTranslation();
+  const buttonProps = { icon: "stop-circle-outline", label: t("flight.abort"), onPress };
+  return isCompact ? (
+    <IconButton {...buttonProps} caption={t("flight.abortShort")} className="h-auto w-14 rounded-card bg-fill" />
+  ) : (
+    <Button {...buttonProps} isCompact variant="secondary" />
+  );
+}
+
+/** Photos, time left, battery, altitude, speed and distance, and an Abort button if there is an `onAbort`. */
+export function Instruments({ onAbort }) {
   const { t } = useTranslation();
   const { hasSidePanel, isShort } = useLayout();
   const isStale = useFlightStore((state) => state.isAirborne && !selectIsLive(state));
@@ -146,29 +159,32 @@ export function Instruments() {
         <PhotoProgress isCompact={isCompact} />
         <BatteryLevel isCompact={isCompact} isStale={isStale} />
       </View>
-      <Card
-        className={isCompact ? "flex-row justify-between px-2.5 py-2" : "flex-row justify-between"}
-        style={isStale && STALE_CARD_STYLE}
-      >
-        <Reading
-          label={t("flight.altitude")}
-          quantity="length"
-          selectValue={(state) => state.telemetry?.altM}
-          isCompact={isCompact}
-        />
-        <Reading
-          label={t("flight.speed")}
-          quantity="speed"
-          selectValue={(state) => state.telemetry?.speedMs}
-          isCompact={isCompact}
-        />
-        <Reading
-          label={t("flight.fromHome")}
-          quantity="distance"
-          selectValue={(state) => state.distanceFromHomeM}
-          isCompact={isCompact}
-        />
-      </Card>
+      <View className={isCompact ? "flex-row gap-2" : "gap-3"}>
+        <Card
+          className={isCompact ? "flex-1 flex-row flex-wrap justify-between px-2.5 py-2" : "flex-row justify-between"}
+          style={isStale && STALE_CARD_STYLE}
+        >
+          <Reading
+            label={t("flight.altitude")}
+            quantity="length"
+            selectValue={(state) => state.telemetry?.altM}
+            isCompact={isCompact}
+          />
+          <Reading
+            label={t("flight.speed")}
+            quantity="speed"
+            selectValue={(state) => state.telemetry?.speedMs}
+            isCompact={isCompact}
+          />
+          <Reading
+            label={t("flight.fromHome")}
+            quantity="distance"
+            selectValue={(state) => state.distanceFromHomeM}
+            isCompact={isCompact}
+          />
+        </Card>
+        {onAbort && <AbortButton isCompact={isCompact} onPress={onAbort} />}
+      </View>
     </View>
   );
 }
