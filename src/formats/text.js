@@ -13,9 +13,16 @@ export function escapeXml(text) {
     .replace(/[&<>"']/g, (character) => XML_ENTITIES[character]);
 }
 
+/** Returns at most MAX_TITLE_CHARACTERS of `title`, without a partial Latin word at the end. */
+function truncateTitle(title) {
+  const prefix = Array.from(title).slice(0, MAX_TITLE_CHARACTERS).join("");
+  const isWordSplit = /\w/.test(title.charAt(prefix.length));
+  return isWordSplit ? prefix.replace(/\s\w+$/, "") : prefix;
+}
+
 /** Returns a file name that is valid on Android, iOS and Windows. `suffix` includes the extension. */
 export function buildFileName(title, suffix) {
   const safeTitle = title.replace(CHARACTERS_FORBIDDEN_IN_FILE_NAMES, "_").replace(/^[.\s]+/, "");
-  const baseName = Array.from(safeTitle).slice(0, MAX_TITLE_CHARACTERS).join("").trim();
+  const baseName = truncateTitle(safeTitle).trim();
   return `${baseName || "Swathline"}${suffix}`;
 }

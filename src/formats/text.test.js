@@ -14,6 +14,7 @@ test.each([
   ["drops leading dots", "../site", "_site.csv"],
   ["falls back on the app's name", " ", "Swathline.csv"],
   ["shortens a long title between characters", "😀".repeat(80), `${"😀".repeat(50)}.csv`],
+  ["shortens a long title between words", `${"a".repeat(45)} stockpiles`, `${"a".repeat(45)}.csv`],
 ])("a file name %s", (_, title, expectedName) => {
   expect(buildFileName(title, ".csv")).toBe(expectedName);
 });
