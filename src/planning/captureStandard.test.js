@@ -64,6 +64,12 @@ test.each([
     "topographic",
     createGridMission({ polygon: toPolygon(createRectangle(300, 10)) }),
   ],
+  [
+    "coverage",
+    "a site that the preset's overlaps do not cover",
+    "topographic",
+    createGridMission({ polygon: toPolygon(createRectangle(200, 15)), frontOverlapPct: 60, sideOverlapPct: 50 }),
+  ],
   ["orbitStep", "a low front overlap", "objectModel", createOrbitMission({ frontOverlapPct: 70 })],
   ["orbitStep", "a very small radius", "objectModel", createOrbitMission({ radiusM: 6 })],
   ["objectFramed", "too few rings", "objectModel", createOrbitMission({ objectHeightM: 80, orbitRingCount: 1 })],
