@@ -23,7 +23,7 @@ function selectNoticeKey(state) {
 /** The messages over the map during the upload and in the air. */
 export function FlightNotices() {
   const { t } = useTranslation();
-  const { isShort, isNarrow } = useLayout();
+  const { isPhone } = useLayout();
   const navigation = useNavigation();
   const noticeKey = useFlightStore(selectNoticeKey);
   const isLinkLost = useFlightStore((state) => state.isLinkLost);
@@ -43,7 +43,7 @@ export function FlightNotices() {
         <InlineAlert
           testID="flight-notice"
           tone={isLinkLost ? "error" : "warning"}
-          title={isLinkLost && !isShort && !isNarrow ? t("flight.notices.linkLost") : undefined}
+          title={isLinkLost && !isPhone ? t("flight.notices.linkLost") : undefined}
           message={t(noticeKey)}
           action={isLinkLost ? { label: t("flight.notices.leave"), onPress: navigation.goBack } : undefined}
         />

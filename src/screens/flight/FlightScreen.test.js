@@ -179,12 +179,22 @@ describe("after a restart that follows an unanswered start", () => {
     await findText("Take-off not confirmed");
     act(() => app.simulator.setConnection(status));
     await app.restartApp();
-    await findText("Take-off was interrupted");
+    await findText(/^The app closed/);
   }
 
   test("the pilot is warned that a disconnected drone may be flying", async () => {
     await restartWithConnection("noController");
     expect(screen.getByText(/the drone may have taken off/)).toBeOnTheScreen();
+  });
+
+  test("the title does not say that the take-off of a disconnected drone was stopped", async () => {
+    await restartWithConnection("noController");
+    expect(screen.getByText("Take-off not confirmed")).toBeOnTheScreen();
+  });
+
+  test("the readings of a disconnected drone are marked as old", async () => {
+    await restartWithConnection("noController");
+    expect(screen.getByTestId("battery-level")).toHaveTextContent(/Last known values/);
   });
 
   test("the status does not place a disconnected drone on the ground", async () => {

@@ -12,7 +12,7 @@ import { tones } from "../../components/theme.js";
 import { useLayout } from "../../components/useLayout.js";
 import { useFlightStore } from "../../state/FlightContext.js";
 import { useFormatter } from "../../state/useFormatter.js";
-import { selectIsLive } from "./flightSelectors.js";
+import { selectIsLive, selectMayHaveTakenOff } from "./flightSelectors.js";
 
 /** The battery's bar turns amber this many points above the level at which the drone returns. */
 const BATTERY_WARNING_MARGIN_PCT = 10;
@@ -151,7 +151,7 @@ function AbortButton({ isCompact, onPress }) {
 export function Instruments({ onAbort }) {
   const { t } = useTranslation();
   const { hasSidePanel, isShort } = useLayout();
-  const isStale = useFlightStore((state) => state.isAirborne && !selectIsLive(state));
+  const isStale = useFlightStore((state) => (state.isAirborne ? !selectIsLive(state) : selectMayHaveTakenOff(state)));
   const isCompact = !hasSidePanel || isShort;
   return (
     <View className="gap-2">

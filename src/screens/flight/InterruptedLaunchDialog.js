@@ -26,7 +26,7 @@ export function InterruptedLaunchDialog({ step }) {
     <DialogCard
       icon="alert-circle-outline"
       tone={mayBeFlying ? "error" : "warning"}
-      title={t("flight.interrupted.title")}
+      title={t(mayBeFlying ? "flight.notConfirmed.title" : "flight.interrupted.title")}
       message={t(`flight.interrupted.${messageName}`)}
       actions={actions}
     />
