@@ -17,6 +17,7 @@ import { useSpacedIndexes } from "../../map/overlay/useSpacedIndexes.js";
 import { SiteMap } from "../../map/SiteMap.js";
 import { getCenter } from "../../planning/geodesy.js";
 import { getExclusionRings } from "../../planning/polygons.js";
+import { useFormatter } from "../../state/useFormatter.js";
 
 /** Each outline is a native view on Google's map. Smaller gaps still show as dots. */
 const MAX_OUTLINED_GAP_COUNT = 60;
@@ -59,9 +60,9 @@ export const SummaryMap = memo(function SummaryMap({ mission, waypoints, photos,
 /** On a phone's map the text would cover the site and the home point, so only the icon shows. */
 function ResumeLabel({ point }) {
   const { t } = useTranslation();
-  const { isNarrow, isShort } = useLayout();
+  const { isPhone } = useLayout();
   const label = t("summary.resumePoint");
-  return <MapLabel point={point} icon="play" label={label} text={isNarrow || isShort ? undefined : label} />;
+  return <MapLabel point={point} icon="play" label={label} text={isPhone ? undefined : label} />;
 }
 
 /** Distinguishes an exclusion zone from uncovered ground, which is also red. */
@@ -74,15 +75,18 @@ function ZoneLabels({ mission }) {
 }
 
 function GapLabels({ gaps }) {
-  const { t } = useTranslation();
   const centers = useMemo(() => gaps.map(({ center }) => center), [gaps]);
   return useSpacedIndexes(centers, LABEL_SPACING_DP).map((index) => (
-    <MapLabel
-      key={centers[index].index}
-      point={centers[index]}
-      offset={LABEL_OFFSET}
-      tone="warning"
-      text={t("summary.missingPhotos", { count: gaps[index].photoCount })}
-    />
+    <GapLabel key={centers[index].index} gap={gaps[index]} />
   ));
+}
+
+/** On a phone's map the text would cover the neighbouring gaps, so only an icon and the count show. */
+function GapLabel({ gap }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const { isPhone } = useLayout();
+  const label = t("summary.missingPhotos", { count: gap.photoCount });
+  const content = isPhone ? { icon: "alert-circle", text: formatNumber(gap.photoCount), label } : { text: label };
+  return <MapLabel point={gap.center} offset={LABEL_OFFSET} tone="warning" {...content} />;
 }
