@@ -22,7 +22,7 @@ async function renderWithConnection(status) {
 async function openExportSafety() {
   await press("Export the mission");
   await press(/Litchi/);
-  await press("Check");
+  await press("Enter");
 }
 
 test("Back returns to the planner while the mission is still opening", async () => {
