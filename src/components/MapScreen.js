@@ -14,7 +14,8 @@ const CAPTIONED_TOOLBAR_WIDTH = 74;
 /** The corner lies above the row of the scale bar. */
 const CORNER_OFFSET = 36;
 const TOP_BAR_HEIGHT = 50;
-const BADGE_ROW_HEIGHT = 32;
+/** From the top bar to the lower edge of a badge below it. */
+const BADGE_ROW_HEIGHT = 48;
 
 function useMeasuredHeight(initialHeight = 0) {
   const [height, setHeight] = useState(initialHeight);
