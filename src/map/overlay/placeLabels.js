@@ -56,12 +56,13 @@ export function placeLabels(labels, obstacles, center, viewport, insets) {
     const isVisible = (candidate) => !isPointVisible || isInsideInsets(candidate, viewport, insets);
     const isFree = (candidate) =>
       isVisible(candidate) && !occupiedBoxes.some((other) => areOverlapping(candidate, other));
-    const candidates = listOffsets(box, label.hasOwnMarker ? box : target).map((offset) => ({
+    const candidates = listOffsets(box, target).map((offset) => ({
       ...box,
       x: box.x + offset.x,
       y: box.y + offset.y,
       offset,
     }));
+    if (label.hasOwnMarker) candidates.sort((first, second) => Math.abs(first.offset.x) - Math.abs(second.offset.x));
     if (label.canCoverPoint) candidates.unshift(box);
 
     const placedBox = candidates.find(isFree) ?? (label.isRequired && (candidates.find(isVisible) ?? candidates[0]));
