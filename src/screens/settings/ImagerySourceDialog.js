@@ -9,7 +9,7 @@ import { useServices } from "../../state/ServicesContext.js";
 import { useSettings } from "../../state/useSettings.js";
 import { useSaveSettings } from "./useSaveSettings.js";
 
-const EXAMPLE_URL_TEMPLATE = "https://tiles.example.com/{z}/{x}/{y}.jpg";
+const EXAMPLE_URL_TEMPLATE = "https://example.com/{z}/{x}/{y}.jpg";
 const MAX_ATTRIBUTION_LENGTH = 120;
 
 /** Edits the URL template and attribution of the user's own imagery source. */
