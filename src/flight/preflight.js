@@ -4,12 +4,15 @@ export const MANUAL_CHECK_KEYS = ["propellers", "siteClear", "airspace"];
 const MIN_SATELLITE_COUNT = 10;
 const MIN_START_BATTERY_PCT = 90;
 const RESUME_BATTERY_MARGIN_PCT = 15;
+/** The connection statuses in which the controller is linked and the aircraft is the problem. */
+const AIRCRAFT_STATUSES = ["noAircraft", "unsupportedModel"];
 
 /** `value` is the reading that is stored with the flight. */
 const createResult = (status, code, params = {}, value = code) => ({ status, code, params, value: String(value) });
 const OK = createResult("ok", "ok");
 
 function checkController({ connection, telemetry, isTelemetryStale }) {
+  if (AIRCRAFT_STATUSES.includes(connection.status)) return OK;
   if (connection.status !== "connected") return createResult("fail", connection.status);
   return telemetry === null || isTelemetryStale ? createResult("fail", "stale") : OK;
 }
@@ -70,12 +73,17 @@ export function isStorageFull(health, droneModel) {
  *   or a gap re-flight.
  */
 export function evaluatePreflight(input) {
+  const { status, productName } = input.connection;
   const controller = checkController(input);
-  const hasData = controller.status === "ok" && input.health !== null;
-  const aircraftItems = Object.entries(AIRCRAFT_CHECKS).map(([key, checkItem]) => ({
-    key,
-    ...(hasData ? checkItem(input) : createResult("fail", "noData")),
-  }));
+  const hasData = status === "connected" && controller.status === "ok" && input.health !== null;
+
+  function checkAircraftItem(key) {
+    if (hasData) return AIRCRAFT_CHECKS[key](input);
+    const isCause = key === "model" && AIRCRAFT_STATUSES.includes(status);
+    return isCause ? createResult("fail", status, { connectedName: productName }) : createResult("fail", "noData");
+  }
+
+  const aircraftItems = Object.keys(AIRCRAFT_CHECKS).map((key) => ({ key, ...checkAircraftItem(key) }));
   return [{ key: "controller", ...controller }, ...aircraftItems];
 }
 

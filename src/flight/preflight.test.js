@@ -38,6 +38,10 @@ test.each([
   ["homePoint", { health: { home: null } }, "fail", "homeNotSet"],
   ["model", { connection: { droneModelId: "mini4Pro" } }, "fail", "modelMismatch"],
   ["controller", { connection: { status: "usbDenied" } }, "fail", "usbDenied"],
+  ["controller", { connection: { status: "unsupportedModel" } }, "ok", "ok"],
+  ["model", { connection: { status: "unsupportedModel" } }, "fail", "unsupportedModel"],
+  ["model", { connection: { status: "noAircraft" } }, "fail", "noAircraft"],
+  ["gps", { connection: { status: "noAircraft" } }, "fail", "noData"],
   ["controller", { isTelemetryStale: true }, "fail", "stale"],
 ])("%s with %j is %s (%s)", (key, input, status, code) => {
   expect(evaluate(input)[key]).toMatchObject({ status, code });

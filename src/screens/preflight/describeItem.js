@@ -1,9 +1,6 @@
 import { CONNECTION_STATUSES } from "../../drone/droneLink.js";
 import { BYTES_PER_MB } from "../../utils/units.js";
 
-/** The connection statuses in which the controller is linked and the aircraft is the problem. */
-const AIRCRAFT_STATUSES = ["noAircraft", "unsupportedModel"];
-
 /** Returns the catalogue key of the texts for a connection `status` other than "connected". */
 export function getConnectionKey(status) {
   return `preflight.connection.${status === "disconnected" ? "connecting" : status}`;
@@ -14,10 +11,9 @@ export function describeItemValue({ key, status, code, params }, t, { formatQuan
   if (code === "noData") return "–";
   switch (key) {
     case "controller":
-      if (AIRCRAFT_STATUSES.includes(code)) return t(`${getConnectionKey(code)}.badge`);
       return t(status === "ok" ? "preflight.values.linked" : "preflight.values.notLinked");
     case "model":
-      return params.connectedName;
+      return params.connectedName || t(`${getConnectionKey(code)}.badge`);
     case "gps":
       return t("preflight.values.satellites", { count: params.satellites });
     case "battery":
