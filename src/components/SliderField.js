@@ -21,6 +21,7 @@ export function SliderField({ step = 1, sliderMax, onSlideStart, ...fieldProps }
   const clampValue = (siValue) => clampToLimits(siValue, { min, max });
   const snapValue = (siValue) => Number((Math.round(siValue / siPerUnit / step) * step * siPerUnit).toFixed(6));
   const sliderValue = Number.isFinite(value) ? clampValue(value) : min;
+  const valueText = formatQuantity(quantity, sliderValue);
   return (
     <NumberField {...fieldProps}>
       <View className="-my-2">
@@ -28,10 +29,11 @@ export function SliderField({ step = 1, sliderMax, onSlideStart, ...fieldProps }
         <SliderTrack fraction={max > min ? (sliderValue - min) / (max - min) : 0} disabled={disabled} />
         <Slider
           accessibilityLabel={label}
+          accessibilityValue={{ text: valueText }}
           aria-valuemin={Math.round(min)}
           aria-valuemax={Math.round(max)}
           aria-valuenow={Math.round(sliderValue)}
-          aria-valuetext={formatQuantity(quantity, sliderValue)}
+          aria-valuetext={valueText}
           value={sliderValue}
           minimumValue={min}
           maximumValue={max}
