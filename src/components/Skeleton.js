@@ -17,7 +17,7 @@ const PULSE_DURATION_MS = 900;
  * Shows `children`, the shapes of content that is loading, clipped to the free height. They pulse unless the system
  * asks for reduced motion, and a screen reader announces them as "Loading…".
  */
-export function Skeleton({ children }) {
+export function Skeleton({ className, children }) {
   const { t } = useTranslation();
   const label = t("common.loading");
   const isMotionReduced = useReducedMotion();
@@ -34,7 +34,12 @@ export function Skeleton({ children }) {
   }, [isMotionReduced, opacity]);
 
   return (
-    <View accessible role="progressbar" aria-label={label} className="grow overflow-hidden">
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      className={joinClassNames("grow overflow-hidden", className)}
+    >
       <View className="absolute inset-x-0 top-0">
         <Animated.View style={pulseStyle}>{children}</Animated.View>
       </View>

@@ -22,7 +22,7 @@ export function AnalyticsSkeleton() {
   const { width, hasSidePanel } = useLayout();
   const hasColumns = width >= MIN_WIDTH_FOR_COLUMNS_DP;
   return (
-    <Skeleton>
+    <Skeleton className="-mb-4">
       <View className="mb-3 flex-row flex-wrap gap-2 sm:gap-3">
         {METRICS.map((metric) => (
           <Card
