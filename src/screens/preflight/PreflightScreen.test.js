@@ -61,10 +61,10 @@ test("the advice for a compass error opens its calibration", async () => {
   expect(await findText("Calibrate the compass")).toBeOnTheScreen();
 });
 
-test("a linked controller without a drone is not called unlinked", async () => {
+test("a linked controller without a drone marks the Drone row", async () => {
   await renderWithConnection("noAircraft");
   await findButton("Try again");
-  expect(screen.getByTestId("preflight-controller")).toHaveTextContent(/No drone/);
+  expect(screen.getByTestId("preflight-model")).toHaveTextContent(/No drone/);
 });
 
 test("a device that can never connect shows the export instead of the checklist", async () => {
