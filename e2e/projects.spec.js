@@ -4,7 +4,7 @@ import { suspendDatabaseReads } from "./support/databaseFaults.js";
 import { expect, test } from "./support/fixtures.js";
 import { getButton, getTextbox, getVisibleText } from "./support/locators.js";
 import { submitProject } from "./support/projects.js";
-import { signInToSeededAccount } from "./support/signIn.js";
+import { signInToSeededAccount } from "./support/seededAccount.js";
 
 async function chooseProjectAction(page, projectName, actionLabel) {
   await getButton(page, `Actions for ${projectName}`).click();

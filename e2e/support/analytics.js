@@ -1,4 +1,4 @@
-import { signInToSeededAccount } from "./signIn.js";
+import { signInToSeededAccount } from "./seededAccount.js";
 
 export function openAnalytics(page, t) {
   return page.getByRole("tab", { name: t("common.tabs.analytics") }).click();

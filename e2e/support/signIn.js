@@ -1,6 +1,3 @@
-import { createApiClient } from "../../src/api/createApiClient.js";
-import { pushOutbox } from "../../src/sync/pushOutbox.js";
-import { SERVER_URL } from "./environment.js";
 import { getButton, getTextbox } from "./locators.js";
 
 /** Fills in and submits the Sign-in screen. */
@@ -14,12 +11,4 @@ export async function submitLogin(page, t, { email, password }) {
 export async function signIn(page, t, login) {
   await submitLogin(page, t, login);
   await page.getByRole("tablist").waitFor({ timeout: 60_000 });
-}
-
-/** Pushes `repositories` to `account` as another device would, then signs in. */
-export async function signInToSeededAccount({ page, t, account }, repositories) {
-  const apiClient = createApiClient({ baseUrl: SERVER_URL });
-  const { token } = await apiClient.login(account);
-  await pushOutbox({ repositories, apiClient, token });
-  await signIn(page, t, account);
 }
