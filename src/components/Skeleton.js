@@ -9,15 +9,14 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 import { joinClassNames } from "./joinClassNames.js";
+import { useHasElapsed } from "./useHasElapsed.js";
 
+/** Most loads end sooner. A skeleton would only flash, and delay their content. */
+export const SKELETON_DELAY_MS = 200;
 const PULSE_MIN_OPACITY = 0.55;
 const PULSE_DURATION_MS = 900;
 
-/**
- * Shows `children`, the shapes of content that is loading, clipped to the free height. They pulse unless the system
- * asks for reduced motion, and a screen reader announces them as "Loading…".
- */
-export function Skeleton({ className, children }) {
+function PulsingShapes({ className, children }) {
   const { t } = useTranslation();
   const label = t("common.loading");
   const isMotionReduced = useReducedMotion();
@@ -45,6 +44,14 @@ export function Skeleton({ className, children }) {
       </View>
     </View>
   );
+}
+
+/**
+ * Shows `children`, the shapes of content that is slow to load, clipped to the free height. They pulse unless the
+ * system asks for reduced motion, and a screen reader announces them as "Loading…".
+ */
+export function Skeleton(props) {
+  return useHasElapsed(SKELETON_DELAY_MS) ? <PulsingShapes {...props} /> : null;
 }
 
 /** A grey shape for a text or chart in a Skeleton. `className` sets its size. */

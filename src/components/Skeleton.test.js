@@ -1,9 +1,9 @@
-import { render, screen } from "@testing-library/react-native";
+import { act, render, screen } from "@testing-library/react-native";
 import { I18nextProvider } from "react-i18next";
 import { AccessibilityInfo } from "react-native";
 import { useReducedMotion, withRepeat } from "react-native-reanimated";
 import { createI18n } from "../i18n/createI18n.js";
-import { Skeleton } from "./Skeleton.js";
+import { Skeleton, SKELETON_DELAY_MS } from "./Skeleton.js";
 
 jest.mock("react-native-reanimated", () => ({
   ...jest.requireActual("react-native-reanimated"),
@@ -12,23 +12,30 @@ jest.mock("react-native-reanimated", () => ({
   withRepeat: jest.fn(() => 1),
 }));
 
+jest.useFakeTimers();
 beforeEach(() => jest.clearAllMocks());
 
-function renderSkeleton({ isMotionReduced = false } = {}) {
+function renderSkeleton({ isMotionReduced = false, elapsedMs = SKELETON_DELAY_MS } = {}) {
   useReducedMotion.mockReturnValue(isMotionReduced);
   render(
     <I18nextProvider i18n={createI18n("en")}>
       <Skeleton />
     </I18nextProvider>,
   );
+  act(() => jest.advanceTimersByTime(elapsedMs));
 }
+
+test("a short load shows nothing", () => {
+  renderSkeleton({ elapsedMs: SKELETON_DELAY_MS - 1 });
+  expect(screen.toJSON()).toBeNull();
+});
 
 test("a screen reader finds one labelled progress indicator", () => {
   renderSkeleton();
   expect(screen.getByRole("progressbar", { name: "Loading…" })).toBeOnTheScreen();
 });
 
-test("loading is announced on mount", () => {
+test("loading is announced", () => {
   renderSkeleton();
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Loading…");
 });

@@ -4,11 +4,12 @@ import { Icon } from "../../components/Icon.js";
 import { Text } from "../../components/Text.js";
 import { colors } from "../../components/theme.js";
 import { Touchable } from "../../components/Touchable.js";
+import { useHasElapsed } from "../../components/useHasElapsed.js";
 import { useLayout } from "../../components/useLayout.js";
 import { useFlightStore, useMissionExecutor } from "../../state/FlightContext.js";
 import { EmergencyLandButton } from "./EmergencyLandButton.js";
 import { selectIsParked } from "./flightSelectors.js";
-import { TAP_GUARD_MS, useHasElapsed } from "./useHasElapsed.js";
+import { TAP_GUARD_MS } from "./tapGuard.js";
 
 const PARKED_OPACITY = 0.35;
 

@@ -6,6 +6,7 @@ import { DialogCard } from "../../components/DialogCard.js";
 import { InlineAlert } from "../../components/InlineAlert.js";
 import { ProgressBar } from "../../components/ProgressBar.js";
 import { Text } from "../../components/Text.js";
+import { useHasElapsed } from "../../components/useHasElapsed.js";
 import { useLayout } from "../../components/useLayout.js";
 import { getFailedItems } from "../../flight/preflight.js";
 import { resetToMission } from "../../navigation/resetToMission.js";
@@ -14,7 +15,7 @@ import { useFormatter } from "../../state/useFormatter.js";
 import { ItemAdvice } from "../preflight/Checklist.js";
 import { describeFlightError } from "./describeFlightError.js";
 import { selectIsStartUnanswered } from "./flightSelectors.js";
-import { TAP_GUARD_MS, useHasElapsed } from "./useHasElapsed.js";
+import { TAP_GUARD_MS } from "./tapGuard.js";
 
 /** The pre-flight items and errors that only the Pre-flight and Safety screens can clear. */
 const WIZARD_CODES = [
