@@ -1,4 +1,4 @@
-import { memo, useMemo, useState } from "react";
+import { memo, useMemo } from "react";
 import { View } from "react-native";
 import { joinClassNames } from "../components/joinClassNames.js";
 import { getWorldBounds } from "./mercator.js";
@@ -6,6 +6,7 @@ import { SitePin } from "./overlay/markers.js";
 import { ShapeLayer } from "./ShapeLayer.js";
 import { BlankGrid, TileLayer } from "./tiles/TileLayer.js";
 import { useTileImages } from "./tiles/useTileImages.js";
+import { useMapSize } from "./useMapSize.js";
 import { fitCamera } from "./viewport.js";
 
 function Imagery({ viewport }) {
@@ -18,7 +19,7 @@ function Imagery({ viewport }) {
  * `insets` are the dp at each edge that the points are kept out of.
  */
 export const MapThumbnail = memo(function MapThumbnail({ points, layers, insets, className }) {
-  const [size, setSize] = useState(null);
+  const [size, handleLayout] = useMapSize(null);
   const bounds = getWorldBounds(points);
   const viewport = useMemo(() => size && { ...fitCamera(bounds, size, insets), ...size }, [bounds, size, insets]);
   const layer = useMemo(
@@ -30,7 +31,7 @@ export const MapThumbnail = memo(function MapThumbnail({ points, layers, insets,
       testID="map-thumbnail"
       aria-hidden
       pointerEvents="none"
-      onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
+      onLayout={handleLayout}
       className={joinClassNames("items-center justify-center overflow-hidden bg-map-blank", className)}
       style={
         insets && {

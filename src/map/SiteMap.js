@@ -9,6 +9,7 @@ import { getWorldBounds, toPoint, toWorld, unwrapX } from "./mercator.js";
 import { useBaseMap } from "./useBaseMap.js";
 import { useMapCamera } from "./useMapCamera.js";
 import { useMapFraming } from "./useMapFraming.js";
+import { useMapSize } from "./useMapSize.js";
 import { useStableCallback } from "../state/useStableCallback.js";
 import { alignCamera, fitCamera, fromScreen, getVisibleCenter, hasCameraMoved, SITE_ZOOM } from "./viewport.js";
 
@@ -19,18 +20,6 @@ const MAX_ANIMATED_ZOOM_CHANGE = 3;
 /** Below this zoom a site is too small to see, so `centerOn` also zooms in. */
 const MIN_CENTERED_ZOOM = 13;
 const NO_CORNER = { width: 0, height: 0 };
-
-/** Returns the map's size in dp and its onLayout handler. Until it is measured, it is taken to fill the window. */
-function useMapSize() {
-  const { width, height } = useWindowDimensions();
-  const [size, setSize] = useState({ width, height });
-  function handleLayout({ nativeEvent: { layout } }) {
-    const isVisible = layout.width > 0 && layout.height > 0;
-    const isChanged = layout.width !== size.width || layout.height !== size.height;
-    if (isVisible && isChanged) setSize({ width: layout.width, height: layout.height });
-  }
-  return [size, handleLayout];
-}
 
 /** Returns the insets that `bounds` are fitted in. On a tablet, the fit padding alone clears the map's own controls. */
 function useFitInsets(bounds, size, insets, hasControls) {
@@ -64,7 +53,8 @@ export function SiteMap({
   children,
 }) {
   const insets = useMapInsets();
-  const [size, handleLayout] = useMapSize();
+  const { width, height } = useWindowDimensions();
+  const [size, handleLayout] = useMapSize({ width, height });
   const frameBounds = getWorldBounds(frame);
   const fitInsets = useFitInsets(frameBounds, size, insets, hasControls);
   const { map, settleCamera } = useMapCamera(() => fitCamera(frameBounds, size, fitInsets), size);
