@@ -1,5 +1,6 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MapScreen } from "../../components/MapScreen.js";
 import { Text } from "../../components/Text.js";
@@ -57,16 +58,17 @@ export function FlightView({ question, onQuestionChange }) {
   );
 
   // On a phone in landscape the status would push the readings out of the panel, so it lies over the map or the scrim.
+  // On the scrim it covers the notices, which are then hidden.
   const floatingStatus = isShort && commandStatus;
 
   return (
     <MapScreen
       topBar={<FlightStatusBar />}
       notice={
-        <>
+        <View pointerEvents="box-none" className="gap-2" style={{ opacity: dialog && floatingStatus ? 0 : 1 }}>
           <FlightNotices />
           {!dialog && floatingStatus}
-        </>
+        </View>
       }
       tools={isCameraMain ? [] : mapTools}
       map={
