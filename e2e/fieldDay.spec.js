@@ -1,4 +1,4 @@
-import { chooseBoundaryFile } from "./support/boundaryImport.js";
+import { applyChosenBoundary, chooseBoundaryFile } from "./support/boundaryImport.js";
 import { APP_URL } from "./support/environment.js";
 import { expect, test } from "./support/fixtures.js";
 import { callSimulator, callSimulatorAtPhoto, FLIGHT_TIMEOUT, readPhotoCount, takeOff } from "./support/flight.js";
@@ -79,7 +79,7 @@ test("a site surveyed offline on three batteries reaches a second device with ev
     await startMission(page, t);
     await getButton(page, t("planner.tools.import")).first().click();
     await chooseBoundaryFile(page, t, { name: "North field.geojson", content: JSON.stringify(L_SHAPED_SITE) });
-    await getButton(page, t("import.useBoundary")).click();
+    await applyChosenBoundary(page, t);
     await readProjection(page, "photoCount");
     await getButton(page, "Add exclusion zone").click();
     await tapCorners(page, ZONE_CORNERS);

@@ -8,7 +8,12 @@ import {
 } from "../test/boundaryFiles.js";
 import { createSitePolygon } from "../test/flownMission.js";
 import { createRectangle } from "../test/planningFixtures.js";
-import { chooseBoundaryFile, openBoundaryImport, pasteCoordinates } from "./support/boundaryImport.js";
+import {
+  applyChosenBoundary,
+  chooseBoundaryFile,
+  openBoundaryImport,
+  pasteCoordinates,
+} from "./support/boundaryImport.js";
 import { expect, test } from "./support/fixtures.js";
 import { getButton, getTextbox, getVisibleText } from "./support/locators.js";
 
@@ -24,7 +29,7 @@ const GRID_SHP = buildShp([
 ]);
 
 async function confirmBoundary(page, t) {
-  await getButton(page, t("import.useBoundary")).click();
+  await applyChosenBoundary(page, t);
   await expect(page.getByRole("dialog")).toBeHidden();
 }
 

@@ -22,3 +22,10 @@ export async function pasteCoordinates(page, t, text) {
   await getTextbox(page, t("import.coordinates")).fill(text);
   await getButton(page, t("import.useCoordinates")).click();
 }
+
+/** Uses the selected boundary, and waits until its dialog has closed. */
+export async function applyChosenBoundary(page, t) {
+  const button = getButton(page, t("import.useBoundary"));
+  await button.click();
+  await button.waitFor({ state: "detached" });
+}

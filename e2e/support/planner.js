@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { findNearestSite } from "../../dev/tiles/imagery.js";
 import { toPolygon } from "../../test/planningFixtures.js";
-import { chooseBoundaryFile } from "./boundaryImport.js";
+import { applyChosenBoundary, chooseBoundaryFile } from "./boundaryImport.js";
 import { getButton, getTextbox } from "./locators.js";
 
 /** The construction site in the preview imagery at which test projects are created: `{ lat, lon, polygon }`. */
@@ -49,7 +49,7 @@ export async function chooseMenuItem(page, t, toolName) {
 export async function importBoundary(page, t, polygon, name = "boundary") {
   await chooseMenuItem(page, t, "import");
   await chooseBoundaryFile(page, t, { name: `${name}.geojson`, content: JSON.stringify(polygon) });
-  await getButton(page, t("import.useBoundary")).click();
+  await applyChosenBoundary(page, t);
 }
 
 export async function chooseDroneModel(page, droneModelName) {
